@@ -1,0 +1,8 @@
+- { months: [1], entranceOpens: '05:30', campOpens: '04:30', closes: '18:30' }
+- { months: [2], entranceOpens: '05:30', campOpens: '05:30', closes: '18:30' }
+- { months: [3], entranceOpens: '05:30', campOpens: '05:30', closes: '18:00' }
+- { months: [4], entranceOpens: '06:00', campOpens: '06:00', closes: '18:00' }
+- { months: [5, 6, 7], entranceOpens: '06:00', campOpens: '06:00', closes: '17:30' }
+- { months: [8, 9], entranceOpens: '06:00', campOpens: '06:00', closes: '18:00' }
+- { months: [10], entranceOpens: '05:30', campOpens: '05:30', closes: '18:00' }
+- { months: [11, 12], entranceOpens: '05:30', campOpens: '04:30', closes: '18:30' }
