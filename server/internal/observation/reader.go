@@ -1,0 +1,168 @@
+package observation
+
+import (
+	"cmp"
+	"crypto/sha256"
+	"errors"
+	"fmt"
+	"io"
+	"regexp"
+	"strings"
+	"time"
+
+	"github.com/paulmach/orb"
+
+	"veldmark/server/internal/tabular"
+	"veldmark/server/internal/taxonomy"
+)
+
+// Together these limits keep an observation id short enough for a page cursor.
+const (
+	MaxSourceBytes   = 100
+	MaxRecordIDBytes = 250
+)
+
+const maxCachedNameCount = 50_000
+
+var (
+	partialDatePattern  = regexp.MustCompile(`^\d{4}(-\d{2})?(/\d{4}(-\d{2})?|/\d{2})?$`)
+	dateIntervalPattern = regexp.MustCompile(`^(\d{4}-\d{2}-\d{2})[^/]*/`)
+)
+
+// ReadOptions configures ReadRecords.
+type ReadOptions struct {
+	// Source names the data set and prefixes each id. See DeriveSource.
+	Source  string
+	Species *taxonomy.Index
+	// Bounds is the area that the map covers.
+	Bounds orb.Bound
+}
+
+// ReadRecords streams a Darwin Core file, a GBIF download or an iNaturalist export, and calls yield
+// for each usable record. It stops at the first malformed row, with a *tabular.RowError, or at the
+// first error from yield. A record id that the file repeats is yielded each time.
+func ReadRecords(reader io.Reader, options ReadOptions, yield func(Observation) error) (SkipCounts, error) {
+	if options.Source == "" || len(options.Source) > MaxSourceBytes {
+		return nil, fmt.Errorf("source %s must have 1 to %d bytes", tabular.QuoteValue(options.Source), MaxSourceBytes)
+	}
+	table, err := tabular.NewReader(reader, recordColumns)
+	if err != nil {
+		return nil, err
+	}
+	parser := recordParser{options: options, speciesByName: map[string]taxonomy.Species{}}
+	skipCounts := SkipCounts{}
+	for {
+		row, err := table.Read()
+		if errors.Is(err, io.EOF) {
+			return skipCounts, nil
+		}
+		if err != nil {
+			return nil, err
+		}
+		record, skipReason, err := parser.parseRow(row)
+		if err != nil {
+			return nil, &tabular.RowError{RowNumber: row.Number, Cause: err}
+		}
+		if skipReason != notSkipped {
+			skipCounts[skipReason]++
+		} else if err := yield(record); err != nil {
+			return nil, err
+		}
+	}
+}
+
+type recordParser struct {
+	options ReadOptions
+	// speciesByName caches resolved names. The species of an unknown name has an empty ID.
+	speciesByName map[string]taxonomy.Species
+}
+
+func (parser recordParser) parseRow(row tabular.Row) (Observation, SkipReason, error) {
+	species := parser.findSpecies(row)
+	if species.IsLocationSensitive {
+		return Observation{}, SkipLocationSensitive, nil
+	}
+	if skipReason, err := checkQuality(row); skipReason != notSkipped || err != nil {
+		return Observation{}, skipReason, err
+	}
+	if isIncomplete(row) {
+		return Observation{}, SkipIncomplete, nil
+	}
+	position, err := parsePosition(row)
+	switch {
+	case err != nil:
+		return Observation{}, notSkipped, err
+	case !parser.options.Bounds.Contains(position):
+		return Observation{}, SkipOutsideMap, nil
+	case species.ID == "":
+		return Observation{}, SkipNotInGuide, nil
+	}
+	record := Observation{SpeciesID: species.ID, Lat: position.Lat(), Lon: position.Lon(), Source: parser.options.Source}
+	if record.ObservedOn, err = parseEventDate(row.Value(columnDate)); err != nil {
+		return Observation{}, notSkipped, err
+	}
+	record.ID, err = makeID(row, record)
+	return record, notSkipped, err
+}
+
+// findSpecies returns the species of the first name in row that the guide knows. A
+// location-sensitive species under any of the names takes precedence.
+func (parser recordParser) findSpecies(row tabular.Row) taxonomy.Species {
+	var found taxonomy.Species
+	for _, columnIndex := range []int{columnScientificName, columnAcceptedName, columnVerbatimName} {
+		if species := parser.resolveName(row.Value(columnIndex)); found.ID == "" || species.IsLocationSensitive {
+			found = species
+		}
+	}
+	return found
+}
+
+func (parser recordParser) resolveName(name string) taxonomy.Species {
+	species, isCached := parser.speciesByName[name]
+	if !isCached {
+		species, _ = parser.options.Species.Resolve(name)
+		if len(parser.speciesByName) < maxCachedNameCount {
+			parser.speciesByName[strings.Clone(name)] = species
+		}
+	}
+	return species
+}
+
+func isIncomplete(row tabular.Row) bool {
+	return isMissing(row.Value(columnLatitude)) || isMissing(row.Value(columnLongitude)) ||
+		isMissing(row.Value(columnDate)) || partialDatePattern.MatchString(row.Value(columnDate))
+}
+
+func parsePosition(row tabular.Row) (orb.Point, error) {
+	lat, err := tabular.ParseDecimal(row.Value(columnLatitude))
+	if err != nil {
+		return orb.Point{}, fmt.Errorf("latitude %w", err)
+	}
+	lon, err := tabular.ParseDecimal(row.Value(columnLongitude))
+	if err != nil {
+		return orb.Point{}, fmt.Errorf("longitude %w", err)
+	}
+	return orb.Point{lon, lat}, nil
+}
+
+// parseEventDate returns the date in text, or the first day of an ISO 8601 interval.
+func parseEventDate(text string) (time.Time, error) {
+	if match := dateIntervalPattern.FindStringSubmatch(text); match != nil {
+		text = match[1]
+	}
+	return tabular.ParseDate(text)
+}
+
+// makeID derives the id from the record's values if the row has none, so that it stays the same
+// when rows are reordered.
+func makeID(row tabular.Row, record Observation) (string, error) {
+	recordID := cmp.Or(row.Value(columnGBIFID), row.Value(columnOccurrenceID), row.Value(columnID))
+	if err := tabular.ValidateID(recordID, MaxRecordIDBytes); err != nil {
+		return "", err
+	}
+	if isMissing(recordID) {
+		digest := sha256.Sum256(fmt.Appendln(nil, record.SpeciesID, record.Lat, record.Lon, record.ObservedOn.Unix()))
+		recordID = fmt.Sprintf("%x", digest[:10])
+	}
+	return record.Source + ":" + recordID, nil
+}
