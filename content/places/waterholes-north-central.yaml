@@ -1,0 +1,104 @@
+- id: sable-dam
+  name: Sable Dam
+  type: waterhole
+  label: Dam
+  lat: -23.93784
+  lon: 31.23630
+
+- id: nhlanganini-dam
+  name: Nhlanganini Dam
+  type: waterhole
+  label: Dam
+  lat: -23.93330
+  lon: 31.49514
+
+- id: erfplaas-waterhole
+  name: Erfplaas Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.92404
+  lon: 31.32228
+
+- id: rhidonda-pan
+  name: Rhidonda Pan
+  type: waterhole
+  label: Pan
+  lat: -23.91287
+  lon: 31.43196
+
+- id: marhumbyeni-waterhole
+  name: Marhumbyeni Waterhole
+  type: waterhole
+  label: Waterhole, may be dry
+  lat: -23.89985
+  lon: 31.37454
+
+- id: nwanetsi-waterhole
+  name: N'wanetsi Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.87318
+  lon: 31.41665
+
+- id: shivhulani-waterhole
+  name: Shivhulani Waterhole
+  type: waterhole
+  label: Waterhole, may be dry
+  lat: -23.86938
+  lon: 31.31511
+
+- id: ngwenyeni-waterhole
+  name: Ngwenyeni Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.85790
+  lon: 31.23940
+
+- id: engelhard-dam
+  name: Engelhard Dam
+  type: waterhole
+  label: Dam
+  lat: -23.83712
+  lon: 31.63766
+
+- id: nandzana-waterhole
+  name: Nandzana Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.83277
+  lon: 31.28941
+
+- id: mingerhout-dam
+  name: Mingerhout Dam
+  type: waterhole
+  label: Dam
+  lat: -23.76072
+  lon: 31.49905
+
+- id: malopenyana-waterhole
+  name: Malopenyana Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.71639
+  lon: 31.54224
+
+- id: middelvlei-waterhole
+  name: Middelvlei Waterhole
+  type: waterhole
+  label: Waterhole, may be dry
+  lat: -23.67713
+  lon: 31.54300
+
+- id: tsale-waterhole
+  name: Tsale Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.66011
+  lon: 31.36571
+
+- id: klein-nshawu-waterhole
+  name: Klein Nshawu Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.63954
+  lon: 31.48739

@@ -1,0 +1,114 @@
+- id: stapelkop-dam
+  name: Stapelkop Dam
+  type: waterhole
+  label: Dam
+  lat: -23.59477
+  lon: 31.25543
+
+- id: mooiplaas-waterhole
+  name: Mooiplaas Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.54102
+  lon: 31.44415
+
+- id: pioneer-dam
+  name: Pioneer Dam
+  type: waterhole
+  label: Dam
+  lat: -23.52389
+  lon: 31.39252
+  otherNames: [Pionier Dam]
+
+- id: nshawu
+  name: Nshawu
+  type: waterhole
+  label: Waterhole, may be dry
+  lat: -23.51658
+  lon: 31.48545
+  otherNames: [Shawu, Nshawu Dam]
+
+- id: bowkerskop-waterhole
+  name: Bowkerskop Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.49808
+  lon: 31.40023
+
+- id: frazersrus-waterhole
+  name: Frazersrus Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.48233
+  lon: 31.31159
+
+- id: shidlayengwenya-waterhole
+  name: Shidlayengwenya Waterhole
+  type: waterhole
+  label: Waterhole, may be dry
+  lat: -23.47892
+  lon: 31.34574
+
+- id: grysbok-waterhole
+  name: Grysbok Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.45168
+  lon: 31.34761
+
+- id: ntomeni-pan
+  name: Ntomeni Pan
+  type: waterhole
+  label: Pan
+  lat: -23.43738
+  lon: 31.22001
+
+- id: tihongonyeni-waterhole
+  name: Tihongonyeni Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.43694
+  lon: 31.43556
+  otherNames: [Tinhongonyeni]
+
+- id: nwambu-pan
+  name: N'wambu Pan
+  type: waterhole
+  label: Pan
+  lat: -23.41543
+  lon: 31.36682
+
+- id: eendrag-waterhole
+  name: Eendrag Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.40415
+  lon: 31.33285
+
+- id: nwambu-waterhole
+  name: N'wambu Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.37003
+  lon: 31.31983
+
+- id: grootvlei-dam
+  name: Grootvlei Dam
+  type: waterhole
+  label: Dam
+  lat: -23.34488
+  lon: 31.51571
+
+- id: olifantsbad-pan
+  name: Olifantsbad Pan
+  type: waterhole
+  label: Pan
+  lat: -23.32901
+  lon: 31.32891
+
+- id: voetpad-waterhole
+  name: Voetpad Waterhole
+  type: waterhole
+  label: Waterhole
+  lat: -23.30377
+  lon: 31.52630
