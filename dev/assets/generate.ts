@@ -1,0 +1,15 @@
+// Regenerates the committed fonts, map assets, silhouettes and app icons.
+// Usage: npx tsx dev/assets/generate.ts
+import { writeAppFonts, writeMapGlyphs } from './fonts';
+import { writeSilhouettes } from './silhouettes';
+import { writeSprites } from './sprites';
+
+Promise.all([
+  writeMapGlyphs('content/map-assets'),
+  writeSprites('content/map-assets'),
+  writeAppFonts('src/assets/fonts'),
+  writeSilhouettes('src/assets/silhouettes.generated.ts'),
+]).catch((error: unknown) => {
+  console.error(error);
+  process.exitCode = 1;
+});
