@@ -88,7 +88,7 @@ func (parser recordParser) parseRow(row tabular.Row) (Observation, SkipReason, e
 	if isIncomplete(row) {
 		return Observation{}, SkipIncomplete, nil
 	}
-	position, err := parsePosition(row)
+	position, err := tabular.ParsePosition(row.Value(columnLatitude), row.Value(columnLongitude))
 	switch {
 	case err != nil:
 		return Observation{}, notSkipped, err
@@ -131,18 +131,6 @@ func (parser recordParser) resolveName(name string) taxonomy.Species {
 func isIncomplete(row tabular.Row) bool {
 	return isMissing(row.Value(columnLatitude)) || isMissing(row.Value(columnLongitude)) ||
 		isMissing(row.Value(columnDate)) || partialDatePattern.MatchString(row.Value(columnDate))
-}
-
-func parsePosition(row tabular.Row) (orb.Point, error) {
-	lat, err := tabular.ParseDecimal(row.Value(columnLatitude))
-	if err != nil {
-		return orb.Point{}, fmt.Errorf("latitude %w", err)
-	}
-	lon, err := tabular.ParseDecimal(row.Value(columnLongitude))
-	if err != nil {
-		return orb.Point{}, fmt.Errorf("longitude %w", err)
-	}
-	return orb.Point{lon, lat}, nil
 }
 
 // parseEventDate returns the date in text, or the first day of an ISO 8601 interval.

@@ -40,8 +40,10 @@ type RowError struct {
 	Cause     error
 }
 
+// Error puts the row number before each line of the cause, which can be several joined errors.
 func (rowError *RowError) Error() string {
-	return fmt.Sprintf("row %d: %v", rowError.RowNumber, rowError.Cause)
+	prefix := fmt.Sprintf("row %d: ", rowError.RowNumber)
+	return prefix + strings.ReplaceAll(rowError.Cause.Error(), "\n", "\n"+prefix)
 }
 
 func (rowError *RowError) Unwrap() error {

@@ -6,6 +6,8 @@ import (
 	"strconv"
 	"strings"
 	"unicode"
+
+	"github.com/paulmach/orb"
 )
 
 var (
@@ -14,9 +16,21 @@ var (
 	roundedNumberPattern  = regexp.MustCompile(`^\d([.,]\d+)?[eE]\+\d+$`)
 )
 
-// ParseDecimal parses a number with a decimal point or a decimal comma. It is for values below
-// 1,000, such as degrees, in which a comma cannot separate thousands.
-func ParseDecimal(text string) (float64, error) {
+// ParsePosition parses a latitude and a longitude in decimal degrees.
+func ParsePosition(latText, lonText string) (orb.Point, error) {
+	lat, err := parseDecimal(latText)
+	if err != nil {
+		return orb.Point{}, fmt.Errorf("latitude %w", err)
+	}
+	lon, err := parseDecimal(lonText)
+	if err != nil {
+		return orb.Point{}, fmt.Errorf("longitude %w", err)
+	}
+	return orb.Point{lon, lat}, nil
+}
+
+// parseDecimal parses a number with a decimal point or a decimal comma.
+func parseDecimal(text string) (float64, error) {
 	normalized := decimalReplacer.Replace(text)
 	value, err := strconv.ParseFloat(normalized, 64)
 	// ParseFloat also accepts NaN, infinities and hexadecimal numbers.
@@ -32,7 +46,7 @@ func ParseQuantity(text string) (float64, error) {
 		return 0, fmt.Errorf("%q is ambiguous; write %s or %s",
 			text, strings.ReplaceAll(text, ",", ""), strings.ReplaceAll(text, ",", "."))
 	}
-	return ParseDecimal(text)
+	return parseDecimal(text)
 }
 
 // ParseBoolean parses a flag. An empty value is false.

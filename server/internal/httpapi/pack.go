@@ -1,0 +1,42 @@
+package httpapi
+
+import (
+	"errors"
+
+	"github.com/gofiber/fiber/v3"
+)
+
+const immutableCacheControl = "public, max-age=31536000, immutable"
+
+var errPackFileNotFound = fiber.NewError(fiber.StatusNotFound, "the path is not in the published pack")
+
+func (h *handlers) GetPackManifest(c fiber.Ctx) error {
+	h.Packs.Refresh(c.Context())
+	pack, err := h.Packs.Current()
+	if err != nil {
+		return err
+	}
+	c.Set(fiber.HeaderCacheControl, "no-cache")
+	return c.JSON(pack.Manifest)
+}
+
+func (h *handlers) getPackFile(c fiber.Ctx) error {
+	filePath, isPublished := h.Packs.FindFile(c.Context(), c.Params("*"))
+	if !isPublished {
+		return errPackFileNotFound
+	}
+	err := c.SendFile(filePath, fiber.SendFile{ByteRange: true})
+	if refusal, isRefusal := errors.AsType[*fiber.Error](err); isRefusal && refusal.Code == fiber.StatusNotFound {
+		// Fiber's message contains filePath.
+		h.Logger.Warn("pack file is missing", "filePath", filePath)
+		return errPackFileNotFound
+	}
+	if err != nil {
+		return err
+	}
+	if status := c.Response().StatusCode(); status >= fiber.StatusBadRequest {
+		return fiber.NewError(status)
+	}
+	c.Set(fiber.HeaderCacheControl, immutableCacheControl)
+	return nil
+}

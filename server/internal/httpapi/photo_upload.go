@@ -1,0 +1,84 @@
+package httpapi
+
+import (
+	"bytes"
+	"errors"
+	"image"
+	"io"
+	"mime/multipart"
+	"net/http"
+	"slices"
+
+	"github.com/disintegration/imaging"
+	"github.com/gofiber/fiber/v3"
+	"github.com/valyala/fasthttp"
+	_ "golang.org/x/image/webp" // Registers the WebP decoder; imaging registers JPEG and PNG.
+)
+
+const (
+	photosFieldName = "photos"
+	maxPhotoCount   = 5
+	maxUploadBytes  = 10 << 20
+	maxPhotoPixels  = 16_000_000
+	// maxDecodedSide bounds the memory that a photo holds while the next one is decoded.
+	maxDecodedSide = 1600
+)
+
+var (
+	photoContentTypes = []string{"image/jpeg", "image/png", "image/webp"}
+	errUploadTooLarge = newRefusal(fiber.StatusRequestEntityTooLarge, "the request body exceeds %d MiB", maxUploadBytes>>20)
+)
+
+func readPhotoFiles(c fiber.Ctx) ([]*multipart.FileHeader, error) {
+	if c.Request().Header.ContentLength() > maxUploadBytes {
+		return nil, errUploadTooLarge
+	}
+	// MultipartForm writes a streamed body to temporary files, but keeps a buffered one in memory.
+	c.BodyRaw()
+	form, err := c.MultipartForm()
+	if errors.Is(err, fasthttp.ErrBodyTooLarge) {
+		return nil, errUploadTooLarge
+	}
+	if err != nil {
+		return nil, newRefusal(fiber.StatusBadRequest, "the request body must be complete multipart/form-data")
+	}
+	files := form.File[photosFieldName]
+	if len(files) < 1 || len(files) > maxPhotoCount {
+		return nil, newRefusal(fiber.StatusBadRequest, "%s must have 1 to %d files, not %d", photosFieldName, maxPhotoCount, len(files))
+	}
+	return files, nil
+}
+
+// decodePhoto returns the upright image in file. It ignores the declared type and the file name,
+// because phones mislabel photos.
+func decodePhoto(file *multipart.FileHeader, photoNumber int) (image.Image, error) {
+	data, err := readFile(file)
+	if err != nil {
+		return nil, err
+	}
+	if !slices.Contains(photoContentTypes, http.DetectContentType(data)) {
+		return nil, newRefusal(fiber.StatusUnsupportedMediaType, "photo %d is not a JPEG, PNG or WebP image", photoNumber)
+	}
+	header, _, err := image.DecodeConfig(bytes.NewReader(data))
+	if err != nil || header.Width == 0 || header.Height == 0 {
+		return nil, newRefusal(fiber.StatusBadRequest, "photo %d has a corrupt header", photoNumber)
+	}
+	if int64(header.Width)*int64(header.Height) > maxPhotoPixels {
+		return nil, newRefusal(fiber.StatusRequestEntityTooLarge, "photo %d has %d × %d pixels; the limit is %d megapixels",
+			photoNumber, header.Width, header.Height, maxPhotoPixels/1_000_000)
+	}
+	photo, err := imaging.Decode(bytes.NewReader(data), imaging.AutoOrientation(true))
+	if err != nil {
+		return nil, newRefusal(fiber.StatusBadRequest, "photo %d is corrupt or truncated", photoNumber)
+	}
+	return imaging.Fit(photo, maxDecodedSide, maxDecodedSide, imaging.Box), nil
+}
+
+func readFile(file *multipart.FileHeader) ([]byte, error) {
+	reader, err := file.Open()
+	if err != nil {
+		return nil, err
+	}
+	defer reader.Close()
+	return io.ReadAll(reader)
+}

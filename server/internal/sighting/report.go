@@ -1,0 +1,112 @@
+package sighting
+
+import (
+	"crypto/sha256"
+	"errors"
+	"fmt"
+	"strings"
+	"time"
+	"unicode"
+	"unicode/utf8"
+
+	"github.com/paulmach/orb"
+
+	"veldmark/server/internal/catalog"
+	"veldmark/server/internal/tabular"
+	"veldmark/server/internal/taxonomy"
+)
+
+// Limits on one report.
+const (
+	MaxIDBytes         = 64
+	MaxPlaceNameLength = 120
+)
+
+// maxClockSkew allows for a reporter's clock that is ahead of this host's.
+const maxClockSkew = time.Minute
+
+// Report is a sighting as the operator wrote it. ID and PlaceName may be empty.
+type Report struct {
+	ID         string
+	Species    string
+	Lat        string
+	Lon        string
+	PlaceName  string
+	ReportedAt string
+}
+
+// parseReport returns the sighting, or every cause for refusing report.
+func parseReport(report Report, pack *catalog.Pack, now time.Time) (Sighting, error) {
+	speciesID, speciesErr := resolveSpeciesID(report.Species, pack.Species)
+	position, positionErr := parsePosition(report, pack.Bounds)
+	reportedAt, timeErr := parseReportedAt(report.ReportedAt, now)
+	placeName, placeNameErr := parsePlaceName(report.PlaceName)
+	if err := errors.Join(speciesErr, positionErr, timeErr, placeNameErr, tabular.ValidateID(report.ID, MaxIDBytes)); err != nil {
+		return Sighting{}, err
+	}
+	sighting := Sighting{
+		ID: report.ID, SpeciesID: speciesID, Lat: position.Lat(), Lon: position.Lon(),
+		PlaceName: placeName, ReportedAt: reportedAt,
+	}
+	if sighting.PlaceName == "" {
+		sighting.PlaceName = pack.Gazetteer.DescribePosition(position)
+	}
+	if sighting.ID == "" {
+		sighting.ID = deriveID(sighting)
+	}
+	return sighting, nil
+}
+
+func resolveSpeciesID(name string, index *taxonomy.Index) (string, error) {
+	var candidateIDs []string
+	for _, candidate := range index.FindCandidates(name) {
+		candidateIDs = append(candidateIDs, candidate.ID)
+	}
+	switch len(candidateIDs) {
+	case 0:
+		return "", fmt.Errorf("unknown species %s", tabular.QuoteValue(name))
+	case 1:
+		return candidateIDs[0], nil
+	default:
+		return "", fmt.Errorf("species %s is ambiguous; write %s", tabular.QuoteValue(name), strings.Join(candidateIDs, " or "))
+	}
+}
+
+func parsePosition(report Report, bounds orb.Bound) (orb.Point, error) {
+	position, err := tabular.ParsePosition(report.Lat, report.Lon)
+	if err == nil && !bounds.Contains(position) {
+		err = fmt.Errorf("position %g, %g is outside the map (latitude %.2f to %.2f, longitude %.2f to %.2f)",
+			position.Lat(), position.Lon(), bounds.Bottom(), bounds.Top(), bounds.Left(), bounds.Right())
+	}
+	return position, err
+}
+
+func parseReportedAt(text string, now time.Time) (time.Time, error) {
+	reportedAt, err := tabular.ParseTime(text, ParkTime)
+	if err != nil {
+		return time.Time{}, err
+	}
+	if reportedAt.After(now.Add(maxClockSkew)) {
+		return time.Time{}, fmt.Errorf("time %s is in the future; it is %s in the park",
+			tabular.QuoteValue(text), now.In(ParkTime).Format(time.DateTime))
+	}
+	return reportedAt.UTC().Truncate(time.Second), nil
+}
+
+func parsePlaceName(text string) (string, error) {
+	placeName := strings.Join(strings.Fields(text), " ")
+	switch {
+	case utf8.RuneCountInString(placeName) > MaxPlaceNameLength:
+		return "", fmt.Errorf("place name %s is longer than %d characters", tabular.QuoteValue(text), MaxPlaceNameLength)
+	case strings.ContainsFunc(placeName, unicode.IsControl):
+		return "", fmt.Errorf("place name %s contains a control character", tabular.QuoteValue(text))
+	default:
+		return placeName, nil
+	}
+}
+
+// deriveID gives equal reports equal ids, so that importing a file twice adds nothing.
+func deriveID(sighting Sighting) string {
+	digest := sha256.Sum256(fmt.Appendln(nil, sighting.SpeciesID, sighting.Lat, sighting.Lon, sighting.ReportedAt.Unix()))
+	return fmt.Sprintf("s%x", digest[:6])
+}
