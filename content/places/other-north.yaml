@@ -5,26 +5,17 @@
   lat: -24.06154
   lon: 31.68922
 
-- id: masorini
-  name: Masorini
-  type: other
-  label: Archaeological site
-  lat: -23.92162
-  lon: 31.26711
-
-- id: anna-ledeboer-grave
-  name: Anna Ledeboer's Grave
-  type: other
-  label: Memorial
-  lat: -23.83436
-  lon: 31.63333
-
 - id: letaba-high-water-bridge
   name: Letaba High-water Bridge
   type: other
   label: Bridge
   lat: -23.81225
   lon: 31.58230
+  nameMeaning:
+    text: >-
+      “Sand river”, from lehlaba.
+    language: Sotho
+    source: https://www.everand.com/article/578385298/History-Knp-History-Of-Camps
 
 - id: letaba-low-water-bridge
   name: Letaba Low-water Bridge
@@ -32,6 +23,11 @@
   label: Bridge
   lat: -23.75926
   lon: 31.37118
+  nameMeaning:
+    text: >-
+      “Sand river”, from lehlaba.
+    language: Sotho
+    source: https://www.everand.com/article/578385298/History-Knp-History-Of-Camps
 
 - id: tsendze-crossing
   name: Tsendze Crossing
@@ -39,6 +35,10 @@
   label: River crossing
   lat: -23.61650
   lon: 31.44983
+  nameMeaning:
+    text: After the Tsendze River, whose name is given as “the one with many bends”.
+    language: Tsonga
+    source: http://www.thekruger.com/mopani/tshongololos142.htm
 
 - id: tropic-of-capricorn
   name: Tropic of Capricorn
@@ -50,7 +50,7 @@
 - id: dipeni
   name: Dipeni
   type: other
-  label: Historical site
+  label: Historical marker
   lat: -23.21402
   lon: 31.54416
   otherNames: [Dipene]
@@ -61,6 +61,12 @@
   label: River crossing
   lat: -23.10723
   lon: 31.43760
+  nameMeaning:
+    text: >-
+      After the river. The name is said to join Shing-xa-goli, probably a local headman, with
+      njwetse, the sound of iron scraping on iron.
+    language: Tsonga
+    source: https://af.wikipedia.org/wiki/Shingwedzi
 
 - id: shingwedzi-high-water-bridge
   name: Shingwedzi High-water Bridge
@@ -68,6 +74,12 @@
   label: Bridge
   lat: -23.09350
   lon: 31.41870
+  nameMeaning:
+    text: >-
+      After the river. The name is said to join Shing-xa-goli, probably a local headman, with
+      njwetse, the sound of iron scraping on iron.
+    language: Tsonga
+    source: https://af.wikipedia.org/wiki/Shingwedzi
 
 - id: nkulumbeni-crossing
   name: Nkulumbeni Crossing
@@ -76,29 +88,6 @@
   lat: -23.01177
   lon: 31.37122
 
-- id: baobab-hill
-  name: Baobab Hill
-  type: other
-  label: Historical site
-  lat: -22.49351
-  lon: 31.20359
-
-- id: thulamela
-  name: Thulamela
-  type: other
-  label: Archaeological site
-  lat: -22.43247
-  lon: 31.19486
-  accessNote: The hilltop can be visited only on a guided tour, booked in advance.
-
-- id: crooks-corner
-  name: Crooks' Corner
-  type: other
-  label: Historical site
-  lat: -22.42607
-  lon: 31.30747
-  otherNames: [Crook's Corner]
-
 - id: luvuvhu-bridge
   name: Luvuvhu Bridge
   type: other
@@ -106,3 +95,9 @@
   lat: -22.42261
   lon: 31.21917
   otherNames: [Pafuri Bridge, Levubu]
+  nameMeaning:
+    text: >-
+      Disputed. The river is named either for the muvuvhu, a bushwillow of its banks, or for its
+      hippos.
+    language: Venda
+    source: https://umgeniestuary.blogspot.com/2011/10/tales-from-great-north-some-stories.html

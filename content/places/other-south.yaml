@@ -4,6 +4,12 @@
   label: Bridge
   lat: -25.46051
   lon: 31.53486
+  nameMeaning:
+    text: >-
+      Disputed. One account traces it to the Malalane regiment of King Mswati II, which guarded the
+      Crocodile River crossing; another to emlalani, “place of the lala palms”.
+    language: Swati
+    source: http://www.sanparks.org/forums/viewtopic.php?p=506939
 
 - id: lwakahle-crossing
   name: Lwakahle Crossing
@@ -29,18 +35,29 @@
 - id: fihlamanzi
   name: Fihlamanzi
   type: other
-  label: Memorial
+  label: Historical marker
   lat: -25.33559
   lon: 31.58085
   otherNames: [Glen Leary]
 
+- id: vurhami-bridge
+  name: Vurhami Bridge
+  type: other
+  label: Bridge
+  lat: -25.33458
+  lon: 31.87978
+
 - id: mitomeni-dam
   name: Mitomeni Dam
   type: other
-  label: Historical site
+  label: Historical marker
   lat: -25.25059
   lon: 31.46658
-  otherNames: [Ntomeni Dam]
+  nameMeaning:
+    text: >-
+      “Place of the jackalberry trees”, after the Mitomeni stream.
+    language: Tsonga
+    source: http://pathfinda.com/en/routes/national-parks/kruger-national-park-top-10-drives/drive-6
 
 - id: biyamiti-bridge
   name: Biyamiti Bridge
@@ -48,6 +65,12 @@
   label: Bridge
   lat: -25.22482
   lon: 31.57767
+  nameMeaning:
+    text: >-
+      After the Biyamiti River. One reading is “a fence of sharpened wooden stakes”, but the
+      translation is uncertain.
+    language: Tsonga
+    source: https://bushsnob.com/tag/biyamiti-bush-camp
 
 - id: lower-sabie-causeway
   name: Lower Sabie Causeway
@@ -55,6 +78,19 @@
   label: Bridge
   lat: -25.12120
   lon: 31.92469
+  nameMeaning:
+    text: >-
+      After the Sabie River. Its name is usually traced to sabisa, “frightening”, for the slippery
+      rocks and crocodiles that made it dangerous to ford.
+    language: Swati
+    source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
+
+- id: lubyelubye-bridge
+  name: Lubyelubye Bridge
+  type: other
+  label: Bridge
+  lat: -25.10097
+  lon: 31.88516
 
 - id: mtshawu-crossing
   name: Mtshawu Crossing
@@ -63,19 +99,18 @@
   lat: -25.02915
   lon: 31.30345
 
-- id: albasini-ruins
-  name: Albasini Ruins
-  type: other
-  label: Ruins
-  lat: -25.02124
-  lon: 31.24012
-
 - id: sabie-low-water-bridge
   name: Sabie Low-water Bridge
   type: other
   label: Bridge
   lat: -24.99079
   lon: 31.60173
+  nameMeaning:
+    text: >-
+      After the Sabie River. Its name is usually traced to sabisa, “frightening”, for the slippery
+      rocks and crocodiles that made it dangerous to ford.
+    language: Swati
+    source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
 
 - id: skukuza-golf-course
   name: Skukuza Golf Course
@@ -98,6 +133,12 @@
   lat: -24.95575
   lon: 31.71733
   otherNames: [H12 Bridge]
+  nameMeaning:
+    text: >-
+      After the Sabie River. Its name is usually traced to sabisa, “frightening”, for the slippery
+      rocks and crocodiles that made it dangerous to ford.
+    language: Swati
+    source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
 
 - id: mutlumuvi-bridge
   name: Mutlumuvi Bridge
@@ -113,19 +154,16 @@
   lat: -24.90315
   lon: 31.75149
 
-- id: kruger-tablets
-  name: Kruger Tablets
-  type: other
-  label: Memorial
-  lat: -24.87198
-  lon: 31.77469
-
 - id: nwaswitsontso-bridge
   name: N'waswitsontso Bridge
   type: other
   label: Bridge
   lat: -24.79431
   lon: 31.86434
+  nameMeaning:
+    text: Said to describe a river that flows beneath its sand.
+    language: Tsonga
+    source: https://www.thekruger.com/directoryolifants.htm
 
 - id: ripape-crossing
   name: Ripape Crossing
@@ -147,13 +185,10 @@
   label: Bridge
   lat: -24.48020
   lon: 31.78026
-
-- id: rabelais-hut
-  name: Rabelais Hut
-  type: other
-  label: Historical site
-  lat: -24.46843
-  lon: 31.46846
+  nameMeaning:
+    text: After the Sweni River, whose name is said to mean “to shut the eyes tight”.
+    language: Tsonga
+    source: http://www.thekruger.com/satara/satara3.htm
 
 - id: nwanetsi-bridge
   name: N'wanetsi Bridge
@@ -161,3 +196,9 @@
   label: Bridge
   lat: -24.41976
   lon: 31.78361
+  nameMeaning:
+    text: >-
+      After the N'wanetsi River. The meaning is uncertain, but it is often linked to
+      n'wetsi-n'wetsi, “shimmering”.
+    language: Tsonga
+    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/

@@ -5,6 +5,16 @@
   lat: -25.28682
   lon: 31.53200
   facilities: [shop, food, toilets, braai]
+  nameMeaning:
+    text: >-
+      “Unsaddle”, and so a place to rest on a journey.
+    language: Afrikaans
+    source: https://africansky.com/african-travel/south-africa/destinations/national-parks/kruger-park/kruger-national-private-picnic-spots
+  history:
+    text: >-
+      Transport riders camped here on their way to Delagoa Bay. A strip of sweet grazing drew
+      antelope all year, so there was always meat for the pot.
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_South_West-travel/explore-kruger-park-malelane-skukuza.html
 
 - id: pretoriuskop-day-visitors
   name: Pretoriuskop Day Visitors' Area
@@ -21,6 +31,11 @@
   lat: -25.03545
   lon: 31.93497
   facilities: [toilets, braai]
+  nameMeaning:
+    text: >-
+      “Stream that flows all year”, after the watercourse that winds round Muntshe hill.
+    language: Swati
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_South_East-travel/explore-kruger-park-lower-sabie-to-tshokwane.html
 
 - id: nkuhlu
   name: Nkuhlu
@@ -29,6 +44,10 @@
   lat: -24.99692
   lon: 31.76912
   facilities: [shop, food, toilets, braai]
+  nameMeaning:
+    text: The Natal mahogany, the tree that shades the picnic site.
+    language: Tsonga
+    source: https://getaway.co.za/travel-ideas/five-of-kruger-national-parks-best-picnic-sites/embed
 
 - id: skukuza-day-visitors
   name: Skukuza Day Visitors' Area
@@ -45,6 +64,12 @@
   lat: -24.78573
   lon: 31.85917
   facilities: [shop, food, toilets, braai]
+  nameMeaning:
+    text: >-
+      After Tshokwane, an old man with a great store of local history, who lived here until his
+      death in about 1915.
+    language: Tsonga
+    source: http://southafrica.co.za/kruger-park-picnic-heritage-sites.html
 
 - id: nhlanguleni
   name: Nhlanguleni
@@ -53,6 +78,11 @@
   lat: -24.71011
   lon: 31.65653
   facilities: [toilets, braai]
+  nameMeaning:
+    text: >-
+      “Place of the magic guarri”, a common evergreen shrub. The word is also spelt Mhlanguleni.
+    language: Tsonga
+    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: muzandzeni
   name: Muzandzeni
@@ -70,6 +100,12 @@
   lon: 31.97609
   otherNames: [Nwanetsi, Nwanedzi]
   facilities: [toilets, braai]
+  nameMeaning:
+    text: >-
+      After the N'wanetsi River. The meaning is uncertain, but it is often linked to
+      n'wetsi-n'wetsi, “shimmering”.
+    language: Tsonga
+    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: timbavati-picnic-site
   name: Timbavati Picnic Site
@@ -78,6 +114,10 @@
   lat: -24.26057
   lon: 31.64535
   facilities: [toilets, braai]
+  nameMeaning:
+    text: After the Timbavati River, whose name is usually explained as “brackish water”.
+    language: Tsonga
+    source: http://pathfinda.com/fr/itineraires/parcs-nationaux/parc-national-kruger-top-10-itineraires/drive-1
 
 - id: masorini-picnic-site
   name: Masorini Picnic Site
@@ -94,6 +134,12 @@
   lat: -23.69071
   lon: 31.62126
   facilities: [toilets, braai]
+  nameMeaning:
+    text: >-
+      The sister of one's father or of a chief. The picnic site takes the name from the Makhadzi
+      stream.
+    language: Venda
+    source: http://www.thekruger.com/letaba/letaba1.htm
 
 - id: mooiplaas-picnic-site
   name: Mooiplaas Picnic Site
@@ -102,6 +148,11 @@
   lat: -23.55588
   lon: 31.44098
   facilities: [toilets, braai]
+  nameMeaning:
+    text: >-
+      “Pretty farm”.
+    language: Afrikaans
+    source: https://richtumb.de/tag/kruger-national-park?page=y8i8
 
 - id: babalala
   name: Babalala
@@ -110,6 +161,10 @@
   lat: -22.90497
   lon: 31.25168
   facilities: [toilets, braai]
+  nameMeaning:
+    text: The name of someone who once lived in this area.
+    language: Tsonga
+    source: http://www.sanparks.org/parks/kruger/elephants/tuskers/unsure_deceased.php
 
 - id: punda-maria-day-visitors
   name: Punda Maria Day Visitors' Area
@@ -126,3 +181,7 @@
   lat: -22.42276
   lon: 31.24739
   facilities: [toilets, braai]
+  nameMeaning:
+    text: An altered form of the name of a chief who lived in this district.
+    language: Venda
+    source: https://www.archaetnos.co.za/the-archaetnos-passion-2/

@@ -50,6 +50,10 @@
   label: Lookout
   lat: -23.58330
   lon: 31.44453
+  nameMeaning:
+    text: After the Tsendze River, whose name is given as “the one with many bends”.
+    language: Tsonga
+    source: http://www.thekruger.com/mopani/tshongololos142.htm
 
 - id: shipandani-hide
   name: Shipandani Hide
@@ -95,6 +99,10 @@
   lat: -23.17427
   lon: 31.30617
   otherNames: [Ribyenera-ra-Gudzani]
+  nameMeaning:
+    text: For the great slab of red sandstone that the Shingwedzi River has laid bare.
+    language: English
+    source: https://www.geocaching.com/geocache/GC2ZGG8
 
 - id: kanniedood-lookout
   name: Kanniedood Lookout
@@ -119,6 +127,11 @@
   lat: -22.77154
   lon: 31.16368
   otherNames: [Dzundwini]
+  nameMeaning:
+    text: >-
+      “At the chief's field”: land that belonged to a chief and was tilled for him by his people.
+    language: Tsonga
+    source: https://krugerhistory.com/category/camps/punda-maria/
 
 - id: thulamila-lookout
   name: Thulamila Lookout

@@ -44,6 +44,10 @@
   lat: -25.06730
   lon: 31.55166
   otherNames: [Granokop]
+  nameMeaning:
+    text: The jigger, a tiny flea that burrows into the skin of the feet.
+    language: Tsonga
+    source: http://anyflip.com/mand/ihlg/basic/51-99
 
 - id: lake-panic
   name: Lake Panic Hide
@@ -51,6 +55,12 @@
   label: Hide
   lat: -24.98132
   lon: 31.56609
+  nameMeaning:
+    text: >-
+      Soon after the dam was finished, in about 1975, a cloudburst raised fears that the wall would
+      burst.
+    language: English
+    source: http://www.thekruger.com/skukuza/skukuza3.htm
 
 - id: nkumbe-lookout
   name: Nkumbe Lookout
@@ -66,6 +76,12 @@
   lat: -24.85000
   lon: 31.89455
   otherNames: [N'wamuriva]
+  nameMeaning:
+    text: >-
+      N'wamuriwa, the big hill east of Tshokwane, carries the name of someone who lived here long
+      ago.
+    language: Tsonga
+    source: https://www.krugerpark.co.za/kruger-park-news-know-your-park-whats-in-a-name-25487.html
 
 - id: orpen-dam-lookout
   name: Orpen Dam Lookout
@@ -73,6 +89,10 @@
   label: Lookout
   lat: -24.79184
   lon: 31.89793
+  nameMeaning:
+    text: After the Orpens, the couple who gave seven farms to the park.
+    language: English
+    source: http://pathfinda.com/en/kruger-national-park/central-region/attractions/orpen-dam
 
 - id: talamati-hide
   name: Talamati Hide
@@ -88,6 +108,10 @@
   label: Hide
   lat: -24.47360
   lon: 31.97311
+  nameMeaning:
+    text: After the Sweni River, whose name is said to mean “to shut the eyes tight”.
+    language: Tsonga
+    source: http://www.thekruger.com/satara/satara3.htm
 
 - id: tamboti-hide
   name: Tamboti Hide
@@ -103,6 +127,11 @@
   label: Lookout
   lat: -24.40686
   lon: 31.57248
+  nameMeaning:
+    text: >-
+      “Baboon cliff”.
+    language: Afrikaans
+    source: https://pathfinda.com/af/roetes/nasionale-parke/nasionale-krugerwildtuin-teerpaaie/h7
 
 - id: timbavati-river-lookout
   name: Timbavati River Lookout
@@ -110,6 +139,10 @@
   label: Lookout
   lat: -24.40606
   lon: 31.52370
+  nameMeaning:
+    text: After the Timbavati River, whose name is usually explained as “brackish water”.
+    language: Tsonga
+    source: http://pathfinda.com/fr/itineraires/parcs-nationaux/parc-national-kruger-top-10-itineraires/drive-1
 
 - id: ratel-pan-hide
   name: Ratel Pan Hide
@@ -118,3 +151,8 @@
   lat: -24.24206
   lon: 31.64276
   otherNames: [Ratelpan]
+  nameMeaning:
+    text: >-
+      “Honey badger pan”, named by Jim Meiring, who drilled many of the park's boreholes.
+    language: Afrikaans
+    source: http://www.thekruger.com/olifants/olifants4.htm

@@ -113,6 +113,6 @@
 - id: ngotso-weir
   name: Ngotso Weir
   type: waterhole
-  label: Weir
+  label: Former weir
   lat: -24.10367
   lon: 31.72110

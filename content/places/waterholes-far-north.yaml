@@ -4,6 +4,11 @@
   label: Waterhole, may be dry
   lat: -23.28081
   lon: 31.38791
+  nameMeaning:
+    text: >-
+      After the Dzombo stream, from dzombolo: to wait for something that takes its time.
+    language: Tsonga
+    source: https://www.nhongosafaris.com/post/the-big-tuskers-of-the-kruger-national-park
 
 - id: rooibosrand-dam
   name: Rooibosrand Dam
@@ -37,6 +42,12 @@
   lat: -23.14282
   lon: 31.36442
   otherNames: [Joao]
+  nameMeaning:
+    text: >-
+      “John”. Dr Tol Pienaar named it in 1961 for a Shingwedzi mechanic who helped him survey the
+      river's fish.
+    language: Portuguese
+    source: https://www.nhongosafaris.com/post/the-big-tuskers-of-the-kruger-national-park
 
 - id: mashagadzi-waterhole
   name: Mashagadzi Waterhole
@@ -114,6 +125,11 @@
   label: Waterhole
   lat: -22.63602
   lon: 31.16089
+  nameMeaning:
+    text: >-
+      “Klopper's spring”, after the ivory hunter Dirk Klopper, who often camped here.
+    language: Afrikaans
+    source: https://krugerpark.co.za/Self_Drive_in_the_Far_North-travel/explore-kruger-park-klopperfonteinparfuri.html
 
 - id: klopperfontein-dam
   name: Klopperfontein Dam
@@ -121,6 +137,16 @@
   label: Dam
   lat: -22.62851
   lon: 31.17218
+  nameMeaning:
+    text: >-
+      “Klopper's spring”, after the ivory hunter Dirk Klopper, who often camped here.
+    language: Afrikaans
+    source: https://krugerpark.co.za/Self_Drive_in_the_Far_North-travel/explore-kruger-park-klopperfonteinparfuri.html
+  history:
+    text: >-
+      The drift over the stream here was built by the ivory hunter Cecil Barnard, known as Bvekenya,
+      “the swaggerer”. In his poaching days he hid out on an island in the Limpopo.
+    source: https://krugerpark.co.za/Self_Drive_in_the_Far_North-travel/explore-kruger-park-klopperfonteinparfuri.html
 
 - id: kremetart-waterhole
   name: Kremetart Waterhole

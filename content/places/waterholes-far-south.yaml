@@ -6,6 +6,11 @@
   lon: 31.45126
   otherNames: [Berg-en-Dal Dam]
   accessNote: Seen from inside Berg-en-Dal camp.
+  nameMeaning:
+    text: >-
+      “Place of the Zulas”, after the Matjulu stream, which runs into the Crocodile River.
+    language: Sotho
+    source: http://anyflip.com/mand/ihlg/basic/51-99
 
 - id: matjulu-waterhole
   name: Matjulu Waterhole
@@ -13,6 +18,11 @@
   label: Waterhole
   lat: -25.40278
   lon: 31.43657
+  nameMeaning:
+    text: >-
+      “Place of the Zulas”, after the Matjulu stream, which runs into the Crocodile River.
+    language: Sotho
+    source: http://anyflip.com/mand/ihlg/basic/51-99
 
 - id: james-waterhole
   name: James Waterhole
@@ -34,6 +44,11 @@
   label: Dam
   lat: -25.33318
   lon: 31.87830
+  nameMeaning:
+    text: >-
+      “Where the young women bathe”.
+    language: Swati
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_South_East-travel/explore-kruger-park-crocodile-bridge-lower-sabie.html
 
 - id: renosterpan
   name: Renosterpan
@@ -48,6 +63,12 @@
   label: Weir
   lat: -25.27936
   lon: 31.62247
+  nameMeaning:
+    text: >-
+      After the Biyamiti River. One reading is “a fence of sharpened wooden stakes”, but the
+      translation is uncertain.
+    language: Tsonga
+    source: https://bushsnob.com/tag/biyamiti-bush-camp
 
 - id: gomondwane-waterhole
   name: Gomondwane Waterhole
@@ -55,6 +76,12 @@
   label: Waterhole
   lat: -25.25485
   lon: 31.84600
+  history:
+    text: >-
+      In 1725 François de Cuiper led a Dutch East India Company party inland from Delagoa Bay to
+      look for gold. They are thought to be the first Europeans to come this way. The people living
+      at Gomondwane attacked them, and they retreated to the coast.
+    source: https://www.bushveldterrace.co.za/humans-in-the-kruger-national-park-part-1/
 
 - id: voortrekker-waterhole
   name: Voortrekker Waterhole
@@ -84,6 +111,10 @@
   lat: -25.21419
   lon: 31.92425
   otherNames: [Duke's Waterhole]
+  nameMeaning:
+    text: After Thomas Duke, one of the reserve's early rangers.
+    language: English
+    source: https://southafrica.co.za/kruger-national-park-heritage-site-shops-windmills.html
 
 - id: muhlambamadvube-waterhole
   name: Muhlambamadvube Waterhole
@@ -113,3 +144,9 @@
   lat: -25.14451
   lon: 31.32444
   otherNames: [Xitlhave]
+  nameMeaning:
+    text: >-
+      After Sergeant Jafuta Shitlhave, remembered as the first ranger whom Stevenson-Hamilton
+      appointed.
+    language: Tsonga
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_South_West-travel/explore-kruger-park-numbi-gate-skukuza.html

@@ -60,6 +60,10 @@
   label: Dam
   lat: -23.83712
   lon: 31.63766
+  nameMeaning:
+    text: After Charles Engelhard, the American who chaired the Rand Mines group.
+    language: English
+    source: https://www.krugerpark.co.za/Self_Drive_around_Mopaniveld-travel/explore-kruger-park-engelhard-dam.html
 
 - id: nandzana-waterhole
   name: Nandzana Waterhole
@@ -71,7 +75,7 @@
 - id: mingerhout-dam
   name: Mingerhout Dam
   type: waterhole
-  label: Dam
+  label: Former dam
   lat: -23.76072
   lon: 31.49905
 

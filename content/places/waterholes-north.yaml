@@ -11,6 +11,11 @@
   label: Waterhole
   lat: -23.54102
   lon: 31.44415
+  nameMeaning:
+    text: >-
+      “Pretty farm”.
+    language: Afrikaans
+    source: https://richtumb.de/tag/kruger-national-park?page=y8i8
 
 - id: pioneer-dam
   name: Pioneer Dam
@@ -34,6 +39,11 @@
   label: Waterhole
   lat: -23.49808
   lon: 31.40023
+  nameMeaning:
+    text: >-
+      “Bowker's hill”, after Miles Bowker's hunting party of 1888.
+    language: Afrikaans
+    source: https://www.everand.com/article/578385298/History-Knp-History-Of-Camps
 
 - id: frazersrus-waterhole
   name: Frazersrus Waterhole
@@ -55,6 +65,10 @@
   label: Waterhole
   lat: -23.45168
   lon: 31.34761
+  nameMeaning:
+    text: After Sharpe's grysbok, a small, shy antelope that lives in this veld.
+    language: Afrikaans
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_The_North-travel/explore-kruger-park-mopani-shingwedzi.html
 
 - id: ntomeni-pan
   name: Ntomeni Pan
@@ -85,6 +99,18 @@
   lat: -23.40415
   lon: 31.33285
 
+- id: uitspan-waterhole
+  name: Uitspan Waterhole
+  type: waterhole
+  label: Waterhole, may be dry
+  lat: -23.39850
+  lon: 31.27874
+  nameMeaning:
+    text: >-
+      “Outspan”: a halt where transport riders unyoked their animals and rested.
+    language: Afrikaans
+    source: https://www.yumpu.com/en/document/view/60100800/pocket-guide-knp-final/93
+
 - id: nwambu-waterhole
   name: N'wambu Waterhole
   type: waterhole
@@ -105,6 +131,11 @@
   label: Pan
   lat: -23.32901
   lon: 31.32891
+  nameMeaning:
+    text: >-
+      “Elephant's bath”.
+    language: Afrikaans
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_The_North-travel/explore-kruger-park-mopani-shingwedzi.html
 
 - id: voetpad-waterhole
   name: Voetpad Waterhole
@@ -112,3 +143,8 @@
   label: Waterhole
   lat: -23.30377
   lon: 31.52630
+  nameMeaning:
+    text: >-
+      “Footpath”, after an old path that led over the Mozambican border here.
+    language: Afrikaans
+    source: https://www.yumpu.com/en/document/view/60100800/pocket-guide-knp-final/93

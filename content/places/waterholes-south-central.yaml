@@ -4,6 +4,10 @@
   label: Dam
   lat: -24.79140
   lon: 31.89971
+  nameMeaning:
+    text: After the Orpens, the couple who gave seven farms to the park.
+    language: English
+    source: http://pathfinda.com/en/kruger-national-park/central-region/attractions/orpen-dam
 
 - id: vutomi
   name: Vutomi
@@ -74,6 +78,11 @@
   label: Waterhole, may be dry
   lat: -24.55900
   lon: 31.64207
+  nameMeaning:
+    text: >-
+      “At the leadwood tree”.
+    language: Tsonga
+    source: https://www.krugerpark.co.za/Self_Drive_around_Mopaniveld-travel/explore-kruger-park-engelhard-dam.html
 
 - id: nkaya-pan
   name: Nkaya Pan
@@ -96,6 +105,11 @@
   label: Waterhole
   lat: -24.50355
   lon: 31.70175
+  nameMeaning:
+    text: >-
+      “Well earned”, for the hard work of sinking the borehole in about 1975.
+    language: Afrikaans
+    source: http://www.thekruger.com/satara/satara3.htm
 
 - id: nwamatsatsa-waterhole
   name: N'wamatsatsa Waterhole

@@ -12,6 +12,11 @@
   lat: -25.11874
   lon: 31.49137
   otherNames: [Vervoer Dam]
+  nameMeaning:
+    text: >-
+      A translation of Vervoer Dam. The Department of Transport donated its construction in 1971.
+    language: Afrikaans
+    source: https://www.yumpu.com/en/document/view/60100800/pocket-guide-knp-final/93
 
 - id: sunset-dam
   name: Sunset Dam
@@ -41,6 +46,12 @@
   label: Waterhole
   lat: -25.05206
   lon: 31.57361
+  nameMeaning:
+    text: >-
+      After the early ranger De Laporte, who was based at Skukuza while the warden served in the
+      First World War.
+    language: English
+    source: https://southafrica.co.za/kruger-national-park-heritage-site-shops-windmills.html
 
 - id: nwaswitshaka-waterhole
   name: N'waswitshaka Waterhole
@@ -48,6 +59,11 @@
   label: Waterhole, may be dry
   lat: -25.03651
   lon: 31.51353
+  nameMeaning:
+    text: >-
+      “The happy one”. The river is said to be named after someone who was always smiling.
+    language: Tsonga
+    source: https://pinocchiopedia.com/wiki/N%27waswitshaka_River
 
 - id: mlondozi-dam
   name: Mlondozi Dam
@@ -56,6 +72,11 @@
   lat: -25.03521
   lon: 31.92856
   accessNote: Seen from Mlondozi Picnic Site.
+  nameMeaning:
+    text: >-
+      “Stream that flows all year”, after the watercourse that winds round Muntshe hill.
+    language: Swati
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_South_East-travel/explore-kruger-park-lower-sabie-to-tshokwane.html
 
 - id: nyamundwa-dam
   name: Nyamundwa Dam
@@ -91,6 +112,13 @@
   label: Pan
   lat: -24.89778
   lon: 31.74802
+
+- id: nwatindlopfu-waterhole
+  name: N'watindlopfu Waterhole
+  type: waterhole
+  label: Waterhole, may be dry
+  lat: -24.88631
+  lon: 31.75259
 
 - id: jones-se-dam
   name: Jones se Dam
