@@ -23,6 +23,10 @@
   lat: -24.00455
   lon: 31.73869
   facilities: [fuel, shop, food, toilets, braai, pool]
+  nameMeaning:
+    text: After the Olifants, or “elephants”, River, which runs 100 m below the camp.
+    language: Afrikaans
+    source: https://www.afrika.de/suedafrika/lodges-suedafrika/mpumalanga-und-limpopo-province/camp-olifants/
 
 - id: letaba
   name: Letaba
@@ -45,6 +49,11 @@
   lon: 31.26630
   facilities: [toilets, braai, pool]
   accessNote: Overnight guests only.
+  nameMeaning:
+    text: >-
+      “At the baobab”. Several grow along the road to the camp.
+    language: Tsonga
+    source: https://www.roxannereid.co.za/blog/shimuwini-bushveld-camp-kruger-national-park
 
 - id: boulders
   name: Boulders

@@ -20,6 +20,11 @@
   lon: 31.86890
   otherNames: [Hippo Pools]
   accessNote: Leave your vehicle only when a ranger is on duty to escort you.
+  history:
+    text: >-
+      A rock beside the river here carries old paintings. The great flood of 2000 scoured most of
+      them away, leaving two antelope.
+    source: https://www.southafricalogue.com/great-african-outdoors/safari/kruger-get-out-point-hippo-pool.html
 
 - id: biyamiti-hide
   name: Biyamiti Hide
