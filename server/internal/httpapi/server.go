@@ -71,6 +71,7 @@ func NewServer(options Options) *Server {
 	app := fiber.New(fiber.Config{
 		ErrorHandler:   routes.handleError,
 		CaseSensitive:  true,
+		UnescapePath:   true,
 		ReadTimeout:    readTimeout,
 		WriteTimeout:   writeTimeout,
 		IdleTimeout:    idleTimeout,

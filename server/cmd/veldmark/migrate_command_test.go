@@ -1,0 +1,42 @@
+package main
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"veldmark/server/internal/database"
+	"veldmark/server/internal/database/databasetest"
+)
+
+func TestMigrateCreatesDatabaseOnlyOnRequest(t *testing.T) {
+	t.Parallel()
+	cli := newTestCLIForDatabase(t, databasetest.ReserveURL(t))
+
+	_, err := cli.run("migrate")
+	require.ErrorContains(t, err, "does not exist")
+
+	cli.mustRun("migrate", "--create-database")
+	assert.Empty(t, cli.listSpeciesIDs("sightings"))
+}
+
+func TestRepeatedMigrateKeepsRows(t *testing.T) {
+	t.Parallel()
+	cli := newTestCLI(t)
+	cli.mustRun("sightings", "import", cli.writeFile("today.csv", sightingsHeader, lionSightingRow))
+
+	cli.mustRun("migrate", "--create-database")
+
+	assert.Equal(t, []string{"lion"}, cli.listSpeciesIDs("sightings"))
+}
+
+func TestUnmigratedDatabaseErrorNamesMigrate(t *testing.T) {
+	t.Parallel()
+	databaseURL := databasetest.ReserveURL(t)
+	require.NoError(t, database.CreateIfMissing(t.Context(), databaseURL))
+
+	_, err := newTestCLIForDatabase(t, databaseURL).run("sightings", "list")
+
+	assert.ErrorContains(t, err, "run veldmark migrate")
+}
