@@ -42,7 +42,8 @@
     Plucks small fruits and buds within dense foliage, along with some insects.
   behaviour: >-
     Shouts a piercing "Willie!", followed by a jumbled phrase and a plaintive fading note, and keeps
-    it up through the midday heat.
+    it up through the midday heat. Singing males sometimes climb to an exposed twig, which is the
+    best chance of a clear view.
   habitat: >-
     Evergreen thickets and riverine bush.
   conservation: >-
@@ -97,7 +98,8 @@
     Scratches and tosses dead leaves to uncover insects, snails and fallen seeds.
   behaviour: >-
     Parties of about half a dozen move through the gloom with a low, grumbling chatter, rarely
-    rising far above the ground.
+    rising far above the ground. They gather round a snake or mongoose and scold it until it moves
+    on.
   habitat: >-
     The floor of dense thickets and riverine forest.
   conservation: >-

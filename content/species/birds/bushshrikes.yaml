@@ -188,7 +188,7 @@
   fieldNotes: >-
     Patterned like a boubou, black with a white wing stripe, but intense scarlet from chin to tail.
     It is a rarity this far east, with only occasional reports from dry thickets, mainly in the far
-    north.
+    north. Young birds are grey-brown and finely barred, gaining the red in patches.
 
 - id: brubru
   commonName: Brubru
@@ -216,7 +216,7 @@
   fieldNotes: >-
     A small pied bird with a broad white eyebrow, a chequered back and a chestnut stripe along each
     flank. Chinspot Batis has a band across the breast. Resident throughout; trace the ringing call
-    to the top of the canopy.
+    to the top of the canopy. The female is browner above, with paler flanks.
 
 - id: black-crowned-tchagra
   commonName: Black-crowned Tchagra

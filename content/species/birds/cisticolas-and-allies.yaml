@@ -40,7 +40,8 @@
     Picks beetles, ants and caterpillars from deep within waterside growth.
   behaviour: >-
     Its piercing, swelling series of notes is astonishingly loud for its size. The nest is stitched
-    between broad living leaves.
+    between broad living leaves. The female often joins in with chattering notes while her mate
+    sings.
   habitat: >-
     Reeds, sedges and rank weeds along rivers.
   conservation: >-
@@ -67,7 +68,8 @@
     Finds small grasshoppers, bugs and spiders at the base of grass stems.
   behaviour: >-
     The male bounces through the air above his territory, uttering one zit at the top of each bound,
-    and sews living grass into a bottle-shaped nest.
+    and sews living grass into a bottle-shaped nest. A female that accepts it adds a lining of plant
+    down.
   habitat: >-
     Open, preferably damp grassland.
   conservation: >-
@@ -93,7 +95,7 @@
     Tackles grasshoppers, mantises and beetles with a bill unusually heavy for a warbler.
   behaviour: >-
     Breeding males circle a few metres up on jerky wings, making a frog-like croak, and are
-    noticeably larger than their mates.
+    noticeably larger than their mates. In winter they fall silent and stay hidden low in the grass.
   habitat: >-
     Tall, moist grassland with a sprinkling of bushes.
   conservation: >-
@@ -120,7 +122,7 @@
     Searches low tangles and fallen branches for termites and other small insects.
   behaviour: >-
     Repeats one thin, monotonous note from a treetop. Its alarm is a fast ticking, like a fingernail
-    run along a comb.
+    run along a comb. The nest is a ball of dry grass with a side entrance, set close to the ground.
   habitat: >-
     The grassy understorey of broad-leaved woodland.
   conservation: >-
@@ -146,7 +148,8 @@
     Gleans small insects from weeds, tall grass and low shrubs.
   behaviour: >-
     Family parties wave their long tails about and complain with a wheezy, insistent note. The nest
-    is finely woven from strips of green grass.
+    is finely woven from strips of green grass. Each female lays eggs with her own pattern of
+    blotches and scrawls.
   habitat: >-
     Rank growth along streams, road edges and clearings.
   conservation: >-
@@ -171,7 +174,8 @@
   feeding: >-
     Inspects leaves and blossoms for caterpillars and other small insects, seldom keeping still.
   behaviour: >-
-    Pairs duet, the male giving a dry, galloping chirrup while the female growls in reply.
+    Pairs duet, the male giving a dry, galloping chirrup while the female growls in reply. They
+    regularly attach themselves to mixed feeding flocks, moving with their tails half raised.
   habitat: >-
     Riverine bush, thorn thickets and well-planted camps.
   conservation: >-
@@ -198,6 +202,7 @@
     Pokes about in dense foliage, bark and litter for caterpillars and spiders.
   behaviour: >-
     Inquisitive pairs stay in the same thicket all year, calling a loud, repeated pilly-pilly-pilly.
+    Their domed nest of moss and cobweb is sometimes chosen by Klaas's Cuckoo for its egg.
   habitat: >-
     Evergreen bush in ravines and on wooded hillsides.
   conservation: >-
@@ -277,7 +282,8 @@
   activity: day
   similarSpecies: [grey-penduline-tit, long-billed-crombec]
   feeding: >-
-    Picks tiny insects from the fine leaves and flowers of thorn trees.
+    Picks tiny insects from the fine leaves and flowers of thorn trees. It often hangs upside down
+    to reach into a cluster of buds.
   behaviour: >-
     Little groups hurry through the canopy with high, rapid trills, following each other from crown
     to crown.

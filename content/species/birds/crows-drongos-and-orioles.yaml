@@ -13,7 +13,9 @@
   feeding: >-
     Eats nearly anything, including road kill, refuse, fruit, nestlings and young tortoises.
   behaviour: >-
-    Bold and quick to learn, it patrols roads at first light and harries eagles in the air.
+    Bold and quick to learn, it patrols roads at first light and harries eagles in the air. Pairs
+    build a bulky stick nest, where they sometimes rear a Great Spotted Cuckoo as well as their own
+    chicks.
   habitat: >-
     Open country, especially around settlements.
   conservation: >-
@@ -40,6 +42,7 @@
     Scavenges at carcasses and kills small animals, dropping tortoises on to rocks to break them.
   behaviour: >-
     Pairs roll and tumble in the wind along cliffs, calling with a surprisingly high-pitched croak.
+    Their stick nest is lined with hair and tucked beneath an overhang.
   habitat: >-
     Mountains, gorges and crags, foraging over the land below.
   conservation: >-
@@ -95,7 +98,7 @@
     perch.
   behaviour: >-
     Quiet and easily missed but for a high, insect-like trill. It often travels with mixed bird
-    parties.
+    parties. The shallow nest is so well coated with lichen that it passes for a knot on the branch.
   habitat: >-
     Broad-leaved woodland and riverine bush.
   conservation: >-
@@ -130,7 +133,7 @@
   fieldNotes: >-
     Golden yellow with a solid black head and a coral-red bill. Masked weavers are smaller and
     black-billed, and the golden oriole has a yellow head. Resident in most camps, and easiest to
-    see when aloes flower in winter.
+    see when aloes flower in winter. Youngsters have a dark bill and a streaky hood.
 
 - id: eurasian-golden-oriole
   commonName: Eurasian Golden Oriole
@@ -149,7 +152,8 @@
     Feeds on figs, berries and caterpillars, seldom leaving the upper foliage.
   behaviour: >-
     Shy and mostly silent in Africa, it is usually seen sweeping from one tall tree to the next in
-    long undulations.
+    long undulations. Several may gather in a heavily fruiting tree, squabbling with cat-like
+    squalls.
   habitat: >-
     Leafy woodland and riverine fig trees.
   conservation: >-

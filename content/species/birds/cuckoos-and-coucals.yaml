@@ -237,7 +237,8 @@
     Feeds high in trees on hairy caterpillars, with some beetles and grasshoppers.
   behaviour: >-
     The male repeats three falling notes, piet-my-vrou, for hours and sometimes through the night.
-    Robin-chats and scrub robins raise its young.
+    Robin-chats and scrub robins raise its young. The egg is often chocolate brown, and the
+    hatchling heaves its nest mates overboard.
   habitat: >-
     Riverine forest and tall, closed woodland.
   conservation: >-

@@ -99,7 +99,7 @@
     Feeds under trees on seeds, sedge tubers and fallen berries.
   behaviour: >-
     Seems to announce "I am, a Red-eyed Dove" in six rhythmic notes, and gives a nasal mew on
-    landing.
+    landing. Courting males bow deeply on a branch with their throats puffed out.
   habitat: >-
     Tall riverine trees and shady camps.
   conservation: >-

@@ -122,7 +122,7 @@
     Makes short sallies for midges and small flies from a twig at the edge of a clearing.
   behaviour: >-
     Tame but inconspicuous, with only a thin, high squeak for a call. Some move down from the
-    escarpment in the cold months.
+    escarpment in the cold months. A favourite perch may be used day after day.
   habitat: >-
     Shady glades in evergreen riverine forest.
   conservation: >-
@@ -150,7 +150,7 @@
     Darts from the middle storey for flying insects, and also hovers to take them from leaves.
   behaviour: >-
     Changes perch often, sitting upright between flights. Pairs start the day with a short, chippy,
-    descending song.
+    descending song. They tuck their nest into a shallow tree cavity or behind loose bark.
   habitat: >-
     Riverine trees and dense, moist woodland.
   conservation: >-
@@ -178,7 +178,7 @@
     Forages through leaves like a warbler, flushing insects with movements of its tail.
   behaviour: >-
     Holds its body level while constantly raising and fanning the tail. The call is a sad, quavering
-    whistle of two or three notes.
+    whistle of two or three notes. It is often found among batises and crombecs in a mixed party.
   habitat: >-
     Riverine bush and well-developed mixed woodland.
   conservation: >-
@@ -206,7 +206,8 @@
     Drops to the ground from a low outer branch for ants, beetles and caterpillars, seldom chasing
     prey in the air.
   behaviour: >-
-    Pairs or small families sit quietly for long periods and call very little.
+    Pairs or small families sit quietly for long periods and call very little. The nest is a thin
+    bowl of rootlets, and earlier young sometimes help to feed the chicks.
   habitat: >-
     Broad-leaved woodland with an open, grassy floor.
   conservation: >-

@@ -157,7 +157,8 @@
     herbivores.
   behaviour: >-
     Family parties burst into harsh, screeching calls at dawn and dusk, or when a predator passes.
-    They roost in dense trees.
+    They roost in dense trees. The hen hides her eggs in a scrape under tangled cover and incubates
+    them alone.
   habitat: >-
     Riverine bush, thickets and wooded rocky slopes.
   conservation: >-

@@ -14,8 +14,8 @@
   feeding: >-
     Hunts on foot for insects, snakes, frogs, tortoises and mammals up to the size of a hare.
   behaviour: >-
-    Family groups boom together at dawn. Only the dominant pair breeds, rearing at most one chick
-    with help from the rest.
+    Family groups boom together at dawn. Only the dominant pair breeds, normally rearing a single
+    chick with help from the rest.
   habitat: >-
     Savanna with short grass and very large hollow trees.
   conservation: >-

@@ -21,9 +21,9 @@
   conservation: >-
     Among the world's most numerous kingfishers, but quickly harmed by poisons that reach fish.
   fieldNotes: >-
-    The only entirely black and white kingfisher. Males have two breast bands and females a single
-    broken one. Common all year at bridges and causeways, where it often batters its catch on the
-    railing beside waiting cars.
+    The park's only entirely black and white kingfisher. Males have two breast bands and females a
+    single broken one. Common all year at bridges and causeways, where it often batters its catch on
+    the railing beside waiting cars.
 
 - id: giant-kingfisher
   commonName: Giant Kingfisher

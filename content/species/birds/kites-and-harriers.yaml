@@ -78,8 +78,8 @@
     Has benefited from crop farming, but is at risk from eating poisoned rats.
   fieldNotes: >-
     A small, gull-coloured raptor with black shoulders, ruby eyes and a short white tail. Male
-    harriers are larger, with black at the wingtips instead. Numbers rise after wet years,
-    particularly on the eastern plains between Lower Sabie and Satara.
+    harriers are larger and longer-tailed, and lack the shoulder patch. Numbers rise after wet
+    years, particularly on the eastern plains between Lower Sabie and Satara.
 
 - id: pallid-harrier
   commonName: Pallid Harrier

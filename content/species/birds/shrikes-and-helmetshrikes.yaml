@@ -149,7 +149,8 @@
     Combs trunks, leaves and the ground for caterpillars, moths and spiders.
   behaviour: >-
     Always in a close-knit flock, whose members drift one after another between trees, snapping
-    their bills, and all attend a single nest.
+    their bills, and all attend a single nest. At night they sleep pressed together in a row on one
+    branch.
   habitat: >-
     Bushwillow and mopane woodland, spreading into thornveld in winter.
   conservation: >-

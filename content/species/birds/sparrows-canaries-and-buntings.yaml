@@ -100,7 +100,7 @@
     Eats the seeds of grasses and daisies, along with buds, petals and small insects.
   behaviour: >-
     Small flocks feed low down and fly up to the treetops, where males sing short, sweet, lively
-    phrases.
+    phrases. The female sits alone on a tiny cup nest while her mate brings her food.
   habitat: >-
     Grassy woodland and river margins.
   conservation: >-
@@ -126,7 +126,8 @@
     Walks with tiny steps over open ground, taking seeds and insects.
   behaviour: >-
     Usually in pairs, it flies up to a low branch when disturbed, showing white outer tail feathers,
-    and repeats a simple, ringing song.
+    and repeats a simple, ringing song. The white eggs, laid in a frail cup in a shrub, are wreathed
+    with fine black scribbles.
   habitat: >-
     Open broad-leaved and mixed woodland.
   conservation: >-

@@ -15,7 +15,7 @@
     Runs about after insects, and takes fruit, aloe nectar and any crumbs within reach.
   behaviour: >-
     Breeds in tree holes, often with earlier offspring helping, and calls a slurred, rolling note as
-    it flies.
+    it flies. In winter families merge into flocks that warble together from shady trees.
   habitat: >-
     Most kinds of savanna, and camp grounds.
   conservation: >-
@@ -42,7 +42,8 @@
     Eats figs and berries in the trees and hunts insects on the ground.
   behaviour: >-
     Gathers in flocks after breeding and roosts communally. Its whining, nasal squee-aar is the
-    quickest clue to its identity.
+    quickest clue to its identity. Pairs nest in tree cavities, where Great Spotted Cuckoos
+    sometimes parasitise them.
   habitat: >-
     Open woodland and mopane with tall trees.
   conservation: >-
@@ -130,8 +131,8 @@
     Still common, but must compete for cavities with resident birds that claim them first.
   fieldNotes: >-
     The male is iridescent violet, shifting to plum or copper, with a pure white belly, unlike any
-    other starling. Females are brown above and heavily streaked below. A visitor from October to
-    April, numerous around Pretoriuskop and Skukuza.
+    other starling. Females are brown above and heavily streaked below. Present from October to
+    April, and numerous around Pretoriuskop and Skukuza.
 
 - id: wattled-starling
   commonName: Wattled Starling
@@ -174,7 +175,8 @@
     Takes fruit, nectar, insects and lizards, and sometimes picks ticks from klipspringers.
   behaviour: >-
     Pairs stay together for years, call with sweet, drawn-out whistles and dive at anyone who nears
-    the nest.
+    the nest. They build a bowl of mud and grass on a sheltered ledge and use it season after
+    season.
   habitat: >-
     Cliffs, koppies and buildings that offer similar ledges.
   conservation: >-

@@ -15,7 +15,7 @@
     Drinks from aloes, coral trees and weeping boer-beans, and catches spiders and flying ants.
   behaviour: >-
     Males spend much of the day chasing rivals from flowers and repeating a loud, deliberate series
-    of chips.
+    of chips. The ragged, pear-shaped nest is often hung close to a building or a wasps' nest.
   habitat: >-
     Woodland, river margins and flowering gardens.
   conservation: >-
@@ -43,7 +43,8 @@
     Probes aloes, mistletoes and other tubular flowers, and snaps up small insects in flight.
   behaviour: >-
     Wanders widely in search of blossom, twittering from high perches. The female alone builds the
-    hanging, lichen-covered nest.
+    hanging, lichen-covered nest. Rival males flash their shoulder patches as they contest a
+    flowering tree.
   habitat: >-
     Moist woodland and forest edges.
   conservation: >-
@@ -101,7 +102,7 @@
     Sips from a wide range of flowers, and feeds aphids and spiders to its chicks.
   behaviour: >-
     The male sings a loud, repeated chu-wee that runs into a trill. Nests are sometimes hung among
-    the webs of social spiders.
+    the webs of social spiders. A quieter song includes snatches of other birds' calls.
   habitat: >-
     Dry woodland and scrub of most kinds.
   conservation: >-
@@ -128,7 +129,7 @@
     Eats more insects than most sunbirds, and slits the base of long flowers to steal their nectar.
   behaviour: >-
     Pairs search creepers and foliage like warblers, often joining other small birds, and call with
-    thin chirps.
+    thin chirps. The untidy hanging nest has a small porch over its entrance.
   habitat: >-
     Riverine forest edges and tangled thickets.
   conservation: >-
@@ -162,4 +163,4 @@
   fieldNotes: >-
     The male is shining green with a thin blue collar, a broad red breast band and a grey belly;
     Marico's belly is black. Only a rare stray to Kruger, most plausible at winter flowers in the
-    south-west.
+    south-west. Females are plain grey-brown, and best identified by the male they accompany.

@@ -14,7 +14,7 @@
     Trawls the air for midges, flying ants and drifting spiders, sometimes far from its colony.
   behaviour: >-
     Glues untidy nests of feathers and grass together in clusters, and circles them in twittering
-    packs at dusk.
+    packs at dusk. The nests serve as dormitories outside the breeding season.
   habitat: >-
     Open sky around bridges, buildings and cliffs.
   conservation: >-
@@ -68,7 +68,8 @@
     Takes tiny flying insects at about treetop height, with quick, flickering wingbeats.
   behaviour: >-
     Sticks a pad of feathers to a hanging palm frond and glues its eggs to the pad, then incubates
-    clinging upright.
+    clinging upright. The chicks hook themselves on with their claws as the leaf thrashes in the
+    wind.
   habitat: >-
     Wherever there are tall lala palms or planted palms.
   conservation: >-
@@ -96,7 +97,7 @@
     Feeds on termites and other insects carried aloft by rising air ahead of storms.
   behaviour: >-
     Can stay airborne for the whole of its months in Africa, apparently sleeping in flight, and is
-    mostly silent here.
+    mostly silent here. It even drinks without stopping, skimming the surface of a dam.
   habitat: >-
     High over any landscape, moving with the weather.
   conservation: >-
@@ -122,7 +123,8 @@
   feeding: >-
     Pursues flying ants, beetles and bugs at height, ranging far from its roost each day.
   behaviour: >-
-    Screaming parties race along rock faces, where they nest deep inside cracks.
+    Screaming parties race along rock faces, where they nest deep inside cracks. Grass and feathers
+    caught in mid-air are cemented with saliva into a shallow pad for the eggs.
   habitat: >-
     Cliffs and gorges, and the sky above neighbouring lowlands.
   conservation: >-
@@ -230,7 +232,8 @@
     Hawks small insects around trees and over water, and occasionally eats little fruits.
   behaviour: >-
     Builds a mud bowl with a long entrance tunnel, pellet by pellet. Its song ends in a few
-    deliberate, nasal, descending notes.
+    deliberate, nasal, descending notes. Pairs land at puddles after rain to collect their building
+    material.
   habitat: >-
     Woodland near water, bridges and buildings.
   conservation: >-
@@ -258,7 +261,7 @@
     Catches flies and other insects in slow, gliding flight low over the grass.
   behaviour: >-
     Lives in isolated pairs, which plaster their tunnelled nest to the roof of a road culvert or an
-    aardvark burrow.
+    aardvark burrow. They return to the same site each spring and often rear two broods.
   habitat: >-
     Open, grassy savanna.
   conservation: >-

@@ -16,6 +16,7 @@
     fallen fruit.
   behaviour: >-
     Sings short, mellow phrases at dawn and dusk, and plasters its nest into a tree fork with mud.
+    Around camps it often works scraps of paper or plastic into the cup.
   habitat: >-
     Broad-leaved woodland and shaded lawns.
   conservation: >-
@@ -69,7 +70,7 @@
     Whisks leaves aside for ants, beetles and caterpillars, venturing into the open at twilight.
   behaviour: >-
     One of Africa's finest singers, it repeats each phrase louder and faster until it reaches a
-    ringing climax.
+    ringing climax. The female adds a high, thin accompaniment, and both may imitate other birds.
   habitat: >-
     Evergreen thickets along rivers, and camp shrubberies.
   conservation: >-
@@ -208,6 +209,7 @@
     Takes ants, beetles and spiders from tree trunks and the bare ground between them.
   behaviour: >-
     Lives in small family groups that flit low from bole to bole, and nests in a natural tree hole.
+    The song is a lively mix of whistles, squeaks and borrowed phrases.
   habitat: >-
     Tall, mature mopane with an open understorey.
   conservation: >-
@@ -235,7 +237,8 @@
     Hops down from a rock or stump to seize insects, and takes scraps around dwellings.
   behaviour: >-
     Flicks its wings every time it lands. The Afrikaans name, meaning fat-eater, recalls its habit
-    of stealing grease from wagon axles.
+    of stealing grease from wagon axles. It lays a foundation of small stones and earth before
+    building its nest.
   habitat: >-
     Rocky hills, eroded gullies and stony woodland.
   conservation: >-

@@ -125,7 +125,8 @@
     Travels between fruiting shrubs for berries, and also nibbles flowers and aloe nectar.
   behaviour: >-
     Flies fast and straight in compact flocks, whistling a clear three-note call. It is warier than
-    its speckled relative and drinks regularly.
+    its speckled relative and drinks regularly. On cold nights the flock huddles together and lets
+    its body temperature fall to save energy.
   habitat: >-
     Thornveld and open bush, often near rivers.
   conservation: >-

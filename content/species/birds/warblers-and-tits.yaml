@@ -148,7 +148,7 @@
     Hammers open pods, galls and thorns for the larvae inside, holding them down with a foot.
   behaviour: >-
     Family groups lead mixed bird parties with harsh, buzzing calls. A female disturbed in her nest
-    hole hisses like a snake.
+    hole hisses like a snake. Grown sons often stay on to help feed the next brood.
   habitat: >-
     Broad-leaved and mopane woodland.
   conservation: >-
@@ -176,7 +176,7 @@
     Gleans aphids from leaves, pecks at soft fruit and sips nectar with a brush-tipped tongue.
   behaviour: >-
     Small flocks stream from tree to tree with constant soft calls, bathe eagerly and huddle to
-    preen each other.
+    preen each other. The nest is a delicate cup slung between twigs near the end of a branch.
   habitat: >-
     Evergreen riverine growth and leafy camp gardens.
   conservation: >-

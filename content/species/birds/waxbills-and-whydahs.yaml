@@ -121,7 +121,8 @@
     Takes grass seeds and small insects from shaded ground, rarely far into the open.
   behaviour: >-
     Secretive pairs reveal themselves with clicking notes and tinkling trills. A courting male bobs
-    while holding a feather or grass stem.
+    while holding a feather or grass stem. The round nest is well hidden low in a bush with grass
+    growing through it.
   habitat: >-
     Moist thickets and rank growth along streams.
   conservation: >-
@@ -148,7 +149,8 @@
     Eats grass seeds and many termites, breaking open their earthen runways.
   behaviour: >-
     Pairs feed unobtrusively at the foot of thorn bushes. Their nests are the only ones used by the
-    Long-tailed Paradise Whydah.
+    Long-tailed Paradise Whydah. The male's soft song opens with a note like a drop falling into
+    water.
   habitat: >-
     Dry thorn thickets with grassy openings.
   conservation: >-
@@ -203,6 +205,7 @@
     Perches on bending grass stems to nibble the seeds, and sometimes eats strands of algae.
   behaviour: >-
     Tight little flocks whirr up together when disturbed, and cram into a shared nest to sleep.
+    Perched birds shuffle up until they touch, then preen one another.
   habitat: >-
     Grassy edges of thickets, generally near water.
   conservation: >-
@@ -290,8 +293,8 @@
     As secure as its abundant host, whose own chicks usually survive beside the intruder.
   fieldNotes: >-
     Breeding males are steely blue-black with a red bill and red legs; the other two indigobirds
-    have white bills. Females are streaky brown. Widespread, and easily identified between December
-    and April, when males are in colour.
+    have white bills. The brown female has a striped crown. Widespread, and easily identified
+    between December and April, when males are in colour.
 
 - id: dusky-indigobird
   commonName: Dusky Indigobird
@@ -310,7 +313,8 @@
     Picks up fallen grass seeds along tracks and in small clearings.
   behaviour: >-
     Lays in the nests of African Firefinches, and its chicks have mouth markings that match those of
-    the host's young.
+    the host's young. Males weave that firefinch's clicks and trills into their song, delivered from
+    one favourite perch.
   habitat: >-
     Moist, grassy woodland edges and river valleys.
   conservation: >-
@@ -337,7 +341,7 @@
     Forages on the ground for grass seeds, joining other small finches in winter.
   behaviour: >-
     Males learn the purring calls of Jameson's Firefinch as nestlings, and females choose mates that
-    reproduce them well.
+    reproduce them well. Neither sex builds a nest or feeds a chick.
   habitat: >-
     Dry woodland with rank grass and thickets.
   conservation: >-

@@ -121,7 +121,7 @@
     Takes insects, fruit, seeds and nectar from tall waterside growth.
   behaviour: >-
     Nests alone or in very small groups, hanging a bulky, loosely woven ball from reeds or a branch
-    over the water.
+    over the water. The song is a harsh chatter that runs into drawn-out squeaks and swizzles.
   habitat: >-
     Lush stream banks with reeds and bushes.
   conservation: >-
@@ -310,7 +310,7 @@
     Takes small seeds from standing grasses and from damp ground.
   behaviour: >-
     Appears wherever rain has flooded the grass, the males whirring about with their golden back
-    feathers puffed up.
+    feathers puffed up. Each weaves several oval nests among stems standing in shallow water.
   habitat: >-
     Seasonal marshes and waterlogged grassland.
   conservation: >-
@@ -392,7 +392,8 @@
     Gathers grass seeds on or near the ground, and takes some caterpillars and termites.
   behaviour: >-
     Males patrol with slow, exaggerated wingbeats, flaring their shoulder patches to warn off
-    rivals.
+    rivals. The tail is spread only in display. Each male weaves several nest frames, which his
+    mates then line.
   habitat: >-
     Marshes and tall, damp grassland.
   conservation: >-
