@@ -21,6 +21,11 @@ func IsUnavailable(err error) bool {
 		pgerrcode.IsConnectionException(code) || pgerrcode.IsOperatorIntervention(code)
 }
 
+// IsNotCreated reports whether err means that the database does not exist.
+func IsNotCreated(err error) bool {
+	return getErrorCode(err) == pgerrcode.InvalidCatalogName
+}
+
 // IsNotMigrated reports whether err means that a table is missing.
 func IsNotMigrated(err error) bool {
 	return getErrorCode(err) == pgerrcode.UndefinedTable

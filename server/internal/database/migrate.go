@@ -8,7 +8,6 @@ import (
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
-	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5"
 
 	"veldmark/server/migrations"
@@ -52,7 +51,7 @@ func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	if err == nil {
 		return connection.Close(ctx)
 	}
-	if getErrorCode(err) != pgerrcode.InvalidCatalogName {
+	if !IsNotCreated(err) {
 		return err
 	}
 	databaseName := connectionConfig.Database

@@ -19,6 +19,8 @@ const (
 	// Uploads and matches are limited separately, so that a slow upload delays no match.
 	maxConcurrentUploads = 16
 	maxConcurrentMatches = 2
+	// matchWaitTimeout bounds the wait for a match slot and for the index after startup.
+	matchWaitTimeout = 15 * time.Second
 	// ipv6ClientBits is the prefix length that a network assigns to one subscriber.
 	ipv6ClientBits = 64
 )
@@ -49,6 +51,9 @@ func getClientKey(c fiber.Ctx) string {
 }
 
 func (h *handlers) IdentifyPlant(c fiber.Ctx) error {
+	if _, err := h.Packs.Current(); err != nil {
+		return err
+	}
 	if !h.uploadSlots.TryAcquire(1) {
 		c.Set(fiber.HeaderRetryAfter, "5")
 		return newRefusal(fiber.StatusServiceUnavailable, "the server is already handling %d uploads", maxConcurrentUploads)
@@ -70,8 +75,10 @@ func (h *handlers) IdentifyPlant(c fiber.Ctx) error {
 }
 
 func (h *handlers) matchFiles(ctx context.Context, files []*multipart.FileHeader) ([]plantmatch.Match, error) {
+	ctx, cancel := context.WithTimeout(ctx, matchWaitTimeout)
+	defer cancel()
 	if err := h.matchSlots.Acquire(ctx, 1); err != nil {
-		return nil, err
+		return nil, newRefusal(fiber.StatusServiceUnavailable, "matching did not start within %s", matchWaitTimeout)
 	}
 	defer h.matchSlots.Release(1)
 	photos := make([]image.Image, len(files))

@@ -2,7 +2,6 @@ package httpapi_test
 
 import (
 	"errors"
-	"log/slog"
 	"net/http"
 	"net/netip"
 	"testing"
@@ -28,9 +27,11 @@ func TestIdentifyReturnsMatches(t *testing.T) {
 	assert.JSONEq(t, `[{"speciesId": "baobab", "score": 0.62}, {"speciesId": "marula", "score": 0.1}]`, string(received.body))
 }
 
-func TestIdentifyIsUnavailableUntilIndexIsBuilt(t *testing.T) {
+func TestIdentifyIsUnavailableWithoutIndex(t *testing.T) {
 	t.Parallel()
-	server := startServer(t, httpapi.Options{PlantMatcher: catalog.NewPlantIndex(slog.New(slog.DiscardHandler))})
+	matcher := newFakeMatcher()
+	matcher.err = catalog.ErrNoPlantIndex
+	server := startServer(t, httpapi.Options{PlantMatcher: matcher})
 
 	assertRefusal(t, server.postPhotos([][]byte{encodeJPEG(t, 8, 8)}), http.StatusServiceUnavailable, "the plant index is not ready")
 }

@@ -72,7 +72,7 @@ func isCaptive(row tabular.Row) (bool, error) {
 
 func isAbsent(row tabular.Row) (bool, error) {
 	return equalsAny(row.Value(columnOccurrenceStatus), "absent", "notDetected") ||
-		row.Value(columnIndividualCount) == "0", nil
+		trimZeroFraction(row.Value(columnIndividualCount)) == "0", nil
 }
 
 // isMissing recognises an empty value and the markers that R and database exports write for one.

@@ -27,6 +27,8 @@ const maxCachedNameCount = 50_000
 var (
 	partialDatePattern  = regexp.MustCompile(`^\d{4}(-\d{2})?(/\d{4}(-\d{2})?|/\d{2})?$`)
 	dateIntervalPattern = regexp.MustCompile(`^(\d{4}-\d{2}-\d{2})[^/]*/`)
+	// Data frame libraries write the integers of a column with empty cells as 12.0.
+	integerWithPointPattern = regexp.MustCompile(`^(\d+)[.,]0+$`)
 )
 
 // ReadOptions configures ReadRecords.
@@ -152,5 +154,12 @@ func makeID(row tabular.Row, record Observation) (string, error) {
 		digest := sha256.Sum256(fmt.Appendln(nil, record.SpeciesID, record.Lat, record.Lon, record.ObservedOn.Unix()))
 		recordID = fmt.Sprintf("%x", digest[:10])
 	}
-	return record.Source + ":" + recordID, nil
+	return record.Source + ":" + trimZeroFraction(recordID), nil
+}
+
+func trimZeroFraction(text string) string {
+	if match := integerWithPointPattern.FindStringSubmatch(text); match != nil {
+		return match[1]
+	}
+	return text
 }

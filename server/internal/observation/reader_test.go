@@ -38,6 +38,7 @@ func TestReadRecordsAcceptsEachFormat(t *testing.T) {
 	}
 	for name, lines := range map[string][]string{
 		"Darwin Core":   {darwinCoreHeader, "7,Panthera pardus,-24.5,31.5,2024-11-26"},
+		"id with point": {darwinCoreHeader, "7.0,Panthera pardus,-24.5,31.5,2024-11-26"},
 		"synonym":       {darwinCoreHeader, `7,"Felis pardus Linnaeus, 1758",-24.5,31.5,2024-11-26`},
 		"date interval": {darwinCoreHeader, "7,Panthera pardus,-24.5,31.5,2024-11-26T06:00/2024-11-30"},
 		"decimal comma": {strings.ReplaceAll(darwinCoreHeader, ",", ";"), "7;Panthera pardus;-24,5;31,5;26/11/2024"},
