@@ -1,28 +1,23 @@
 // Package plantmatch ranks plant species by how closely their guide photos resemble query photos.
+// docs/plant-matching.md describes the method and its measured accuracy.
 package plantmatch
 
 import (
-	"cmp"
 	"context"
 	"fmt"
-	"image"
-	_ "image/jpeg" // Registers the JPEG decoder.
-	_ "image/png"  // Registers the PNG decoder.
-	"math"
-	"os"
 	"slices"
 
-	"golang.org/x/image/draw"
-	"gonum.org/v1/gonum/floats"
+	"github.com/disintegration/imaging"
+	"golang.org/x/sync/errgroup"
+	"gonum.org/v1/gonum/mat"
 )
 
-const maxMatchCount = 5
-
-// Match is a candidate species with the probability that the photos show it.
-type Match struct {
-	SpeciesID string
-	Score     float64
-}
+const (
+	// maxNegativeCount bounds the build time. More animal photos barely improve their rejection.
+	maxNegativeCount = 300
+	// decoderCount bounds the number of decoded photos in memory.
+	decoderCount = 2
+)
 
 // Reference is one guide photo. Photos with IsPlant false are negative examples.
 type Reference struct {
@@ -33,62 +28,86 @@ type Reference struct {
 
 // Index is immutable and safe for concurrent use.
 type Index struct {
-	references []Reference
-	histograms [][]float64
+	speciesIDs []string
+	// model has one output for each of speciesIDs, then the plant output. It is nil without plants.
+	model *regression
 }
 
-// BuildIndex reads every reference photo.
+// BuildIndex reads every plant photo and an evenly spaced sample of the other photos. An index
+// without plant photos matches nothing.
 func BuildIndex(ctx context.Context, references []Reference) (*Index, error) {
-	index := &Index{references: references}
+	var plants, negatives []Reference
+	var speciesIDs []string
 	for _, reference := range references {
-		if err := ctx.Err(); err != nil {
-			return nil, err
+		if reference.IsPlant {
+			plants = append(plants, reference)
+			speciesIDs = append(speciesIDs, reference.SpeciesID)
+		} else {
+			negatives = append(negatives, reference)
 		}
-		file, err := os.Open(reference.FilePath)
-		if err != nil {
-			return nil, err
-		}
-		photo, _, err := image.Decode(file)
-		_ = file.Close()
-		if err != nil {
-			return nil, fmt.Errorf("decode %s: %w", reference.FilePath, err)
-		}
-		index.histograms = append(index.histograms, computeHistogram(photo))
 	}
-	return index, nil
+	if len(plants) == 0 {
+		return &Index{}, nil
+	}
+	slices.Sort(speciesIDs)
+	speciesIDs = slices.Compact(speciesIDs)
+
+	selected := slices.Concat(plants, sampleEvenly(negatives, maxNegativeCount))
+	descriptors, err := readDescriptors(ctx, selected)
+	if err != nil {
+		return nil, err
+	}
+	model, err := fitRegression(descriptors, buildTargets(selected, speciesIDs))
+	if err != nil {
+		return nil, fmt.Errorf("fit %d reference photos: %w", len(selected), err)
+	}
+	return &Index{speciesIDs, model}, nil
 }
 
-// MatchPhotos returns at most five species for photos of one plant, most probable first.
-func (index *Index) MatchPhotos(photos []image.Image) []Match {
-	weights := map[string]float64{}
-	total := math.Exp(-5)
-	for _, photo := range photos {
-		histogram := computeHistogram(photo)
-		for i, reference := range index.references {
-			weight := math.Exp(60 * (floats.Dot(histogram, index.histograms[i]) - 1))
-			total += weight
-			if reference.IsPlant {
-				weights[reference.SpeciesID] += weight
+func sampleEvenly(references []Reference, maxCount int) []Reference {
+	sample := make([]Reference, min(len(references), maxCount))
+	for i := range sample {
+		sample[i] = references[i*len(references)/len(sample)]
+	}
+	return sample
+}
+
+// readDescriptors returns one row for each reference.
+func readDescriptors(ctx context.Context, references []Reference) (*mat.Dense, error) {
+	rows := make([][]float64, len(references))
+	group, ctx := errgroup.WithContext(ctx)
+	group.SetLimit(decoderCount)
+	for row, reference := range references {
+		group.Go(func() error {
+			if err := ctx.Err(); err != nil {
+				return err
 			}
-		}
+			photo, err := imaging.Open(reference.FilePath)
+			if err != nil {
+				return fmt.Errorf("read reference photo %s: %w", reference.FilePath, err)
+			}
+			rows[row] = computeDescriptor(photo).values
+			return nil
+		})
 	}
-	var matches []Match
-	for speciesID, weight := range weights {
-		matches = append(matches, Match{SpeciesID: speciesID, Score: weight / total})
+	if err := group.Wait(); err != nil {
+		return nil, err
 	}
-	slices.SortFunc(matches, func(a, b Match) int { return cmp.Compare(b.Score, a.Score) })
-	return matches[:min(len(matches), maxMatchCount)]
+	return mat.NewDense(len(rows), len(rows[0]), slices.Concat(rows...)), nil
 }
 
-func computeHistogram(photo image.Image) []float64 {
-	small := image.NewRGBA(image.Rect(0, 0, 64, 64))
-	draw.ApproxBiLinear.Scale(small, small.Rect, photo, photo.Bounds(), draw.Src, nil)
-	histogram := make([]float64, 512)
-	for pixel := range slices.Chunk(small.Pix, 4) {
-		histogram[int(pixel[0]/32)*64+int(pixel[1]/32)*8+int(pixel[2]/32)]++
+// buildTargets returns one row for each reference: a one-hot encoding of its plant species, then 1
+// for a plant or -1 for a negative example.
+func buildTargets(references []Reference, speciesIDs []string) *mat.Dense {
+	plantColumn := len(speciesIDs)
+	targets := mat.NewDense(len(references), plantColumn+1, nil)
+	for row, reference := range references {
+		if reference.IsPlant {
+			targets.Set(row, slices.Index(speciesIDs, reference.SpeciesID), 1)
+			targets.Set(row, plantColumn, 1)
+		} else {
+			targets.Set(row, plantColumn, -1)
+		}
 	}
-	for i, count := range histogram {
-		histogram[i] = math.Sqrt(count) / 64
-	}
-	return histogram
+	return targets
 }
