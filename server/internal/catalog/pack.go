@@ -3,6 +3,7 @@ package catalog
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"fmt"
 	"io/fs"
@@ -22,7 +23,9 @@ var ErrNoPack = errors.New("no pack is published")
 // Pack is what the server needs from one published pack. It is immutable.
 type Pack struct {
 	Manifest manifest.Manifest
-	Species  *taxonomy.Index
+	// ManifestJSON is Manifest, encoded once for all responses.
+	ManifestJSON []byte
+	Species      *taxonomy.Index
 	// Bounds is the area that the map covers.
 	Bounds    orb.Bound
 	Gazetteer *Gazetteer
@@ -50,6 +53,9 @@ func Load(ctx context.Context, packDirectory string) (*Pack, error) {
 			packManifest.Version, packManifest.FormatVersion, manifest.FormatVersion)
 	}
 	pack := &Pack{Manifest: packManifest, filePaths: make(map[string]string, len(packManifest.Files))}
+	if pack.ManifestJSON, err = json.Marshal(packManifest); err != nil {
+		return nil, err
+	}
 	databasePath := ""
 	for _, file := range packManifest.Files {
 		pack.filePaths[file.Path] = filepath.Join(packDirectory, filepath.FromSlash(file.Path))

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"errors"
 	"fmt"
+	"io"
 	"log/slog"
 
 	"github.com/gofiber/fiber/v3"
@@ -12,6 +13,8 @@ import (
 	"veldmark/server/internal/database"
 	"veldmark/server/internal/observation"
 )
+
+const maxDiscardedBytes = 64 << 20
 
 // mapError returns the response for err. The message of an unexpected error is never sent.
 func mapError(err error) (status int, message string) {
@@ -39,8 +42,17 @@ func (h *handlers) handleError(c fiber.Ctx, err error) error {
 		}
 		h.Logger.Log(c.Context(), level, "request failed", "method", c.Method(), "path", c.Path(), "status", status, "error", err)
 	}
+	discardRequestBody(c)
 	c.Set(fiber.HeaderCacheControl, "no-store")
 	return c.Status(status).JSON(api.ErrorBody{Message: message})
+}
+
+// discardRequestBody reads the rest of a refused upload. Closing a connection with unread data
+// resets it, and the client then sees a network error instead of the refusal.
+func discardRequestBody(c fiber.Ctx) {
+	if body := c.BodyStream(); body != nil {
+		_, _ = io.CopyN(io.Discard, body, maxDiscardedBytes)
+	}
 }
 
 func newRefusal(status int, format string, values ...any) error {

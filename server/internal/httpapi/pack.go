@@ -17,7 +17,8 @@ func (h *handlers) GetPackManifest(c fiber.Ctx) error {
 		return err
 	}
 	c.Set(fiber.HeaderCacheControl, "no-cache")
-	return c.JSON(pack.Manifest)
+	c.Set(fiber.HeaderContentType, fiber.MIMEApplicationJSONCharsetUTF8)
+	return c.Send(pack.ManifestJSON)
 }
 
 func (h *handlers) getPackFile(c fiber.Ctx) error {

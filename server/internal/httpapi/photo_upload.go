@@ -2,7 +2,6 @@ package httpapi
 
 import (
 	"bytes"
-	"errors"
 	"image"
 	"io"
 	"mime/multipart"
@@ -11,7 +10,6 @@ import (
 
 	"github.com/disintegration/imaging"
 	"github.com/gofiber/fiber/v3"
-	"github.com/valyala/fasthttp"
 	_ "golang.org/x/image/webp" // Registers the WebP decoder; imaging registers JPEG and PNG.
 )
 
@@ -24,21 +22,13 @@ const (
 	maxDecodedSide = 1600
 )
 
-var (
-	photoContentTypes = []string{"image/jpeg", "image/png", "image/webp"}
-	errUploadTooLarge = newRefusal(fiber.StatusRequestEntityTooLarge, "the request body exceeds %d MiB", maxUploadBytes>>20)
-)
+var photoContentTypes = []string{"image/jpeg", "image/png", "image/webp"}
 
 func readPhotoFiles(c fiber.Ctx) ([]*multipart.FileHeader, error) {
-	if c.Request().Header.ContentLength() > maxUploadBytes {
-		return nil, errUploadTooLarge
+	if err := bufferRequestBody(c); err != nil {
+		return nil, err
 	}
-	// MultipartForm writes a streamed body to temporary files, but keeps a buffered one in memory.
-	c.BodyRaw()
 	form, err := c.MultipartForm()
-	if errors.Is(err, fasthttp.ErrBodyTooLarge) {
-		return nil, errUploadTooLarge
-	}
 	if err != nil {
 		return nil, newRefusal(fiber.StatusBadRequest, "the request body must be complete multipart/form-data")
 	}
@@ -47,6 +37,24 @@ func readPhotoFiles(c fiber.Ctx) ([]*multipart.FileHeader, error) {
 		return nil, newRefusal(fiber.StatusBadRequest, "%s must have 1 to %d files, not %d", photosFieldName, maxPhotoCount, len(files))
 	}
 	return files, nil
+}
+
+// bufferRequestBody keeps photos off the disk: MultipartForm writes a streamed body to temporary
+// files, but parses a buffered one in memory.
+func bufferRequestBody(c fiber.Ctx) error {
+	stream := c.BodyStream()
+	if stream == nil {
+		return nil
+	}
+	body, err := io.ReadAll(io.LimitReader(stream, maxUploadBytes+1))
+	if err != nil {
+		return newRefusal(fiber.StatusBadRequest, "the request body was cut off or took longer than %s", readTimeout)
+	}
+	if len(body) > maxUploadBytes {
+		return newRefusal(fiber.StatusRequestEntityTooLarge, "the request body exceeds %d MiB", maxUploadBytes>>20)
+	}
+	c.Request().SetBodyRaw(body)
+	return nil
 }
 
 // decodePhoto returns the upright image in file. It ignores the declared type and the file name,
