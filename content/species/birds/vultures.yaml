@@ -89,7 +89,6 @@
   category: bird
   family: Accipitridae
   iucn: EN
-  gbifTaxonKey: ['2480362', '5788496']
   sizeClass: xl
   colours: [black, brown, red, pink, white]
   habitats: [grassland, woodland, mopane]
