@@ -1,7 +1,7 @@
 - id: vurhami
   name: Vurhami Pride
   notes: >-
-    A well-known pride of the far south-east, named after the stream that the H4-2 crosses a few
+    A well-known pride of the far south-east, often seen where the H4-2 crosses the Vurhami, a few
     kilometres from Crocodile Bridge. In July 2017 a visitor counted eight or nine, with a big male,
     resting in the riverbed and on the dam wall beside the bridge. In 2018 they still held the
     ground between the gate and the dam.
@@ -44,8 +44,7 @@
   notes: >-
     Known to guides as the Shish Pride, these lions hold the south of the Singita concession, where
     the N'wanetsi and Sweni rivers enter the Lebombo. Late in 2023 they numbered 24, counting 15
-    cubs and the two Trichardt males. Casper, the famous white lion of Satara, was born into this
-    pride in about 2014.
+    cubs and the two Trichardt males.
   source: https://wildfact.com/forum/topic-coalitions-of-kruger-national-park?mode=threaded&pid=199203
   updatedAt: 2023-12-13
   anchors:
@@ -67,13 +66,60 @@
 - id: boyela
   name: Boyela Pride
   notes: >-
-    Researchers followed this pride from 1999 to 2004, so the record is an old one. It began with
-    four males and ten lionesses, ranged over about 600 square kilometres of the northern plains,
-    and was related to all its neighbours. One of its lionesses weighed 182.5 kg, the heaviest then
-    recorded in the park.
+    Researchers followed this pride from 1999 to 2004, so the record is an old one. At the start it
+    had four adult males and ten lionesses. It ranged over about 600 square kilometres of the
+    northern plains, and was related to all its neighbours. One of its lionesses weighed 182.5 kg,
+    the heaviest then recorded in the park.
   source: https://docsbay.net/northern-kruger-lions
   updatedAt: 2004-10-13
   anchors:
     - { name: Plains north-east of Babalala, lat: -22.837, lon: 31.299 }
     - { name: Boyela Waterhole, lat: -22.943, lon: 31.285 }
     - { name: N'warihlangari Waterhole, lat: -22.993, lon: 31.318 }
+
+- id: jock
+  name: Jock Pride
+  notes: >-
+    The pride best known to the guides of the Jock concession, on the Biyamiti River, though this
+    record is an old one. In March 2013 rival prides had pushed it into country without roads. Seven
+    of its cubs were nearly a year old, the survivors of 13 counted four months earlier.
+  source: http://www.jocksafarilodge.com/propertyblogarticle.asp?id=263&categoryid=23
+  updatedAt: 2013-03-01 # the source gives only the month
+  anchors:
+    - { name: Jock Safari Lodge, lat: -25.216, lon: 31.564 }
+    - { name: Fitzpatrick's Lodge, lat: -25.224, lon: 31.567 }
+
+- id: talamati-breakaway
+  name: Talamati Breakaway Pride
+  notes: >-
+    In September 2021 these lionesses were moving between the waterholes around Hoyo Hoyo, on the
+    western edge of the Mluwati concession. That month they brought down a buffalo bull, only to
+    lose it to two big male lions.
+  source: https://hamiltonstentedcamp.co.za/mluwati-concession-september-2021/
+  updatedAt: 2021-09-01 # the source gives only the month
+  anchors:
+    - { name: Hoyo Hoyo Safari Lodge, lat: -24.6, lon: 31.597 }
+
+- id: mountain
+  name: Mountain Pride
+  notes: >-
+    Once the largest pride of the Singita concession. In November 2013 it was seen almost daily in
+    the north, with at least six cubs thought to be hidden along the Xhikelengane stream. By July
+    2022 guides believed that it had moved almost entirely into Mozambique, so the outline shows its
+    former ground.
+  source: https://singita.com/wildife-report/singita-kruger-national-park-7/
+  updatedAt: 2013-11-01 # the source gives only the month
+  anchors:
+    - { name: Upper Xhikelengane stream, lat: -24.271, lon: 31.929 }
+    - { name: Middle Xhikelengane stream, lat: -24.32, lon: 31.951 }
+
+- id: xhirombe
+  name: Xhirombe Pride
+  notes: >-
+    An offshoot of the Mountain Pride, and in May 2013 the smallest pride of the Singita concession,
+    so the record is an old one. It lived in the hills of the south, where its three cubs played on
+    the rocks near the lodge.
+  source: https://singita.com/wildife-report/singita-kruger-national-park-2/
+  updatedAt: 2013-05-01 # the source gives only the month
+  anchors:
+    - { name: Singita Lebombo, lat: -24.452, lon: 31.978 }

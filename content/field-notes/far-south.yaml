@@ -181,7 +181,7 @@
 - id: dome-of-shabeni
   title: The dome of Shabeni
   body: >-
-    Shabeni is a single mass of granite about three billion years old. Its surface peels away in
+    Shabeni is a single mass of granite more than three billion years old. Its surface peels away in
     curved sheets, like an onion, which keeps the dome smooth and bare. The loop runs right against
     the rock. Look for a pair of klipspringers on tiptoe, mocking cliff chats raising their tails,
     and young rainbow skinks with electric-blue tails.

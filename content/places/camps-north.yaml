@@ -24,9 +24,10 @@
   lon: 31.73869
   facilities: [fuel, shop, food, toilets, braai, pool]
   nameMeaning:
-    text: After the Olifants, or “elephants”, River, which runs 100 m below the camp.
+    text: >-
+      “Elephants”. The camp shares its name with the river below it.
     language: Afrikaans
-    source: https://www.afrika.de/suedafrika/lodges-suedafrika/mpumalanga-und-limpopo-province/camp-olifants/
+    source: https://www.voyagemozambique.fr/guide-mozambique/hebergement/olifants-main-camp
 
 - id: letaba
   name: Letaba
@@ -74,7 +75,7 @@
   accessNote: Overnight guests only. Check in at Mopani.
   nameMeaning:
     text: After the Tsendze River, whose name is given as “the one with many bends”.
-    language: Tsonga
+    language: Probably Tsonga
     source: http://www.thekruger.com/mopani/tshongololos142.htm
 
 - id: mopani
@@ -86,7 +87,7 @@
   facilities: [fuel, shop, food, toilets, braai, pool]
   nameMeaning:
     text: >-
-      After the mopane veld around the camp. The word is popularly said to mean “butterfly”, for the
+      After the mopane veld around the camp. One writer translates the word as “butterfly”, for the
       shape of the tree's paired leaflets.
     language: Tswana
     source: https://wereldwyd.co.za/natuurhoekie-74-uittreksel-uit-op-vlerke-boekereeks-oor-die-name-van-plekke-in-die-nasionale-krugerwildtuin
@@ -162,12 +163,12 @@
   facilities: [toilets, braai, pool]
   accessNote: Overnight guests only.
   nameMeaning:
-    text: An altered form of the name of a chief who lived in this district.
+    text: An altered form of Maphaphuli, the name of a Venda chief.
     language: Venda
-    source: https://www.archaetnos.co.za/the-archaetnos-passion-2/
+    source: https://www.wilderness-safaris.com/blog/posts/pafuri-of-the-ages
   history:
     text: >-
-      These houses belonged to Wenela, the agency that recruited men in Mozambique for the
-      Johannesburg gold mines. Pafuri was a staging post on the recruits' long journey to the
-      railhead. Harold Mockford served here as recruiter for 47 years, until 1985.
+      This was a post of Wenela, the agency that recruited men in Mozambique for the Johannesburg
+      gold mines. Pafuri was a staging post on the recruits' long journey to the railhead. Harold
+      Mockford served here as recruiter for 47 years, until 1985.
     source: http://takingthegap.blogspot.com/2011/10/kruger-national-park-punda-maria-and.html

@@ -82,7 +82,7 @@
   facilities: [fuel, shop, food, toilets, braai, pool, camping]
   nameMeaning:
     text: >-
-      After the Sabie River. Its name is usually traced to sabisa, “frightening”, for the slippery
+      After the Sabie River. Its name is said to come from sabisa, “frightening”, for the slippery
       rocks and crocodiles that made it dangerous to ford.
     language: Swati
     source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
@@ -124,6 +124,7 @@
   lat: -24.47566
   lon: 31.39048
   facilities: [fuel, shop, toilets, braai, pool]
+  accessNote: Fuel is sold at the entrance gate. The pool is for overnight guests only.
   nameMeaning:
     text: >-
       Honours the Orpen family. In the 1930s and 1940s Eileen Orpen bought seven farms, almost
@@ -139,6 +140,10 @@
   lon: 31.39912
   facilities: [toilets, braai, camping]
   accessNote: Overnight guests only. Check in at Orpen.
+  nameMeaning:
+    text: The marula tree.
+    language: Afrikaans
+    source: https://treesa.org/?p=6177
 
 - id: tamboti
   name: Tamboti

@@ -84,7 +84,7 @@
     text: >-
       “Better than the south”, the verdict of Sotho people who moved here from farther south.
     language: Sotho
-    source: https://wikimili.com/en/Phalaborwa
+    source: https://en.wikipedia.org/wiki/Phalaborwa
 
 - id: giriyondo-border-post
   name: Giriyondo Border Post
@@ -119,9 +119,9 @@
     Crossing to Mozambique, with shorter hours than the entrance gates. Passports and vehicle papers
     are required.
   nameMeaning:
-    text: An altered form of the name of a chief who lived in this district.
+    text: An altered form of Maphaphuli, the name of a Venda chief.
     language: Venda
-    source: https://www.archaetnos.co.za/the-archaetnos-passion-2/
+    source: https://www.wilderness-safaris.com/blog/posts/pafuri-of-the-ages
 
 - id: pafuri-gate
   name: Pafuri Gate
@@ -130,6 +130,6 @@
   lat: -22.39985
   lon: 31.04128
   nameMeaning:
-    text: An altered form of the name of a chief who lived in this district.
+    text: An altered form of Maphaphuli, the name of a Venda chief.
     language: Venda
-    source: https://www.archaetnos.co.za/the-archaetnos-passion-2/
+    source: https://www.wilderness-safaris.com/blog/posts/pafuri-of-the-ages

@@ -55,7 +55,7 @@
   lat: -24.46843
   lon: 31.46846
   nameMeaning:
-    text: After the old farm Rabelais, itself named for the French satirist.
+    text: After the old farm Rabelais, itself probably named for the French satirist.
     language: French
     source: https://www.krugerpark.co.za/Self_Drive_in_the_Grasslands-travel/explore-kruger-park-orpen-to-satara.html
   history:
@@ -86,6 +86,10 @@
   lat: -24.05190
   lon: 31.72943
   otherNames: [Balule Causeway, Balule Low-water Bridge]
+  nameMeaning:
+    text: After Colonel Reitz, who picked the spot for the crossing.
+    language: English
+    source: https://thewildebeest.co.za/07462-reitz-pontoon.php
   history:
     text: >-
       From 1929 to 1937 cars crossed the Olifants here on a raft hauled along a cable by hand.

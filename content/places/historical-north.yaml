@@ -56,7 +56,7 @@
     text: >-
       Anna Ledeboer was the second wife of Leonard Ledeboer, an elephant hunter who became one of
       the early rangers. Whether malaria or a heart attack killed her is not known. She lies at the
-      end of a short turn-off from the S62.
+      end of the third turn-off from the S62.
     source: https://www.kurtsafari.com/kruger-national-park-news/kruger-history/graves-of-the-kruger-national-park/
 
 - id: das-neves-cross
@@ -96,6 +96,11 @@
   lon: 31.40242
   otherNames: [Bowker Kop]
   accessNote: Seen from the H1-6.
+  nameMeaning:
+    text: >-
+      “Bowker's hill”, after Miles Bowker's hunting party of 1888.
+    language: Afrikaans
+    source: https://www.everand.com/article/578385298/History-Knp-History-Of-Camps
   history:
     text: >-
       A hunting party from the Johannesburg goldfields camped near this hill in 1888. One of them,
@@ -141,15 +146,15 @@
   nameMeaning:
     text: >-
       Disputed. It is often translated as “place of giving birth”, but may join words for “mound”
-      and “growing”, after the tall termite mounds nearby.
-    language: Venda
+      and “growing”, after the tall termite mounds nearby. One account makes the name Shona.
+    language: Probably Venda
     source: https://a.osmarks.net/content/wikipedia_en_all_maxi_2020-08/A/Thulamela
   history:
     text: >-
-      Ancestors of the Venda people lived in this stone-walled hilltop town from about 1250 to 1700.
-      They worked gold and iron, and their trade brought in glass beads, cloth and Chinese
-      porcelain. Excavations in the 1990s uncovered two royal graves, and the walls have been partly
-      rebuilt.
+      Ancestors of the Venda people lived in this stone-walled hilltop town from about 1250 until
+      1640 or 1700: accounts differ. They worked gold and iron, and their trade brought in glass
+      beads, cloth and Chinese porcelain. Excavations in the 1990s uncovered two royal graves, and
+      the walls have been partly rebuilt.
     source: https://a.osmarks.net/content/wikipedia_en_all_maxi_2020-08/A/Thulamela
 
 - id: crooks-corner

@@ -23,8 +23,8 @@
   history:
     text: >-
       In 1849 Carolus Trichardt opened a track from the interior to Delagoa Bay, now Maputo, for the
-      Transvaal government. It was later improved to supply the gold diggings around Lydenburg and
-      became the transport riders' main route. The H2-2 follows its line.
+      Transvaal government. It was later improved to supply the gold diggings around Lydenburg, and
+      transport riders made heavy use of it. The H2-2 follows part of its line.
     source: https://www.krugerpark.co.za/Self_Drive_in_the_South_West-travel/explore-kruger-park-pretoriuskop-malelane.html
 
 - id: sardellis-store
@@ -37,7 +37,8 @@
     text: >-
       A trader known as Sardelli the Greek sold fierce home-made liquor from a store at this
       junction. He is said to have led a gang that robbed mineworkers on their way home to
-      Mozambique. In the Anglo-Boer War he served with Steinaecker's Horse.
+      Mozambique. In the Anglo-Boer War he served with Steinaecker's Horse. Another account puts his
+      store in the Lebombo hills.
     source: https://www.krugerpark.co.za/Self_Drive_in_the_South_East-travel/explore-kruger-park-crocodile-bridge-skukuza.html
 
 - id: thomas-hart-grave
@@ -50,10 +51,10 @@
   accessNote: Near the Josekhulu crossing on the H2-2. Its position on this map is approximate.
   nameMeaning:
     text: >-
-      The crossing here is Josekhulu, “Big Josef”, after the headman who ran this district for the
-      trader João Albasini.
-    language: Zulu
-    source: http://pathfinda.com/en/routes/national-parks/kruger-national-park-top-10-drives/drive-6
+      The stream here is the Josekhulu, “Big Joe”, after a headman who kept the trader João
+      Albasini's cattle.
+    language: Zulu and Portuguese
+    source: https://www.everand.com/article/689366784/Knp-History-History-Of-Gates
   history:
     text: >-
       In the 1870s Thomas Hart kept a lonely store here for the porters who walked between the coast
@@ -69,6 +70,10 @@
   lon: 31.37359
   otherNames: [Skipberg]
   accessNote: Seen from the H2-2. Its position on this map is approximate.
+  nameMeaning:
+    text: The hill is shaped like a capsized ship.
+    language: English
+    source: https://dewetswild.com/2013/05/19/pretoriuskop-rest-camp-kruger-national-park/
   history:
     text: >-
       This hill stands beside the old trade route to Delagoa Bay. In 1860 one of João Albasini's
@@ -83,11 +88,15 @@
   lat: -25.16980
   lon: 31.26800
   accessNote: Inside Pretoriuskop. Its position on this map is approximate.
+  nameMeaning:
+    text: After Harry Wolhuter, one of the park's first rangers.
+    language: English
+    source: https://www.krugerpark.co.za/kruger-park-history-harry-wolhuter.html
   history:
     text: >-
-      Named after ranger Harry Wolhuter, this is some of the park's earliest visitor accommodation.
-      The camp grew out of the ranger's garden, which is why flamboyants and bougainvilleas were
-      allowed to stay here despite the rule of indigenous plants only.
+      This is some of the park's earliest visitor accommodation. The camp grew out of the ranger's
+      garden, which is why flamboyants and bougainvilleas were allowed to stay here despite the rule
+      of indigenous plants only.
     source: https://www.krugerpark.co.za/kruger-park-history-harry-wolhuter.html
 
 - id: willem-pretorius-grave
@@ -166,6 +175,12 @@
   lon: 31.59563
   otherNames: [Kruger Station]
   accessNote: Inside Skukuza.
+  nameMeaning:
+    text: >-
+      The railway was built to reach the Selati goldfields, which are said to be named after
+      Shalati, a woman who was chief of the Tebula people.
+    language: Language unconfirmed
+    source: http://steam-locomotives-south-africa.blogspot.com/2008/06/skukuza-sar-class-24-no3638-steam.html
   history:
     text: >-
       Up to 250 trains a week once crossed the park, killing so many animals that a new line was
@@ -196,6 +211,12 @@
   lon: 31.59682
   otherNames: [Kruger Shalati]
   accessNote: Best seen from the riverside walk in Skukuza.
+  nameMeaning:
+    text: >-
+      The railway was built to reach the Selati goldfields, which are said to be named after
+      Shalati, a woman who was chief of the Tebula people.
+    language: Language unconfirmed
+    source: http://steam-locomotives-south-africa.blogspot.com/2008/06/skukuza-sar-class-24-no3638-steam.html
   history:
     text: >-
       The Selati railway from Komatipoort opened across this bridge in 1912. From 1923 a nine-day

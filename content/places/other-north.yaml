@@ -4,6 +4,10 @@
   label: Bridge
   lat: -24.06154
   lon: 31.68922
+  nameMeaning:
+    text: After the Olifants River, whose name means “elephants”.
+    language: Afrikaans
+    source: https://www.voyagemozambique.fr/guide-mozambique/hebergement/olifants-main-camp
 
 - id: letaba-high-water-bridge
   name: Letaba High-water Bridge
@@ -37,7 +41,7 @@
   lon: 31.44983
   nameMeaning:
     text: After the Tsendze River, whose name is given as “the one with many bends”.
-    language: Tsonga
+    language: Probably Tsonga
     source: http://www.thekruger.com/mopani/tshongololos142.htm
 
 - id: tropic-of-capricorn
@@ -54,6 +58,11 @@
   lat: -23.21402
   lon: 31.54416
   otherNames: [Dipene]
+  history:
+    text: >-
+      A dip was built here in 1938, in an attempt to stop an outbreak of foot-and-mouth disease from
+      spreading.
+    source: https://pathfinda.com/en/routes/national-parks/kruger-national-park-sand-roads/s50
 
 - id: shingwedzi-causeway
   name: Shingwedzi Causeway

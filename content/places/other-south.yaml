@@ -56,7 +56,7 @@
   nameMeaning:
     text: >-
       “Place of the jackalberry trees”, after the Mitomeni stream.
-    language: Tsonga
+    language: Probably Tsonga
     source: http://pathfinda.com/en/routes/national-parks/kruger-national-park-top-10-drives/drive-6
 
 - id: biyamiti-bridge
@@ -72,6 +72,19 @@
     language: Tsonga
     source: https://bushsnob.com/tag/biyamiti-bush-camp
 
+- id: nhlowa-crossing
+  name: Nhlowa Crossing
+  type: other
+  label: River crossing
+  lat: -25.21551
+  lon: 31.95540
+  nameMeaning:
+    text: >-
+      Fresh marula juice. The name may recall the days when people gathered the fruit on these
+      plains.
+    language: Tsonga
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_South_East-travel/explore-kruger-park-nhlowa-road.html
+
 - id: lower-sabie-causeway
   name: Lower Sabie Causeway
   type: other
@@ -80,7 +93,7 @@
   lon: 31.92469
   nameMeaning:
     text: >-
-      After the Sabie River. Its name is usually traced to sabisa, “frightening”, for the slippery
+      After the Sabie River. Its name is said to come from sabisa, “frightening”, for the slippery
       rocks and crocodiles that made it dangerous to ford.
     language: Swati
     source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
@@ -92,12 +105,42 @@
   lat: -25.10097
   lon: 31.88516
 
+- id: msimuku-crossing
+  name: Msimuku Crossing
+  type: other
+  label: River crossing
+  lat: -25.05226
+  lon: 31.57481
+  otherNames: [Msimuki]
+  nameMeaning:
+    text: Someone who cannot speak. The stream probably owes its name to an incident long ago.
+    language: Language unconfirmed
+    source: http://www.thekruger.com/satara/satara6.htm
+
 - id: mtshawu-crossing
   name: Mtshawu Crossing
   type: other
   label: River crossing
   lat: -25.02915
   lon: 31.30345
+  nameMeaning:
+    text: >-
+      The road here is named Doispane, after a spot on this stream where ranger Harry Wolhuter used
+      to camp. Doispane Mongwe once lived there; his name came from the English “dustbin”.
+    language: Tsonga
+    source: https://www.everand.com/article/689366784/Knp-History-History-Of-Gates
+
+- id: mafunyana-crossing
+  name: Mafunyana Crossing
+  type: other
+  label: River crossing
+  lat: -24.99416
+  lon: 31.52217
+  nameMeaning:
+    text: >-
+      “Greedy eater”. The stream carries a nickname of L. B. Steyn, a warden of the park.
+    language: Language unconfirmed
+    source: http://www.thekruger.com/skukuza/skukuza3.htm
 
 - id: sabie-low-water-bridge
   name: Sabie Low-water Bridge
@@ -107,7 +150,7 @@
   lon: 31.60173
   nameMeaning:
     text: >-
-      After the Sabie River. Its name is usually traced to sabisa, “frightening”, for the slippery
+      After the Sabie River. Its name is said to come from sabisa, “frightening”, for the slippery
       rocks and crocodiles that made it dangerous to ford.
     language: Swati
     source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
@@ -135,7 +178,7 @@
   otherNames: [H12 Bridge]
   nameMeaning:
     text: >-
-      After the Sabie River. Its name is usually traced to sabisa, “frightening”, for the slippery
+      After the Sabie River. Its name is said to come from sabisa, “frightening”, for the slippery
       rocks and crocodiles that made it dangerous to ford.
     language: Swati
     source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
@@ -162,7 +205,7 @@
   lon: 31.86434
   nameMeaning:
     text: Said to describe a river that flows beneath its sand.
-    language: Tsonga
+    language: Probably Tsonga
     source: https://www.thekruger.com/directoryolifants.htm
 
 - id: ripape-crossing
@@ -187,7 +230,7 @@
   lon: 31.78026
   nameMeaning:
     text: After the Sweni River, whose name is said to mean “to shut the eyes tight”.
-    language: Tsonga
+    language: Probably Tsonga
     source: http://www.thekruger.com/satara/satara3.htm
 
 - id: nwanetsi-bridge
@@ -198,7 +241,18 @@
   lon: 31.78361
   nameMeaning:
     text: >-
-      After the N'wanetsi River. The meaning is uncertain, but it is often linked to
-      n'wetsi-n'wetsi, “shimmering”.
+      After the N'wanetsi River. The meaning is uncertain, but some link it to n'wetsi-n'wetsi,
+      “shimmering”.
     language: Tsonga
     source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
+
+- id: mapetane-crossing
+  name: Mapetane Crossing
+  type: other
+  label: River crossing
+  lat: -24.26591
+  lon: 31.73036
+  nameMeaning:
+    text: Said to describe a person who lands others in trouble.
+    language: Language unconfirmed
+    source: http://www.thekruger.com/satara/satara1.htm

@@ -45,7 +45,9 @@
   lon: 31.76912
   facilities: [shop, food, toilets, braai]
   nameMeaning:
-    text: The Natal mahogany, the tree that shades the picnic site.
+    text: >-
+      The Natal mahogany, the tree that shades the picnic site. Another account gives the word as
+      Swati.
     language: Tsonga
     source: https://getaway.co.za/travel-ideas/five-of-kruger-national-parks-best-picnic-sites/embed
 
@@ -68,7 +70,7 @@
     text: >-
       After Tshokwane, an old man with a great store of local history, who lived here until his
       death in about 1915.
-    language: Tsonga
+    language: Probably Tsonga
     source: http://southafrica.co.za/kruger-park-picnic-heritage-sites.html
 
 - id: nhlanguleni
@@ -80,8 +82,9 @@
   facilities: [toilets, braai]
   nameMeaning:
     text: >-
-      “Place of the magic guarri”, a common evergreen shrub. The word is also spelt Mhlanguleni.
-    language: Tsonga
+      Probably “place of the magic guarri”, an evergreen shrub. That is the meaning given for
+      Mhlanguleni, a road elsewhere in the park.
+    language: Probably Tsonga
     source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: muzandzeni
@@ -102,8 +105,8 @@
   facilities: [toilets, braai]
   nameMeaning:
     text: >-
-      After the N'wanetsi River. The meaning is uncertain, but it is often linked to
-      n'wetsi-n'wetsi, “shimmering”.
+      After the N'wanetsi River. The meaning is uncertain, but some link it to n'wetsi-n'wetsi,
+      “shimmering”.
     language: Tsonga
     source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
@@ -115,7 +118,7 @@
   lon: 31.64535
   facilities: [toilets, braai]
   nameMeaning:
-    text: After the Timbavati River, whose name is usually explained as “brackish water”.
+    text: After the Timbavati River, whose name is said to mean “brackish water”.
     language: Tsonga
     source: http://pathfinda.com/fr/itineraires/parcs-nationaux/parc-national-kruger-top-10-itineraires/drive-1
 
@@ -126,6 +129,12 @@
   lat: -23.92150
   lon: 31.26675
   facilities: [toilets, braai]
+  nameMeaning:
+    text: >-
+      The Ba-Phalaborwa's own name for the site is Psyeni, which one of their leaders explains as
+      “where iron ore is smelted”.
+    language: Sotho
+    source: https://krugerpark.co.za/krugerpark-times-2-5-restored-heritage-site-19276.html
 
 - id: makhadzi
   name: Makhadzi
@@ -163,7 +172,7 @@
   facilities: [toilets, braai]
   nameMeaning:
     text: The name of someone who once lived in this area.
-    language: Tsonga
+    language: Probably Tsonga
     source: http://www.sanparks.org/parks/kruger/elephants/tuskers/unsure_deceased.php
 
 - id: punda-maria-day-visitors
@@ -182,6 +191,6 @@
   lon: 31.24739
   facilities: [toilets, braai]
   nameMeaning:
-    text: An altered form of the name of a chief who lived in this district.
+    text: An altered form of Maphaphuli, the name of a Venda chief.
     language: Venda
-    source: https://www.archaetnos.co.za/the-archaetnos-passion-2/
+    source: https://www.wilderness-safaris.com/blog/posts/pafuri-of-the-ages

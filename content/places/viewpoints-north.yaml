@@ -12,6 +12,10 @@
   label: Lookout
   lat: -23.98206
   lon: 31.77481
+  nameMeaning:
+    text: After the Olifants River, whose name means “elephants”.
+    language: Afrikaans
+    source: https://www.voyagemozambique.fr/guide-mozambique/hebergement/olifants-main-camp
 
 - id: sable-hide
   name: Sable Hide
@@ -43,6 +47,11 @@
   lat: -23.71550
   lon: 31.26666
   accessNote: Inside Shimuwini camp, for its overnight guests only.
+  nameMeaning:
+    text: >-
+      “At the baobab”. Several grow along the road to the camp.
+    language: Tsonga
+    source: https://www.roxannereid.co.za/blog/shimuwini-bushveld-camp-kruger-national-park
 
 - id: tsendze-confluence-lookout
   name: Tsendze Confluence Lookout
@@ -52,7 +61,7 @@
   lon: 31.44453
   nameMeaning:
     text: After the Tsendze River, whose name is given as “the one with many bends”.
-    language: Tsonga
+    language: Probably Tsonga
     source: http://www.thekruger.com/mopani/tshongololos142.htm
 
 - id: shipandani-hide
@@ -111,6 +120,16 @@
   lat: -23.14150
   lon: 31.45701
   otherNames: [Kanniedood Dam]
+  nameMeaning:
+    text: >-
+      “Cannot die”.
+    language: Afrikaans
+    source: https://www.krugerpark.co.za/Self_Drive_in_the_The_North-travel/explore-kruger-park-around-shingwedzi.html
+  history:
+    text: >-
+      Kanniedood Dam held back the Shingwedzi below the camp for 40 years. Built in 1978, it was
+      demolished in 2018.
+    source: https://af.wikipedia.org/wiki/Shingwedzi
 
 - id: sirheni-hide
   name: Sirheni Hide
@@ -119,6 +138,11 @@
   lat: -22.94774
   lon: 31.22275
   accessNote: Inside Sirheni camp, for its overnight guests only.
+  nameMeaning:
+    text: >-
+      “Burial place”, said to refer to an elephant graveyard near the camp.
+    language: Tsonga
+    source: http://africawild-forum.com/viewtopic.php?f=35&t=7369
 
 - id: dzundzwini-lookout
   name: Dzundzwini Lookout

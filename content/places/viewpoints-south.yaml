@@ -4,6 +4,11 @@
   label: Hide
   lat: -25.37370
   lon: 31.60763
+  nameMeaning:
+    text: >-
+      After the wild gardenias that grow around it, covered in cream and yellow flowers in spring.
+    language: English
+    source: http://pathfinda.com/en/kruger-national-park/southern-region/attractions/gardenia-hide
 
 - id: mlambane-lookout
   name: Mlambane Lookout
@@ -33,6 +38,12 @@
   lat: -25.30676
   lon: 31.71138
   accessNote: Inside Biyamiti camp, for its overnight guests only.
+  nameMeaning:
+    text: >-
+      After the Biyamiti River. One reading is “a fence of sharpened wooden stakes”, but the
+      translation is uncertain.
+    language: Tsonga
+    source: https://bushsnob.com/tag/biyamiti-bush-camp
 
 - id: ntandanyathi-hide
   name: Ntandanyathi Hide
@@ -106,6 +117,11 @@
   lat: -24.55615
   lon: 31.55628
   accessNote: Inside Talamati camp, for its overnight guests only.
+  nameMeaning:
+    text: >-
+      “Plenty of water”. The riverbed is usually dry, but the clay below holds water like a sponge.
+    language: Tsonga
+    source: http://africawild-forum.com/viewtopic.php?f=35&t=7369
 
 - id: sweni-hide
   name: Sweni Hide
@@ -115,7 +131,7 @@
   lon: 31.97311
   nameMeaning:
     text: After the Sweni River, whose name is said to mean “to shut the eyes tight”.
-    language: Tsonga
+    language: Probably Tsonga
     source: http://www.thekruger.com/satara/satara3.htm
 
 - id: tamboti-hide
@@ -145,7 +161,7 @@
   lat: -24.40606
   lon: 31.52370
   nameMeaning:
-    text: After the Timbavati River, whose name is usually explained as “brackish water”.
+    text: After the Timbavati River, whose name is said to mean “brackish water”.
     language: Tsonga
     source: http://pathfinda.com/fr/itineraires/parcs-nationaux/parc-national-kruger-top-10-itineraires/drive-1
 

@@ -11,6 +11,12 @@
   label: Waterhole, may be dry
   lat: -24.44234
   lon: 31.88946
+  nameMeaning:
+    text: >-
+      After the Shishangani stream. The word refers to a rite for success, such as adding a stone to
+      a roadside cairn before a journey into unknown country.
+    language: Tsonga
+    source: http://www.thekruger.com/satara/satara4.htm
 
 - id: shibotwana-waterhole
   name: Shibotwana Waterhole

@@ -89,6 +89,12 @@
   label: Waterhole
   lat: -25.25246
   lon: 31.46635
+  nameMeaning:
+    text: >-
+      “Pioneer”, literally one who treks ahead. The Voortrekkers left the Cape Colony for the
+      interior in the 1830s and 1840s.
+    language: Afrikaans
+    source: https://sahistory.org.za/dated-event/louis-trichardt-voortrekker-leader-born-near-oudtshoorn-225-years-ago
 
 - id: nhlanganzwani-waterhole
   name: Nhlanganzwani Waterhole
@@ -146,7 +152,6 @@
   otherNames: [Xitlhave]
   nameMeaning:
     text: >-
-      After Sergeant Jafuta Shitlhave, remembered as the first ranger whom Stevenson-Hamilton
-      appointed.
-    language: Tsonga
+      After Sergeant Jafuta Shitlhave, one of the first rangers whom Stevenson-Hamilton appointed.
+    language: Probably Tsonga
     source: https://www.krugerpark.co.za/Self_Drive_in_the_South_West-travel/explore-kruger-park-numbi-gate-skukuza.html

@@ -11,6 +11,11 @@
   label: Dam
   lat: -23.93330
   lon: 31.49514
+  nameMeaning:
+    text: >-
+      “At the reeds”, the name of a stream that joins the Letaba near Engelhard Dam.
+    language: Probably Tsonga
+    source: http://www.thekruger.com/letaba/letaba6.htm
 
 - id: erfplaas-waterhole
   name: Erfplaas Waterhole
@@ -78,6 +83,10 @@
   label: Former dam
   lat: -23.76072
   lon: 31.49905
+  nameMeaning:
+    text: The matumi, a tall evergreen tree.
+    language: Afrikaans
+    source: https://pza.sanbi.org/node/11961
 
 - id: malopenyana-waterhole
   name: Malopenyana Waterhole
@@ -106,3 +115,8 @@
   label: Waterhole
   lat: -23.63954
   lon: 31.48739
+  nameMeaning:
+    text: >-
+      “Little Nshawu”, to tell it from the Nshawu pans nearby.
+    language: Afrikaans
+    source: http://www.thekruger.com/mopani/buffalokill6lions.htm

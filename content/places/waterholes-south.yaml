@@ -112,6 +112,11 @@
   label: Pan
   lat: -24.89778
   lon: 31.74802
+  nameMeaning:
+    text: >-
+      “Elephant's drinking hole”.
+    language: Afrikaans
+    source: https://www.krugerpark.co.za/Self_Drive_around_Skukuza-travel/explore-kruger-park-skukuza-to-satara.html
 
 - id: nwatindlopfu-waterhole
   name: N'watindlopfu Waterhole
