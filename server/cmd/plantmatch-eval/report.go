@@ -82,7 +82,9 @@ func reportEditedGuidePhotos(index *plantmatch.Index, plants []labelledPhoto) er
 		return err
 	}
 	printAccuracy("Guide photos at half size", resized)
+	printShownCounts(resized)
 	printAccuracy("Guide photos cropped to 85% of each side", cropped)
+	printShownCounts(cropped)
 	return nil
 }
 
@@ -136,9 +138,13 @@ func printAccuracy(title string, results []result) {
 		title, len(results), top1, 100*float64(top1)/total, top5, 100*float64(top5)/total)
 }
 
-func printCalibration(results []result) {
+func printShownCounts(results []result) {
 	shown := summariseScores(results, minShownScore, math.Inf(1))
 	fmt.Printf("  shown at %.1f: %d results for %d queries, %d correct\n", minShownScore, shown.matchCount, shown.queryCount, shown.correctCount)
+}
+
+func printCalibration(results []result) {
+	printShownCounts(results)
 	bounds := []float64{0.05, 0.1, minShownScore, 0.4, math.Inf(1)}
 	for i := range len(bounds) - 1 {
 		if bin := summariseScores(results, bounds[i], bounds[i+1]); bin.matchCount > 0 {

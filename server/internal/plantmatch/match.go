@@ -15,9 +15,10 @@ const maxMatchCount = 5
 // change to the descriptor or the regression; see docs/plant-matching.md.
 const (
 	speciesLogitScale = 26.0
-	plantLogitScale   = 5.6
-	// plantOutputMargin is the plant output at which a plant and an animal are equally probable.
-	plantOutputMargin = 0.15
+	plantLogitScale   = 10.0
+	// plantOutputMargin is the plant output that halves every score. It is above the midpoint of the
+	// targets, because an animal among leaves resembles a plant.
+	plantOutputMargin = 0.3
 )
 
 // Match is a candidate species with the probability that the photos show it.
