@@ -42,7 +42,7 @@
     Clambers deliberately through foliage after crickets, moths and other insects.
   behaviour: >-
     Spends the dry months buried in the soil. In the rains males climb into shrubs to give a loud
-    two-part quack, often well away from water.
+    two-part quack, usually close to open water.
   habitat: >-
     Moist, wooded savanna around pans and streams.
   conservation: >-
@@ -50,8 +50,8 @@
     habitat.
   fieldNotes: >-
     Plump and tan, with a dark horseshoe on the back and big eyes with vertical pupils; youngsters
-    are green. The foam nest frog is greyer and more angular. Listen in the southern camps on wet
-    nights from November to January.
+    are green. The foam nest frog is greyer and more angular. Listen in southern and central camps
+    on wet nights from November to January.
 
 - id: painted-reed-frog
   commonName: Painted Reed Frog
@@ -77,7 +77,7 @@
   conservation: >-
     Abundant, and has spread to the Western Cape, probably with nursery plants.
   fieldNotes: >-
-    Thumbnail-sized, and in the Lowveld usually striped black, white and yellow with pink-red feet;
+    About 3 cm long, and in the Lowveld usually striped black, white and yellow with pink-red feet;
     some males are plain brown. Toe discs separate it from the kassina. Check the reeds beside hides
     such as Lake Panic between October and February.
 
@@ -330,11 +330,11 @@
     Feeds heavily on termites, ants and beetles, caught with a flip of the tongue.
   behaviour: >-
     Hides under logs or in termite mounds during the day. After rain, males bray loudly from the
-    cover of waterside plants.
+    edges of pans and pools.
   habitat: >-
     Hot, low-lying bushveld around pans, dams and vleis.
   conservation: >-
-    Numerous and unthreatened, and a staple food of night adders and cobras.
+    Numerous and unthreatened, breeding in dams and garden ponds as well as natural pools.
   fieldNotes: >-
     Olive or tan, with paired, dark-edged, often reddish brown patches on the back. The top of the
     snout is unmarked, so there is no pale cross as on a guttural toad. The usual toad on camp paths
@@ -354,6 +354,9 @@
   habitats: [woodland, camp, rocky, water, grassland]
   activity: night
   similarSpecies: [olive-toad, guttural-toad]
+  warning: >-
+    Although it has no swollen neck glands, its body and eggs contain heart poisons. Do not handle
+    it, and get medical help at once if a child puts one in their mouth.
   feeding: >-
     Wanders far from water at night, picking up ants, beetles and moths.
   behaviour: >-
@@ -385,7 +388,7 @@
     Having no tongue, it stuffs insect larvae, tadpoles and carrion into its mouth with its fingers.
   behaviour: >-
     Lives and even calls underwater, sensing ripples through stitch-like organs along its sides. It
-    crosses land only on wet nights.
+    sometimes travels overland between pools.
   habitat: >-
     Warm pans, dams and quiet river backwaters.
   conservation: >-

@@ -12,7 +12,8 @@
   similarSpecies: [jackalberry, leadwood, magic-guarri]
   warning: >-
     The milky sap blisters skin and can cause blindness, and all parts are poisonous. Never burn the
-    wood: its smoke is toxic and contaminates food.
+    wood: its smoke is toxic and contaminates food. If any sap enters an eye, rinse with plenty of
+    water and get medical help at once.
   feeding: >-
     Porcupines gnaw the bark, antelope eat fallen leaves, and francolins and doves take the seeds.
   behaviour: >-
@@ -41,7 +42,7 @@
   similarSpecies: [lesser-candelabra-tree, lebombo-euphorbia]
   warning: >-
     The milky latex is highly poisonous, blisters skin and can cause blindness. Never cut or break
-    the stems.
+    the stems. If any latex enters an eye, rinse with plenty of water and get medical help at once.
   feeding: >-
     Bees and flies swarm to the flowers and birds eat the seeds, but few mammals tolerate the latex.
   behaviour: >-
@@ -70,7 +71,8 @@
   similarSpecies: [common-tree-euphorbia, lebombo-euphorbia]
   warning: >-
     Its latex is among the most caustic of any euphorbia, burning skin and potentially blinding.
-    Even fumes from a damaged stem sting the eyes and throat.
+    Even fumes from a damaged stem sting the eyes and throat. If any latex enters an eye, rinse with
+    plenty of water and get medical help at once.
   feeding: >-
     Doves and francolins pick up the seeds, and insects take the nectar; browsers mostly leave it
     alone.
@@ -99,6 +101,7 @@
   similarSpecies: [lesser-candelabra-tree, common-tree-euphorbia]
   warning: >-
     Broken stems leak a poisonous white latex that burns the skin and can seriously damage the eyes.
+    If any latex enters an eye, rinse with plenty of water and get medical help at once.
   feeding: >-
     Flies, wasps and bees feed at the flowers, and seed-eating birds forage below the bursting
     capsules.
@@ -128,7 +131,7 @@
   similarSpecies: [common-tree-euphorbia, cactus-vine]
   warning: >-
     The copious latex is poisonous, burns skin and can blind. Twigs snap easily, so do not touch
-    them.
+    them. If any latex enters an eye, rinse with plenty of water and get medical help at once.
   feeding: >-
     Butterflies and bees visit the flowers and birds take the seeds, while most browsers avoid it.
   behaviour: >-
@@ -156,7 +159,8 @@
   habitats: [riverine, thicket]
   similarSpecies: [lavender-fever-berry, sycamore-fig]
   warning: >-
-    The seeds and bark are poisonous and cause violent vomiting and diarrhoea if swallowed.
+    Treat the seeds and bark as poisonous. The seeds of related crotons cause violent vomiting and
+    diarrhoea.
   feeding: >-
     Elephants browse it, as do nyala and bushbuck, and doves eat the fallen seeds.
   behaviour: >-

@@ -175,8 +175,8 @@
   habitat: >-
     Wooded country; details are withheld to protect the remaining trees.
   conservation: >-
-    Threatened by illegal bark stripping and protected by law. SANParks has raised and given away
-    thousands of saplings to ease the pressure.
+    Listed nationally as Vulnerable after illegal bark stripping, and protected by law. SANParks has
+    raised and given away thousands of saplings to ease the pressure.
   fieldNotes: >-
     A slender tree with rough brown bark and very glossy, lance-shaped leaves, paler below, with the
     midrib slightly off centre. Jackalberry leaves are duller and blunter. Because it is targeted by

@@ -39,7 +39,8 @@
     With no thorns to protect them, the leaves are freely taken by giraffe, kudu, impala and
     elephant.
   behaviour: >-
-    Fluffy cream heads open in October and November; thin, pale brown pods ripen by autumn.
+    Fluffy cream heads open in October and November; thin, brown to purplish pods follow and hang
+    into winter.
   habitat: >-
     Low-lying clay flats and the fringes of drainage lines.
   conservation: >-

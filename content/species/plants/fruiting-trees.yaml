@@ -94,8 +94,8 @@
   habitats: [woodland, rocky, thicket]
   similarSpecies: [green-monkey-orange]
   warning: >-
-    The seeds and unripe fruit should be treated as poisonous; the tree is a close relative of the
-    source of strychnine.
+    The seeds are poisonous; the tree is a close relative of the source of strychnine. Keep the
+    fruit away from children.
   feeding: >-
     Baboons and elephants smash the hard shells for the pulp; kudu and impala eat the leaves.
   behaviour: >-
@@ -122,7 +122,7 @@
   habitats: [woodland, riverine, rocky]
   similarSpecies: [black-monkey-orange]
   warning: >-
-    The seeds and unripe fruit are poisonous if swallowed.
+    Treat the seeds as poisonous, as those of related trees are. Keep the fruit away from children.
   feeding: >-
     Monkeys, baboons, bushpigs and eland eat the fallen fruit, and duiker and kudu browse the
     foliage.
@@ -179,7 +179,8 @@
   habitats: [woodland, thicket, mopane]
   similarSpecies: [large-sourplum]
   warning: >-
-    The leaves and seed kernels can release cyanide and are poisonous if swallowed.
+    The leaves can release cyanide and are poisonous if swallowed. Treat the seed kernels as
+    poisonous too.
   feeding: >-
     Giraffe, impala and kudu browse between the spines, and baboons and birds take the fruit.
   behaviour: >-

@@ -35,7 +35,7 @@
   category: plant
   family: Fabaceae
   iucn: LC
-  sizeClass: l
+  sizeClass: xl
   colours: [green, white, black, brown]
   habitats: [woodland, riverine]
   similarSpecies: [knob-thorn, monkey-thorn, delagoa-thorn]

@@ -41,7 +41,8 @@
   habitats: [riverine, woodland, thicket, rocky]
   similarSpecies: [poison-bulb, flame-lily]
   warning: >-
-    The bulb, leaves and berries contain poisonous alkaloids and are dangerous if swallowed.
+    The bulb and leaves contain dangerous alkaloids. Keep children away from the berries too, and
+    get emergency help if any part is swallowed.
   feeding: >-
     Butterflies and sunbirds visit the flowers, and birds and monkeys take the scarlet berries.
   behaviour: >-
@@ -70,7 +71,7 @@
   similarSpecies: [blood-lily, river-lily]
   warning: >-
     Extremely poisonous: the bulb can cause hallucinations, coma and death. Do not touch it; even
-    the flowers can irritate the eyes.
+    the flowers can irritate the eyes. Get emergency help if any part is swallowed.
   feeding: >-
     Bees and flies visit the flowers, but grazing animals leave the foliage untouched.
   behaviour: >-

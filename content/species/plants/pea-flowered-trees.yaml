@@ -257,13 +257,13 @@
   feeding: >-
     Browsing antelope and elephants take the leaves and shoots, and bees work the scented flowers.
   behaviour: >-
-    Blooms from spring into summer. Its narrow, glossy, red-brown pods spring apart when they dry.
+    Blooms from spring into summer. Its narrow, woody, red-brown pods spring apart when they dry.
   habitat: >-
     Deep, loose sand, where it can form dense scrub.
   conservation: >-
     Very localised in South Africa, although abundant on Kalahari sands further north.
   fieldNotes: >-
-    A shrub with crinkled, jasmine-scented white pea flowers, each marked with a yellow spot. Unlike
+    A shrub with sprays of white or pinkish pea flowers, each marked with a yellow spot. Unlike
     nearly all its relatives it has simple, undivided leaves, broadest near the tip. It typifies the
     Nwambiya sandveld in the far north-east, mostly beyond the tourist roads.
 

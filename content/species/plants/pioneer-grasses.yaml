@@ -196,8 +196,8 @@
     Expands with overgrazing and frequent fire, displacing red grass.
   fieldNotes: >-
     Untidy, pale tufts have a ring of white hairs at each joint, and silky heads of several short,
-    crowded branches. Bruised leaves smell sharply of turpentine. Ungrazed stands on the plains
-    around Satara and north of Letaba are often this species.
+    crowded branches. Bruised leaves give off a strong, aromatic smell. Ungrazed stands on the
+    plains around Satara and north of Letaba are often this species.
 
 - id: tassel-three-awn
   commonName: Tassel Three-awn

@@ -22,9 +22,9 @@
   conservation: >-
     The park's most abundant tree, resprouting readily after fire and elephant damage.
   fieldNotes: >-
-    Each leaf is a pair of wings, like a butterfly, and smells of turpentine. Only the rare small
-    copalwood, with smaller leaflets, is similar. Mopane dominates the land north of the Olifants
-    River, with tall woodland near Punda Maria.
+    Each leaf is a pair of wings, like a butterfly, and smells of turpentine. The rare small
+    copalwood of the northern sandveld has similar leaves. Mopane dominates the land north of the
+    Olifants River, with tall woodland near Punda Maria.
 
 - id: small-copalwood
   commonName: Small Copalwood
@@ -38,18 +38,18 @@
   habitats: [woodland, thicket, rocky]
   similarSpecies: [mopane]
   feeding: >-
-    Elephants browse the branches, and small insects attend the flowers; little else is recorded.
+    This guide has no reliable record of which animals browse it or visit its flowers.
   behaviour: >-
-    Deciduous and slow-growing, with sprays of small, starry cream flowers in summer. Each flat,
-    leathery pod holds one seed.
+    A deciduous tree, with sprays of small, starry cream flowers in summer. Each flat, leathery pod
+    holds one seed.
   habitat: >-
     Deep sand in hot, dry woodland and thicket.
   conservation: >-
     Barely enters South Africa, so the national population depends largely on Kruger.
   fieldNotes: >-
-    Easily passed off as mopane, because its leaves also have two leaflets. These are smaller and
-    more rounded, and the bark lacks mopane's deep lengthwise furrows. It is confined to the
-    sandveld of the far north, including the country around Punda Maria.
+    Easily passed off as mopane, because its leaves also have two leaflets. Soil is a useful first
+    clue, since mopane favours poorly drained ground. It is confined to the sandveld of the far
+    north, including the country around Punda Maria.
 
 - id: camels-foot
   commonName: Camel's Foot

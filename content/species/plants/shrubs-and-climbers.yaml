@@ -63,7 +63,7 @@
   habitats: [riverine, thicket, woodland]
   similarSpecies: [bead-bean, river-climbing-thorn, knobbly-creeper]
   warning: >-
-    The roots, leaves and fruit can be poisonous to people and livestock.
+    The leaves can kill livestock, and every part should be treated as poisonous to people.
   feeding: >-
     Kudu and bushbuck browse it, monkeys eat the fruit, and white butterflies breed on it in clouds.
   behaviour: >-
@@ -88,8 +88,8 @@
   colours: [pink, yellow, orange, green, red]
   habitats: [riverine, thicket, woodland]
   warning: >-
-    The leaves and berries, especially green ones, are poisonous and have killed children. The
-    foliage can also irritate skin.
+    All parts should be treated as poisonous. The berries can cause vomiting whether green or ripe,
+    and a child's death has been reported. Get medical advice if any are swallowed.
   feeding: >-
     Birds and monkeys eat the ripe berries and spread the seeds; the foliage poisons cattle.
   behaviour: >-
@@ -144,7 +144,8 @@
   habitats: [woodland, rocky]
   similarSpecies: [tree-wisteria, cork-bush]
   warning: >-
-    The roots and bark are highly poisonous and have caused human deaths.
+    The roots and bark are highly poisonous and have caused human deaths. Get emergency help if any
+    part is swallowed.
   feeding: >-
     Butterflies, bees and sunbirds visit the flowers, and antelope occasionally browse the leaves.
   behaviour: >-

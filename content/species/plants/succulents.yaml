@@ -13,7 +13,7 @@
   similarSpecies: [kudu-lily, summer-impala-lily]
   warning: >-
     All parts, especially the sap, contain heart poisons that can kill. Keep children from picking
-    or chewing the plants in camp gardens.
+    or chewing the plants in camp gardens. Get emergency help if any part is swallowed.
   feeding: >-
     Despite its poison, antelope sometimes nibble it and baboons dig at the swollen base.
   behaviour: >-
@@ -42,7 +42,8 @@
   similarSpecies: [impala-lily, kudu-lily]
   isLocationSensitive: true
   warning: >-
-    The sap, stems and tuber contain toxins that affect the heart and can be fatal if swallowed.
+    Treat every part as dangerously poisonous. The sap of its close relative, the impala lily,
+    contains heart poisons. Get emergency help if any part is swallowed.
   feeding: >-
     Long-tongued insects pollinate the flowers, while most mammals avoid the toxic stems.
   behaviour: >-

@@ -13,7 +13,7 @@
   feeding: >-
     Pygmy geese eat the seeds, bees gather pollen, and jacanas hunt insects across the pads.
   behaviour: >-
-    Roots in the mud and flowers from spring to autumn, each bloom opening in the morning and
+    Roots in the mud and flowers through spring and summer, each bloom opening in the morning and
     closing in the afternoon.
   habitat: >-
     Still water in dams, pans and quiet river pools.

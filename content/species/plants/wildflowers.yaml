@@ -57,9 +57,10 @@
   habitats: [woodland, mopane, grassland]
   similarSpecies: [pink-devils-thorn]
   feeding: >-
-    Pollen wasps and small bees crawl into the flowers, and small antelope may nibble the leaves.
+    Small insects crawl into the tubular flowers. This guide has no reliable record of mammals
+    eating the leaves.
   behaviour: >-
-    A dwarf perennial that regrows from a woody rootstock, blooming after rain in spring and summer.
+    A dwarf perennial that forms low cushions or tufts, blooming from spring into autumn.
   habitat: >-
     Bare, sandy or gravelly patches in dry bushveld.
   conservation: >-
@@ -107,8 +108,8 @@
   habitats: [grassland, woodland, mopane, camp]
   similarSpecies: [pink-devils-thorn]
   warning: >-
-    The plant is poisonous, particularly when wilted, and causes liver damage in livestock. Its
-    spiny fruits pierce bare feet.
+    Wilted plants can become poisonous and cause liver damage in livestock. The spiny fruits pierce
+    bare feet.
   feeding: >-
     Impala and warthogs graze the young growth, and bees and ants visit the flowers.
   behaviour: >-

@@ -155,6 +155,6 @@
     Has a very small world range centred on the Olifants River valley, part of it safeguarded by the
     park.
   fieldNotes: >-
-    Small and smooth, pinkish tan with ragged dark brown crossbands that continue onto the tail. The
+    Small, smooth and very flat, pale brownish with irregular darker bands across the back. The
     house gecko is larger, with fainter bars and small warts. Rarely seen by visitors, as it keeps
     to rocks near the Olifants and moves only at night.

@@ -101,15 +101,15 @@
   category: reptile
   family: Elapidae
   iucn: LC
-  sizeClass: m
+  sizeClass: s
   colours: [orange, tan, brown, black, white, grey]
   habitats: [woodland, mopane, grassland]
   activity: night
   similarSpecies: [snouted-cobra, eastern-tiger-snake]
   warning: >-
-    Venomous: a bite can affect the nerves and breathing and may be fatal, and there is no specific
-    antivenom. Do not approach or touch it, however lifeless it seems. Get medical help at once
-    after a bite.
+    Venomous: a bite may affect the nerves, and deaths have been reported, though few are
+    substantiated. Do not approach or touch it, however lifeless it seems. Get emergency medical
+    help at once after a bite.
   feeding: >-
     Catches frogs, lizards and small rodents at night, rooting some of them out of loose soil.
   behaviour: >-
@@ -139,8 +139,8 @@
   activity: night
   similarSpecies: [bibrons-stiletto-snake, common-purple-glossed-snake]
   warning: >-
-    Venomous, and its venom is little studied. Bites cause pain and swelling, sometimes with a
-    blocked nose. Leave it alone, and get medical help at once if bitten.
+    Venomous, and its venom is little studied. Bites are painful, and antivenom does not work
+    against them. Leave it alone, and get medical help at once if bitten.
   feeding: >-
     Preys on other small snakes, as well as skinks, geckos and frogs.
   behaviour: >-
