@@ -1,5 +1,6 @@
 // Regenerates the committed fonts, map assets, silhouettes and app icons.
 // Usage: npx tsx dev/assets/generate.ts
+import { writeAndroidIcons, writeIosIcons } from './appIcons';
 import { writeAppFonts, writeMapGlyphs } from './fonts';
 import { writeSilhouettes } from './silhouettes';
 import { writeSprites } from './sprites';
@@ -9,6 +10,8 @@ Promise.all([
   writeSprites('content/map-assets'),
   writeAppFonts('src/assets/fonts'),
   writeSilhouettes('src/assets/silhouettes.generated.ts'),
+  writeAndroidIcons('android/app/src/main/res'),
+  writeIosIcons('ios/Veldmark/Images.xcassets'),
 ]).catch((error: unknown) => {
   console.error(error);
   process.exitCode = 1;

@@ -4,10 +4,7 @@ import path from 'node:path';
 const projectDirectory = path.resolve(__dirname, '../..');
 
 /** Writes `data` to `relativePath` under the project root and creates missing directories. */
-export async function writeProjectFile(
-  relativePath: string,
-  data: string | Buffer,
-): Promise<void> {
+export async function writeProjectFile(relativePath: string, data: string | Buffer): Promise<void> {
   const filePath = path.join(projectDirectory, relativePath);
   await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(filePath, data);
