@@ -1,0 +1,12 @@
+# Approximate [latitude, longitude] of towns near the park.
+Acornhoek: [-24.59, 31.09]
+Giyani: [-23.3, 30.72]
+Graskop: [-24.93, 30.84]
+Hazyview: [-25.04, 31.13]
+Hoedspruit: [-24.35, 30.95]
+Komatipoort: [-25.43, 31.95]
+Malelane: [-25.49, 31.51]
+Mbombela: [-25.48, 30.97]
+Phalaborwa: [-23.94, 31.14]
+Sabie: [-25.1, 30.78]
+White River: [-25.33, 31.01]
