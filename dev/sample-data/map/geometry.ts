@@ -10,6 +10,7 @@ export interface Coordinate {
 export interface MapShape {
   tags: Record<string, string | undefined>;
   points: Point[];
+  holes?: Point[][];
 }
 
 const kmPerDegreeLatitude = 110.8;

@@ -1,10 +1,10 @@
 import { SeededRandom } from '../random';
-import { clipRing } from './clipRing';
+import { clipRing, subtractRings } from './clipping';
 import { buildCorridor, buildCurve, buildIrregularRing } from './curves';
 import { projectCoordinate, type MapShape, type Point } from './geometry';
 
 /**
- * Schematic zones in painting order, as "latitude longitude" corners. They follow the geology:
+ * Schematic zones as "latitude longitude" corners. They follow the geology:
  * granite woodland in the west, basalt plains in the east, the Lebombo hills on the border and
  * mopane north of the Olifants River.
  */
@@ -101,7 +101,7 @@ function buildZoneRing(corners: string, random: SeededRandom): Point[] {
   return buildCurve([...points, points[0]], { amplitudeKm: 2, wavelengthKm: 10 }, random).slice(1);
 }
 
-/** Returns overlapping polygons in painting order: each covers those before it. */
+/** Returns polygons that cover the park without overlap. Where zones overlap, the later one wins. */
 export function buildVegetation(boundary: Point[], rivers: MapShape[]): MapShape[] {
   const random = new SeededRandom('vegetation');
   const unclipped: MapShape[] = [
@@ -115,10 +115,12 @@ export function buildVegetation(boundary: Point[], rivers: MapShape[]): MapShape
       points: buildCorridor(river.points, river.tags.intermittent ? 0.35 : 0.7, random),
     })),
   ];
-  return [
-    { tags: { group: 'woodland', name: 'Mixed bushwillow woodland' }, points: boundary },
-    ...unclipped.flatMap(({ tags, points }) =>
-      clipRing(points, boundary).map(part => ({ tags, points: part })),
-    ),
+  const layers = [
+    { tags: { group: 'woodland', name: 'Mixed bushwillow woodland' }, rings: [boundary] },
+    ...unclipped.map(({ tags, points }) => ({ tags, rings: clipRing(points, boundary) })),
   ];
+  return layers.flatMap(({ tags, rings }, index) => {
+    const laterRings = unclipped.slice(index).map(shape => shape.points);
+    return rings.flatMap(ring => subtractRings(ring, laterRings)).map(part => ({ tags, ...part }));
+  });
 }

@@ -13,17 +13,20 @@ function toPosition(point: Point): Position {
   return [lon, lat];
 }
 
-function toPoint(points: Point[]): Geometry {
+function toPoint({ points }: MapShape): Geometry {
   return { type: 'Point', coordinates: toPosition(points[0]) };
 }
 
-function toLineString(points: Point[]): Geometry {
+function toLineString({ points }: MapShape): Geometry {
   return { type: 'LineString', coordinates: points.map(toPosition) };
 }
 
-function toPolygon(points: Point[]): Geometry {
-  const ring = orientCounterclockwise(points).map(toPosition);
-  return { type: 'Polygon', coordinates: [[...ring, ring[0]]] };
+function toPolygon({ points, holes = [] }: MapShape): Geometry {
+  const rings = [
+    orientCounterclockwise(points),
+    ...holes.map(hole => [...orientCounterclockwise(hole)].reverse()),
+  ];
+  return { type: 'Polygon', coordinates: rings.map(ring => [...ring, ring[0]].map(toPosition)) };
 }
 
 /** Writes the GeoJSON layers and returns their paths relative to `outputDirectory`. */
@@ -35,14 +38,14 @@ export async function writeMap(
   async function writeLayer(
     name: string,
     shapes: MapShape[],
-    toGeometry: (points: Point[]) => Geometry,
+    toGeometry: (shape: MapShape) => Geometry,
   ): Promise<string> {
     const collection: FeatureCollection = {
       type: 'FeatureCollection',
-      features: shapes.map(({ tags, points }) => ({
+      features: shapes.map(shape => ({
         type: 'Feature',
-        properties: tags,
-        geometry: toGeometry(points),
+        properties: shape.tags,
+        geometry: toGeometry(shape),
       })),
     };
     const relativePath = `map/${name}.geojson`;

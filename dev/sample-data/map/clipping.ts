@@ -1,18 +1,29 @@
-import { interpolatePoints, isInsideRing, orientCounterclockwise, type Point } from './geometry';
+import {
+  interpolatePoints,
+  isInsideRing,
+  orientCounterclockwise,
+  type MapShape,
+  type Point,
+} from './geometry';
 
 /** `positions` holds, for each of the two rings, the edge index plus the fraction along that edge. */
 interface Crossing {
   point: Point;
   positions: [number, number];
-  /** True where the first ring enters the second. */
+  /** True where the first ring passes to the left side of the second. */
   isEntry: boolean;
 }
 
 function findCrossings(first: Point[], second: Point[]): Crossing[] {
   const crossings: Crossing[] = [];
+  const minY = Math.min(...second.map(point => point[1]));
+  const maxY = Math.max(...second.map(point => point[1]));
   for (let i = 0; i < first.length; i++) {
     const a = first[i];
     const b = first[(i + 1) % first.length];
+    if (Math.max(a[1], b[1]) < minY || Math.min(a[1], b[1]) > maxY) {
+      continue;
+    }
     for (let j = 0; j < second.length; j++) {
       const c = second[j];
       const d = second[(j + 1) % second.length];
@@ -31,13 +42,8 @@ function findCrossings(first: Point[], second: Point[]): Crossing[] {
   return crossings;
 }
 
-/** Returns the parts of `subject` inside `boundary` (Weiler–Atherton). Both rings must be simple. */
-export function clipRing(subject: Point[], boundary: Point[]): Point[][] {
-  const rings = [subject, boundary].map(orientCounterclockwise);
-  const crossings = findCrossings(rings[0], rings[1]);
-  if (crossings.length === 0) {
-    return isInsideRing(subject[0], boundary) ? [subject] : [];
-  }
+/** Returns the regions on the left of both `rings` (Weiler–Atherton). Both rings must be simple. */
+function traceParts(rings: Point[][], crossings: Crossing[]): Point[][] {
   const orders = [0, 1].map(ringIndex =>
     [...crossings].sort((a, b) => a.positions[ringIndex] - b.positions[ringIndex]),
   );
@@ -61,4 +67,30 @@ export function clipRing(subject: Point[], boundary: Point[]): Point[][] {
     parts.push(part);
   }
   return parts;
+}
+
+/** Returns the parts of `subject` inside `boundary`. */
+export function clipRing(subject: Point[], boundary: Point[]): Point[][] {
+  const rings = [subject, boundary].map(orientCounterclockwise);
+  const crossings = findCrossings(rings[0], rings[1]);
+  if (crossings.length === 0) {
+    return isInsideRing(subject[0], boundary) ? [subject] : [];
+  }
+  return traceParts(rings, crossings);
+}
+
+/** Returns the parts of `subject` outside all `cutouts`. No two rings may share an edge. */
+export function subtractRings(subject: Point[], cutouts: Point[][]): Omit<MapShape, 'tags'>[] {
+  for (const cutout of cutouts) {
+    const rings = [orientCounterclockwise(subject), [...orientCounterclockwise(cutout)].reverse()];
+    const crossings = findCrossings(rings[0], rings[1]);
+    if (crossings.length > 0) {
+      const remainingCutouts = cutouts.filter(other => other !== cutout);
+      return traceParts(rings, crossings).flatMap(part => subtractRings(part, remainingCutouts));
+    }
+  }
+  if (cutouts.some(cutout => isInsideRing(subject[0], cutout))) {
+    return [];
+  }
+  return [{ points: subject, holes: cutouts.filter(cutout => isInsideRing(cutout[0], subject)) }];
 }
