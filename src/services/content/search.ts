@@ -1,0 +1,96 @@
+/** Applies the rule that the pack builder applies to names; see docs/pack.md. */
+export function toSearchKey(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f]|['‘’ʼ`]/g, '')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim();
+}
+
+interface Searchable {
+  /** The key of the displayed name, then the keys of other names. */
+  searchKeys: string[];
+}
+
+/** Search keys joined by "|", so that one `includes` call tests all of them. */
+interface JoinedKeys {
+  /** Without spaces, so that "wilddog" finds "wild dog". */
+  compact: string;
+  /** With a space before and after each word. */
+  spaced: string;
+}
+
+export type SearchIndex<Item> = { item: Item; displayedName: JoinedKeys; allNames: JoinedKeys }[];
+
+/** Lower ranks come first. An exact match of any name precedes all partial matches. */
+const RANKS = {
+  displayedName: { exact: 0, lastWords: 2, prefix: 3, wordPrefixes: 4 },
+  allNames: { exact: 1, lastWords: 5, prefix: 6, wordPrefixes: 7 },
+  substring: 8,
+};
+
+type MatchKind = keyof typeof RANKS.displayedName;
+
+function joinKeys(keys: string[]): JoinedKeys {
+  return { compact: `|${keys.join('|').replaceAll(' ', '')}|`, spaced: ` ${keys.join(' | ')} |` };
+}
+
+export function buildSearchIndex<Item extends Searchable>(items: readonly Item[]): SearchIndex<Item> {
+  return items.map(item => ({
+    item,
+    displayedName: joinKeys(item.searchKeys.slice(0, 1)),
+    allNames: joinKeys(item.searchKeys),
+  }));
+}
+
+function createMatcher(words: string[]): (keys: JoinedKeys) => MatchKind | null {
+  const prefix = `|${words.join('')}`;
+  const exact = `${prefix}|`;
+  // The last word of a name says what it is: "elephant" finds the elephant before the elephant shrew.
+  const lastWords = ` ${words.join(' ')} |`;
+  const wordPrefixes = words.map(word => ` ${word}`);
+
+  return ({ compact, spaced }) => {
+    if (compact.includes(exact)) {
+      return 'exact';
+    }
+    if (spaced.includes(lastWords)) {
+      return 'lastWords';
+    }
+    if (compact.includes(prefix)) {
+      return 'prefix';
+    }
+    return wordPrefixes.every(word => spaced.includes(word)) ? 'wordPrefixes' : null;
+  };
+}
+
+/**
+ * Returns the items whose names contain every word of `query`, best match first. Equal matches keep
+ * the order of the index. A query without letters or digits matches nothing.
+ */
+export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item[] {
+  // American keyboards correct "grey" to "gray".
+  const queryKey = toSearchKey(query).replace(/\bgray\b/g, 'grey');
+  if (queryKey === '') {
+    return [];
+  }
+  const words = queryKey.split(' ');
+  const matchKeys = createMatcher(words);
+  const matches = words.reduce(
+    (entries, word) => entries.filter(entry => entry.allNames.compact.includes(word)),
+    index,
+  );
+
+  const itemsByRank = Array.from({ length: RANKS.substring + 1 }, (): Item[] => []);
+  for (const { item, displayedName, allNames } of matches) {
+    const anyMatch = matchKeys(allNames);
+    const displayedMatch = anyMatch && matchKeys(displayedName);
+    const rank = Math.min(
+      anyMatch ? RANKS.allNames[anyMatch] : RANKS.substring,
+      displayedMatch ? RANKS.displayedName[displayedMatch] : RANKS.substring,
+    );
+    itemsByRank[rank].push(item);
+  }
+  return itemsByRank.flat();
+}

@@ -1,0 +1,63 @@
+const day = {
+  outside: '#F1EEE6',
+  woodland: '#DCE2BC',
+  mopane: '#E4E2B9',
+  openSavanna: '#EFE7BF',
+  thornveld: '#D5DDB4',
+  riverine: '#BBD3A2',
+  hills: '#DDD6B6',
+  sandveld: '#F0E4C6',
+  boundary: '#6E8F52',
+  water: '#6FB1D2',
+  waterLabel: '#2A6C8F',
+  tarRoad: '#F0983A',
+  tarCasing: '#9C5A17',
+  gravelRoad: '#FFFDF5',
+  gravelCasing: '#A08A62',
+  closedRoad: '#A9A48F',
+  roadLabel: '#6B4413',
+  label: '#23271D',
+  townLabel: '#66675B',
+  halo: '#F7F4E6',
+  attributionBackground: 'rgba(247, 244, 230, 0.75)',
+  prideFill: '#E39A1F',
+  prideOutline: '#A8650A',
+  prideLabel: '#6F4204',
+  radiusRing: '#B57A12',
+  observation: '#6C2A8F',
+};
+
+export type MapPalette = typeof day;
+
+const night: MapPalette = {
+  outside: '#0F120D',
+  woodland: '#222A1C',
+  mopane: '#25291B',
+  openSavanna: '#2A2A1B',
+  thornveld: '#202819',
+  riverine: '#1C2E1F',
+  hills: '#29261D',
+  sandveld: '#2B291E',
+  boundary: '#56763F',
+  water: '#3B7391',
+  waterLabel: '#7FB4CF',
+  tarRoad: '#D79A3C',
+  tarCasing: '#11140E',
+  gravelRoad: '#8A7B5B',
+  gravelCasing: '#11140E',
+  closedRoad: '#4A4C3D',
+  roadLabel: '#E2C08A',
+  label: '#E8E2D0',
+  townLabel: '#A5A490',
+  halo: '#11140E',
+  attributionBackground: 'rgba(17, 20, 14, 0.75)',
+  prideFill: '#EDB44C',
+  prideOutline: '#EDB44C',
+  prideLabel: '#F3CF8A',
+  radiusRing: '#EDB44C',
+  observation: '#CFA3E6',
+};
+
+export const mapPalettes = { day, night };
+
+export type MapAppearance = keyof typeof mapPalettes;
