@@ -1,0 +1,19 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type { ReactElement } from 'react';
+import { colors } from '../../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: string;
+}
+
+/** Decorative: the control or text beside it carries the label. */
+export function Icon({ name, size = 24, color = colors.text }: IconProps): ReactElement {
+  return <MaterialDesignIcons name={name} size={size} color={color} aria-hidden />;
+}

@@ -1,0 +1,88 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, useCallback, useState } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
+import { useDragToClose } from '../../../hooks/useDragToClose';
+import type { MapSheets } from '../../../hooks/useMapSheets';
+import { colors, radii, SHEET_MAX_HEIGHT_FRACTION } from '../../../theme';
+import { SheetBody } from './SheetBody';
+import { SheetContext } from './SheetContext';
+
+const TRANSITION_DURATION_MS = 280;
+
+interface MapSheetProps {
+  sheets: MapSheets;
+}
+
+/** The one bottom sheet. It leaves the map usable and swaps its content. */
+export function MapSheet({ sheets }: MapSheetProps): ReactElement {
+  const { content, canGoBack, goBack, close, showSelection } = sheets;
+  const isOpen = content !== undefined;
+  // react-native-modal replaces a duration of 0 with its default.
+  const durationMs = useReducedMotion() ? 1 : TRANSITION_DURATION_MS;
+  const { dragHandlers, dragOffset } = useDragToClose(close);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+
+  // The last content stays mounted while the sheet slides out.
+  const [visibleContent, setVisibleContent] = useState(content);
+  const [contentCount, setContentCount] = useState(0);
+  if (isOpen && content !== visibleContent) {
+    setVisibleContent(content);
+    setContentCount(contentCount + 1);
+  }
+
+  // Registered on opening, so that it runs before the navigator's handler, and only on this screen.
+  useFocusEffect(
+    useCallback(() => {
+      if (isOpen) {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+          goBack();
+          return true;
+        });
+        return () => subscription.remove();
+      }
+    }, [isOpen, goBack]),
+  );
+
+  return (
+    <Modal
+      isVisible={isOpen}
+      coverScreen={false}
+      hasBackdrop={false}
+      animationInTiming={durationMs}
+      animationOutTiming={durationMs}
+      useNativeDriver
+      onModalWillShow={() => dragOffset.set(0)}
+      style={styles.modal}
+    >
+      <Animated.View
+        testID="map-sheet"
+        onAccessibilityEscape={goBack}
+        style={[styles.sheet, dragStyle]}
+      >
+        <SheetContext
+          value={{
+            dragHandlers,
+            goBack: canGoBack ? goBack : null,
+            close,
+            pushSelection: selection => showSelection(selection, 'push'),
+          }}
+        >
+          {visibleContent && <SheetBody key={contentCount} content={visibleContent} />}
+        </SheetContext>
+      </Animated.View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  sheet: {
+    maxHeight: `${SHEET_MAX_HEIGHT_FRACTION * 100}%`,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}, 0 -4px 16px rgba(0, 0, 0, 0.3)`,
+  },
+});

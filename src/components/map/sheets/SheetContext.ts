@@ -1,0 +1,14 @@
+import { createRequiredContext } from '../../../context/createRequiredContext';
+import type { GestureResponderHandlers } from 'react-native';
+import type { MapSelection } from '../../../types/map';
+
+interface SheetActions {
+  /** Spread onto the header: the sheet is dragged by its header only. */
+  dragHandlers: GestureResponderHandlers;
+  /** Null when there is no earlier sheet to return to. */
+  goBack: (() => void) | null;
+  close(): void;
+  pushSelection(selection: MapSelection): void;
+}
+
+export const [SheetContext, useSheetActions] = createRequiredContext<SheetActions>('SheetContext');

@@ -1,0 +1,53 @@
+import type { MapPalette } from '../../../theme';
+import type { MapOverlay } from '../../../types/map';
+import type { RecentSighting } from '../../../types/sighting';
+import { formatAge, HOUR_MS } from '../../../utils/parkTime';
+import { buildLabelPaint, interpolateByZoom, MAP_FONTS } from '../styleExpressions';
+import { buildFeatureCollection, buildPointFeature } from './features';
+
+const SOURCE_ID = 'sightings';
+export const SIGHTING_LAYER_ID = 'sighting-pins';
+
+export function buildSightingsOverlay(
+  sightings: readonly RecentSighting[],
+  now: number,
+  palette: MapPalette,
+): MapOverlay {
+  // Labels use no text from the feed: one character outside the pack's glyphs would block a tile.
+  const features = sightings.map(sighting =>
+    buildPointFeature(sighting, {
+      kind: 'sighting',
+      id: sighting.id,
+      label: `${sighting.species.commonName}\n${formatAge(sighting.reportedAt, now)}`,
+      ageHours: (now - sighting.reportedAt) / HOUR_MS,
+    }),
+  );
+  return {
+    id: SOURCE_ID,
+    data: buildFeatureCollection(features),
+    layers: [
+      {
+        id: SIGHTING_LAYER_ID,
+        type: 'symbol',
+        source: SOURCE_ID,
+        layout: {
+          'symbol-sort-key': ['get', 'ageHours'],
+          'icon-image': 'sighting-pin',
+          'icon-anchor': 'bottom',
+          'icon-size': interpolateByZoom([6, 0.65], [10, 1]),
+          'icon-allow-overlap': true,
+          'text-field': ['get', 'label'],
+          'text-font': MAP_FONTS.semiBold,
+          'text-size': 11,
+          'text-anchor': 'top',
+          'text-offset': [0, 0.4],
+          'text-optional': true,
+        },
+        paint: {
+          ...buildLabelPaint(palette.label, palette),
+          'icon-opacity': ['interpolate', ['linear'], ['get', 'ageHours'], 3, 1, 72, 0.4],
+        },
+      },
+    ],
+  };
+}
