@@ -1,0 +1,54 @@
+import { rmSync } from 'node:fs';
+import path from 'node:path';
+import { generateParkData } from '../sample-data/generateParkData';
+import {
+  BUILD_DIRECTORY,
+  CONTENT_DIRECTORY,
+  findParkDataDirectory,
+  ROOT_DIRECTORY,
+  SERVER_BINARY_PATH,
+} from './paths';
+import { runIfInputsChanged } from './runIfInputsChanged';
+import { runServerCommand } from './serverCli';
+
+export interface PreparedPack {
+  dataDirectory: string;
+  packDirectory: string;
+}
+
+async function prepareSampleData(): Promise<string> {
+  const dataDirectory = path.join(BUILD_DIRECTORY, 'sample-data');
+  const generatorDirectories = ['dev/sample-data', 'dev/assets'].map(name =>
+    path.join(ROOT_DIRECTORY, name),
+  );
+  await runIfInputsChanged([CONTENT_DIRECTORY, ...generatorDirectories], dataDirectory, () => {
+    console.log('Generating sample park data');
+    rmSync(dataDirectory, { recursive: true, force: true });
+    return generateParkData(CONTENT_DIRECTORY, dataDirectory);
+  });
+  return dataDirectory;
+}
+
+/** Uses the pack in PACK_DIR, or builds one if its inputs changed. Call `buildServer` first. */
+export async function preparePack(): Promise<PreparedPack> {
+  const realDataDirectory = findParkDataDirectory();
+  const dataDirectory = realDataDirectory ?? (await prepareSampleData());
+  if (process.env.PACK_DIR) {
+    return { dataDirectory, packDirectory: path.resolve(process.env.PACK_DIR) };
+  }
+  const packDirectory = path.join(BUILD_DIRECTORY, realDataDirectory ? 'pack' : 'sample-pack');
+  await runIfInputsChanged(
+    [CONTENT_DIRECTORY, dataDirectory, SERVER_BINARY_PATH],
+    packDirectory,
+    () =>
+      runServerCommand([
+        'pack',
+        'build',
+        `--content-dir=${CONTENT_DIRECTORY}`,
+        `--data-dir=${dataDirectory}`,
+        `--output-dir=${packDirectory}`,
+        '--allow-unlicensed',
+      ]),
+  );
+  return { dataDirectory, packDirectory };
+}

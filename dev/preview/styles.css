@@ -1,0 +1,24 @@
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  background: #161a13;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+}
+
+/* A phone shows no scroll bars, text selection or focus ring on inputs. */
+#root * {
+  scrollbar-width: none;
+  user-select: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
