@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { Feature } from 'geojson';
 import type { Coordinate } from '../src/types/geo';
 import type { Fix } from '../src/types/position';
@@ -36,4 +37,10 @@ export async function tapFeature(
 
 export async function tapPlace(device: FakeDevice, placeId: string) {
   await tapFeature(device, 'places', placeId);
+}
+
+export async function toggleLayer(name: string) {
+  await pressButton('Map layers');
+  await actAndSettle(() => fireEvent.press(screen.getByRole('switch', { name })));
+  await pressButton('Close');
 }

@@ -1,3 +1,7 @@
+import fc from 'fast-check';
+
+fc.configureGlobal({ seed: 2013 });
+
 jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,

@@ -172,6 +172,7 @@ export async function buildContentDatabase(content: TestContent): Promise<Uint8A
   content.roads.forEach(road =>
     insertRow(database, 'roads', {
       ...road,
+      sortKey: road.ref,
       geometry: { type: 'MultiLineString', coordinates: [] },
     }),
   );

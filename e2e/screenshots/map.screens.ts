@@ -1,7 +1,8 @@
+import { SATARA, SKUKUZA } from '../../test/factories';
 import { getButton, restartAppAt } from '../support/app';
 import { captureState } from '../support/capture';
 import { test } from '../support/fixtures';
-import { moveCamera, SATARA, SKUKUZA, toggleLayer } from '../support/map';
+import { moveCamera, toggleLayer } from '../support/map';
 
 test('map styles', async ({ app }) => {
   await captureState(app, 'map-whole-park');

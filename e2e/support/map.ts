@@ -7,6 +7,7 @@ type MapElement = HTMLElement & { map: MapLibreMap };
 
 export const SKUKUZA = { lat: -24.99651, lon: 31.59199 };
 export const SATARA = { lat: -24.3922, lon: 31.78047 };
+export const NEAR_LOWER_SABIE = { lat: -25.0824, lon: 31.8752 };
 
 /** The map of the current screen. */
 export function getMapCanvas(page: Page) {
@@ -83,4 +84,41 @@ export async function openSearchResult(page: Page, query: string) {
     .first()
     .click();
   await getSheet(page).waitFor();
+}
+
+export async function locateAt(page: Page, coordinate: Coordinate) {
+  await simulateDevice(page, { gpsMode: 'parked', coordinate });
+  await getButton(page, 'Locate me').click();
+  await getButton(page, 'Following your position').waitFor();
+  await waitForMap(page);
+}
+
+export async function panMap(page: Page) {
+  await page.mouse.move(120, 300);
+  await page.mouse.down();
+  await page.mouse.move(160, 260, { steps: 4 });
+  await page.mouse.up();
+}
+
+/** Taps a road east of Satara, at a vertex that no marker covers. Road statistics must be on. */
+export async function tapRoadSegment(page: Page) {
+  await moveCamera(page, { lat: -24.4, lon: 31.85 }, 9.9);
+  const coordinate = await getMapCanvas(page).evaluate(({ map }: MapElement) => {
+    const vertices = map
+      .queryRenderedFeatures({ layers: ['road-statistics'] })
+      .flatMap(({ geometry }) => (geometry.type === 'LineString' ? geometry.coordinates : []))
+      .map(([lon, lat]) => ({ lon, lat, point: map.project([lon, lat]) }));
+    const center = map.project(map.getCenter());
+    return vertices
+      .sort((first, second) => first.point.dist(center) - second.point.dist(center))
+      .find(({ point: { x, y } }) =>
+        map
+          .queryRenderedFeatures([
+            [x - 20, y - 20],
+            [x + 20, y + 20],
+          ])
+          .every(feature => feature.source !== 'places'),
+      )!;
+  });
+  await tapMap(page, coordinate);
 }

@@ -14,20 +14,20 @@ import { useFollowPosition } from '../hooks/useFollowPosition';
 import { useMapOverlays } from '../hooks/useMapOverlays';
 import { useMapSheets } from '../hooks/useMapSheets';
 import type { TabScreenProps } from '../navigation/routes';
-import { buildUniformPadding } from '../services/map/camera';
 import { resolveTap, TAPPABLE_LAYER_IDS } from '../services/map/tapResolution';
 import { MAP_TOP_BAR_HEIGHT, spacing } from '../theme';
 import type { MapSelection } from '../types/map';
 
-const ATTRIBUTION_HEIGHT = 56;
+const CONTROLS_CLEARANCE = 60;
 
 export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactElement {
   const insets = useSafeAreaInsets();
   const camera = useCameraController({
     padding: {
-      ...buildUniformPadding(spacing.lg),
       top: insets.top + MAP_TOP_BAR_HEIGHT + spacing.md,
-      bottom: ATTRIBUTION_HEIGHT,
+      right: CONTROLS_CLEARANCE,
+      bottom: CONTROLS_CLEARANCE,
+      left: 0,
     },
   });
   const { isFollowing, startFollowing, stopFollowing } = useFollowPosition(camera);

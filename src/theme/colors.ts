@@ -21,7 +21,7 @@ export const colors = {
   positionMarkerStale: '#8B8F88',
   onMarker: '#FFFFFF',
   /** Controls that float on a map or a photo. */
-  overlay: 'rgba(22, 26, 19, 0.94)',
+  overlay: 'rgba(22, 26, 19, 0.97)',
   backdrop: 'rgba(0, 0, 0, 0.6)',
   photoBackground: '#000000',
 } as const;

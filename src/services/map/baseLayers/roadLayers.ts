@@ -27,11 +27,11 @@ export function buildRoadLayers(palette: MapPalette): LineLayerSpecification[] {
     }),
     buildRoadLayer('gravel-casing', 'gravel', {
       'line-color': palette.gravelCasing,
-      'line-width': interpolateByZoom([6, 0.4], [8, 1], [10, 3.2], [16, 11]),
+      'line-width': interpolateByZoom([6, 0.5], [8, 1.9], [10, 3.4], [16, 11]),
     }),
     buildRoadLayer('gravel-roads', 'gravel', {
       'line-color': palette.gravelRoad,
-      'line-width': interpolateByZoom([6, 0.15], [8, 0.45], [10, 1.8], [16, 8]),
+      'line-width': interpolateByZoom([6, 0.15], [8, 0.7], [10, 1.9], [16, 8]),
     }),
     buildRoadLayer('tar-casing', 'tar', {
       'line-color': palette.tarCasing,

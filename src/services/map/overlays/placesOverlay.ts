@@ -65,6 +65,7 @@ const REST_CAMP_LAYOUT: SymbolLayerSpecification['layout'] = {
   ...MARKER_LAYOUT,
   'icon-allow-overlap': true,
   'text-size': interpolateByZoom([6, 11], [9, 13], [12, 14]),
+  'text-max-width': 6,
   'text-radial-offset': 1.2,
 };
 
