@@ -20,11 +20,11 @@ const (
 	maxPixelCount = 50_000_000
 )
 
-// Photo is a JPEG image without metadata, and its square thumbnail.
+// Photo is an upright JPEG image without metadata.
 type Photo struct {
 	Data          []byte
-	ThumbnailData []byte
 	Width, Height int
+	pixels        image.Image
 }
 
 // PreparePhoto converts the JPEG file in data. A file that has metadata or a side over 1600 px is
@@ -48,12 +48,12 @@ func PreparePhoto(data []byte) (Photo, error) {
 			return Photo{}, err
 		}
 	}
-	thumbnail := imaging.Thumbnail(upright, thumbnailSizePx, thumbnailSizePx, imaging.CatmullRom)
-	thumbnailData, err := encodeJPEG(thumbnail, thumbnailQuality)
-	if err != nil {
-		return Photo{}, err
-	}
-	return Photo{data, thumbnailData, upright.Bounds().Dx(), upright.Bounds().Dy()}, nil
+	return Photo{data, upright.Bounds().Dx(), upright.Bounds().Dy(), upright}, nil
+}
+
+// EncodeThumbnail returns the centre square of the photo as a JPEG file of 160 px.
+func (p Photo) EncodeThumbnail() ([]byte, error) {
+	return encodeJPEG(imaging.Thumbnail(p.pixels, thumbnailSizePx, thumbnailSizePx, imaging.CatmullRom), thumbnailQuality)
 }
 
 func encodeJPEG(source image.Image, quality int) ([]byte, error) {
@@ -65,7 +65,8 @@ func encodeJPEG(source image.Image, quality int) ([]byte, error) {
 }
 
 // hasMetadata reports whether the JPEG file in data has a comment or an application segment other
-// than JFIF (such as EXIF, XMP or IPTC) before its image data. An irregular header counts as one.
+// than JFIF (such as EXIF, XMP or IPTC) before its image data, or EXIF after it. An irregular header
+// counts as metadata.
 func hasMetadata(data []byte) bool {
 	const (
 		markerSize        = 2
@@ -79,7 +80,7 @@ func hasMetadata(data []byte) bool {
 			return true
 		}
 		if marker == markerStartOfScan {
-			return false
+			return bytes.Contains(data[offset:], []byte("Exif\x00\x00"))
 		}
 		offset += markerSize + int(binary.BigEndian.Uint16(data[offset+markerSize:]))
 	}

@@ -60,9 +60,14 @@ func stagePhoto(photo *contentdb.Photo, staging *stagingArea, report *validation
 	if photo.FilePath, err = staging.addMedia(prepared.Data, ".jpg"); err != nil {
 		return err
 	}
-	if photo.SortOrder == 0 {
-		photo.ThumbnailPath, err = staging.addMedia(prepared.ThumbnailData, ".jpg")
+	if photo.SortOrder > 0 {
+		return nil
 	}
+	thumbnail, err := prepared.EncodeThumbnail()
+	if err != nil {
+		return err
+	}
+	photo.ThumbnailPath, err = staging.addMedia(thumbnail, ".jpg")
 	return err
 }
 

@@ -6,7 +6,6 @@ import (
 	"database/sql"
 	"errors"
 	"fmt"
-	"iter"
 	"maps"
 	"net/url"
 	"slices"
@@ -20,24 +19,19 @@ type Row map[string]any
 
 // Table is the name and the rows of one table.
 type Table struct {
-	name string
-	rows iter.Seq[Row]
+	name     string
+	rowCount int
+	buildRow func(index int) Row
 }
 
 // NewTable returns a table with one row for each item.
 func NewTable[T any](name string, items []T, buildRow func(T) Row) Table {
-	return Table{name, func(yield func(Row) bool) {
-		for _, item := range items {
-			if !yield(buildRow(item)) {
-				return
-			}
-		}
-	}}
+	return Table{name, len(items), func(index int) Row { return buildRow(items[index]) }}
 }
 
 // NewTableFromRows returns a table with the given rows.
 func NewTableFromRows(name string, rows []Row) Table {
-	return Table{name, slices.Values(rows)}
+	return Table{name, len(rows), func(index int) Row { return rows[index] }}
 }
 
 // Create makes a database at path, runs schema and fills the tables in order, with foreign keys
@@ -66,14 +60,10 @@ func Create(ctx context.Context, path, schema string, tables []Table) (err error
 }
 
 func insertRows(ctx context.Context, database *sql.DB, table Table) error {
-	var columns []string
-	for row := range table.rows {
-		columns = slices.Sorted(maps.Keys(row))
-		break
-	}
-	if columns == nil {
+	if table.rowCount == 0 {
 		return nil
 	}
+	columns := slices.Sorted(maps.Keys(table.buildRow(0)))
 
 	transaction, err := database.BeginTx(ctx, nil)
 	if err != nil {
@@ -88,7 +78,8 @@ func insertRows(ctx context.Context, database *sql.DB, table Table) error {
 	defer statement.Close()
 
 	values := make([]any, len(columns))
-	for row := range table.rows {
+	for rowIndex := range table.rowCount {
+		row := table.buildRow(rowIndex)
 		for index, column := range columns {
 			values[index] = row[column]
 		}
