@@ -1,6 +1,23 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../components/common/Screen';
+import { RemovedContent } from '../components/guide/RemovedContent';
+import { SpeciesPage } from '../components/guide/SpeciesPage';
+import { useContent } from '../context/ContentContext';
+import type { RootScreenProps } from '../navigation/routes';
 
-export function SpeciesScreen(): ReactElement {
-  return <Screen title="Species" />;
+export function SpeciesScreen({ navigation, route }: RootScreenProps<'Species'>): ReactElement {
+  const { speciesId } = route.params;
+  const species = useContent().speciesById.get(speciesId);
+  if (!species) {
+    return <RemovedContent subject="species" onBack={navigation.goBack} />;
+  }
+  return (
+    <SpeciesPage
+      key={speciesId}
+      species={species}
+      onBack={navigation.goBack}
+      onOpenPhoto={photoIndex => navigation.navigate('PhotoViewer', { speciesId, photoIndex })}
+      onOpenSpecies={similarId => navigation.push('Species', { speciesId: similarId })}
+      onAddToChecklist={() => navigation.navigate('ChecklistForm', { speciesId })}
+    />
+  );
 }

@@ -30,6 +30,8 @@ const RANKS = {
   substring: 8,
 };
 
+const WHOLE_WORD_RANKS = [RANKS.displayedName, RANKS.allNames].flatMap(ranks => [ranks.exact, ranks.lastWords]);
+
 type MatchKind = keyof typeof RANKS.displayedName;
 
 function joinKeys(keys: string[]): JoinedKeys {
@@ -65,16 +67,7 @@ function createMatcher(words: string[]): (keys: JoinedKeys) => MatchKind | null 
   };
 }
 
-/**
- * Returns the items whose names contain every word of `query`, best match first. Equal matches keep
- * the order of the index. A query without letters or digits matches nothing.
- */
-export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item[] {
-  // American keyboards correct "grey" to "gray".
-  const queryKey = toSearchKey(query).replace(/\bgray\b/g, 'grey');
-  if (queryKey === '') {
-    return [];
-  }
+function groupMatchesByRank<Item>(index: SearchIndex<Item>, queryKey: string): Item[][] {
   const words = queryKey.split(' ');
   const matchKeys = createMatcher(words);
   const matches = words.reduce(
@@ -92,5 +85,36 @@ export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item
     );
     itemsByRank[rank].push(item);
   }
-  return itemsByRank.flat();
+  return itemsByRank;
+}
+
+/** Returns every candidate, since the suffix is ambiguous: "dassies", but "butterflies". */
+function listSingularKeys(queryKey: string): string[] {
+  return [
+    queryKey.replace(/(\w{3})s$/, '$1'),
+    queryKey.replace(/(\w{3})es$/, '$1'),
+    queryKey.replace(/(\w{2})ies$/, '$1y'),
+  ].filter(key => key !== queryKey);
+}
+
+/**
+ * Returns the items whose names contain every word of `query` or end with its singular, best match
+ * first. Equal matches keep the order of the index. A query without letters or digits matches nothing.
+ */
+export function searchItems<Item>(index: SearchIndex<Item>, query: string): Item[] {
+  // American keyboards correct "grey" to "gray".
+  const queryKey = toSearchKey(query).replace(/\bgray\b/g, 'grey');
+  if (queryKey === '') {
+    return [];
+  }
+  const itemsByRank = groupMatchesByRank(index, queryKey);
+  const singularKeys = listSingularKeys(queryKey);
+  if (singularKeys.length === 0) {
+    return itemsByRank.flat();
+  }
+  for (const singularKey of singularKeys) {
+    const singularItemsByRank = groupMatchesByRank(index, singularKey);
+    WHOLE_WORD_RANKS.forEach(rank => itemsByRank[rank].push(...singularItemsByRank[rank]));
+  }
+  return [...new Set(itemsByRank.flat())];
 }

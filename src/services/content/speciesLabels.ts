@@ -1,4 +1,4 @@
-import type { Category } from '../../types/species';
+import type { Activity, Category, IucnCategory } from '../../types/species';
 
 export const CATEGORY_LABELS: Record<Category, string> = {
   mammal: 'Mammals',
@@ -7,4 +7,19 @@ export const CATEGORY_LABELS: Record<Category, string> = {
   reptile: 'Reptiles',
   frog: 'Frogs',
   insect: 'Insects',
+};
+
+export const IUCN_LABELS: Record<IucnCategory, string> = {
+  LC: 'Least concern',
+  NT: 'Near threatened',
+  VU: 'Vulnerable',
+  EN: 'Endangered',
+  CR: 'Critically endangered',
+  DD: 'Data deficient',
+};
+
+export const ACTIVITY_LABELS: Record<Activity, string> = {
+  day: 'Day',
+  night: 'Night',
+  both: 'Day and night',
 };

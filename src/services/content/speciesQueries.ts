@@ -21,6 +21,16 @@ export function listSpecies(database: SqlDatabase): Promise<Species[]> {
   );
 }
 
+/** Returns the older common and scientific names by species id. */
+export async function getSynonymsBySpeciesId(database: SqlDatabase): Promise<ReadonlyMap<string, string[]>> {
+  const rows = await queryObjects<{ speciesId: string; names: string[] }>(
+    database,
+    `SELECT json_object('speciesId', species_id, 'names', json_group_array(name)) AS value
+     FROM synonyms GROUP BY species_id`,
+  );
+  return new Map(rows.map(row => [row.speciesId, row.names]));
+}
+
 export async function getSpeciesDetail(database: SqlDatabase, speciesId: string): Promise<SpeciesDetail> {
   const [[text], synonyms, photos, [sound]] = await Promise.all([
     queryObjects<Omit<SpeciesDetail, 'otherNames' | 'photos' | 'sound'>>(

@@ -1,0 +1,40 @@
+import { useMemo } from 'react';
+import { getSynonymsBySpeciesId } from '../services/content/speciesQueries';
+import {
+  buildAlphabeticalRows,
+  type CategoryCounts,
+  countByCategory,
+  filterByCategory,
+  type GuideRow,
+  toSpeciesRow,
+} from '../services/guide/guideRows';
+import { findMatchedOtherName } from '../services/guide/matchedName';
+import type { Category, Species } from '../types/species';
+import { useContentQuery } from './useContentQuery';
+import { useSpeciesSearch } from './useSpeciesSearch';
+
+export interface GuideResults {
+  isSearching: boolean;
+  rows: GuideRow[];
+  /** The matches of the query in every category, whichever is selected. */
+  counts: CategoryCounts;
+  getMatchedOtherName(species: Species): string | undefined;
+}
+
+export function useGuideResults(query: string, category: Category | null): GuideResults {
+  const matches = useSpeciesSearch(query);
+  const synonymsBySpeciesId = useContentQuery(['synonyms'], getSynonymsBySpeciesId);
+  const isSearching = query.trim() !== '';
+  const counts = useMemo(() => countByCategory(matches), [matches]);
+  const rows = useMemo(() => {
+    const speciesList = filterByCategory(matches, category);
+    return isSearching ? speciesList.map(toSpeciesRow) : buildAlphabeticalRows(speciesList);
+  }, [matches, category, isSearching]);
+
+  function getMatchedOtherName(species: Species): string | undefined {
+    const synonyms = synonymsBySpeciesId?.get(species.id) ?? [];
+    return isSearching ? findMatchedOtherName(species, synonyms, query) : undefined;
+  }
+
+  return { isSearching, rows, counts, getMatchedOtherName };
+}
