@@ -8,6 +8,8 @@ import { MapSearchScreen } from '../screens/MapSearchScreen';
 import { ObservationsScreen } from '../screens/ObservationsScreen';
 import { PhotoViewerScreen } from '../screens/PhotoViewerScreen';
 import { PlantPhotoScreen } from '../screens/PlantPhotoScreen';
+import { PositionPickerScreen } from '../screens/PositionPickerScreen';
+import { SpeciesPickerScreen } from '../screens/SpeciesPickerScreen';
 import { SpeciesScreen } from '../screens/SpeciesScreen';
 import { colors, fonts } from '../theme';
 import type { RootRoutes } from './routes';
@@ -52,6 +54,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Observations" component={ObservationsScreen} />
         <Stack.Screen name="PlantPhoto" component={PlantPhotoScreen} />
         <Stack.Screen name="ChecklistForm" component={ChecklistFormScreen} />
+        <Stack.Screen name="SpeciesPicker" component={SpeciesPickerScreen} />
+        <Stack.Screen name="PositionPicker" component={PositionPickerScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Credits" component={CreditsScreen} />
       </Stack.Navigator>

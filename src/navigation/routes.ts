@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Coordinate } from '../types/geo';
 import type { MapSelection } from '../types/map';
 
 export type TabRoutes = {
@@ -19,8 +20,13 @@ export type RootRoutes = {
   PhotoViewer: { speciesId: string; photoIndex: number };
   Observations: { speciesId: string };
   PlantPhoto: undefined;
-  /** Edits `entryId`, or adds an entry that starts with `speciesId`. */
-  ChecklistForm: { entryId?: string; speciesId?: string };
+  /**
+   * Edits `entryId`, or adds an entry that starts with `speciesId`. The pickers return their
+   * results by merging `speciesId` or `pickedPosition` into these parameters.
+   */
+  ChecklistForm: { entryId?: string; speciesId?: string; pickedPosition?: Coordinate };
+  SpeciesPicker: undefined;
+  PositionPicker: { initialPosition: Coordinate | null };
   About: undefined;
   Credits: undefined;
 };

@@ -43,8 +43,12 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
       lon REAL,
       notes TEXT NOT NULL,
       created_at INTEGER NOT NULL,
-      updated_at INTEGER NOT NULL
+      updated_at INTEGER NOT NULL,
+      CHECK ((lat IS NULL) = (lon IS NULL))
     )`,
-    'CREATE INDEX checklist_entries_by_time ON checklist_entries (seen_at DESC)',
+    'CREATE INDEX checklist_entries_by_time ON checklist_entries (seen_at)',
+    // Covers the query of the totals, which therefore reads no notes.
+    `CREATE INDEX checklist_entries_by_species
+      ON checklist_entries (species_id, created_at, category, count)`,
   ],
 ];
