@@ -1,16 +1,16 @@
 import concurrently from 'concurrently';
-import { createDatabaseIfMissing, DATABASE_URL } from './environment/database';
 import { preparePack } from './environment/pack';
 import { PREVIEW_CONFIG_PATH, ROOT_DIRECTORY, SERVER_BINARY_PATH } from './environment/paths';
 import { seedDatabase } from './environment/seedDatabase';
-import { buildServer } from './environment/serverCli';
+import { buildServer, DATABASE_URL, migrateDatabase } from './environment/serverCli';
 
 async function startDevelopment(): Promise<void> {
-  await createDatabaseIfMissing(DATABASE_URL);
   console.log('Building the server');
   buildServer();
+  migrateDatabase(DATABASE_URL);
   const { dataDirectory, packDirectory } = await preparePack();
   const environment = { DATABASE_URL, PACK_DIR: packDirectory };
+  console.log('Loading observations and demo sightings');
   seedDatabase(dataDirectory, environment);
 
   const { result } = concurrently(

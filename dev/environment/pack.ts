@@ -37,18 +37,17 @@ export async function preparePack(): Promise<PreparedPack> {
     return { dataDirectory, packDirectory: path.resolve(process.env.PACK_DIR) };
   }
   const packDirectory = path.join(BUILD_DIRECTORY, realDataDirectory ? 'pack' : 'sample-pack');
-  await runIfInputsChanged(
-    [CONTENT_DIRECTORY, dataDirectory, SERVER_BINARY_PATH],
-    packDirectory,
-    () =>
-      runServerCommand([
-        'pack',
-        'build',
-        `--content-dir=${CONTENT_DIRECTORY}`,
-        `--data-dir=${dataDirectory}`,
-        `--output-dir=${packDirectory}`,
-        '--allow-unlicensed',
-      ]),
-  );
+  const inputPaths = [CONTENT_DIRECTORY, dataDirectory, SERVER_BINARY_PATH];
+  await runIfInputsChanged(inputPaths, packDirectory, () => {
+    const summary = runServerCommand([
+      'pack',
+      'build',
+      `--content-dir=${CONTENT_DIRECTORY}`,
+      `--data-dir=${dataDirectory}`,
+      `--output-dir=${packDirectory}`,
+      '--allow-unlicensed',
+    ]);
+    console.log(summary);
+  });
   return { dataDirectory, packDirectory };
 }

@@ -1,7 +1,7 @@
 import { existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { buildDemoSightingsCsv } from '../sample-data/demoSightings';
+import { buildDemoSightingsCsv, DEMO_ID_PREFIX } from '../sample-data/demoSightings';
 import { runServerCommand, type ServerEnvironment } from './serverCli';
 
 export function importSightings(csv: string, environment: ServerEnvironment): void {
@@ -15,9 +15,17 @@ export function importSightings(csv: string, environment: ServerEnvironment): vo
   }
 }
 
-/** Migrates the database, then loads the records of `dataDirectory` and the demo sightings. */
+/** Replaces the demo sightings of an earlier start, and leaves all other sightings alone. */
+function refreshDemoSightings(environment: ServerEnvironment): void {
+  const listedWords = runServerCommand(['sightings', 'list'], environment).split(/\s+/);
+  for (const id of listedWords.filter(word => word.startsWith(DEMO_ID_PREFIX))) {
+    runServerCommand(['sightings', 'delete', id], environment);
+  }
+  importSightings(buildDemoSightingsCsv(new Date()), environment);
+}
+
+/** Loads the records of `dataDirectory` and the demo sightings. */
 export function seedDatabase(dataDirectory: string, environment: ServerEnvironment): void {
-  runServerCommand(['migrate'], environment);
   const recordsDirectory = path.join(dataDirectory, 'records');
   if (existsSync(recordsDirectory)) {
     const recordPaths = readdirSync(recordsDirectory).map(name =>
@@ -25,5 +33,5 @@ export function seedDatabase(dataDirectory: string, environment: ServerEnvironme
     );
     runServerCommand(['observations', 'import', ...recordPaths], environment);
   }
-  importSightings(buildDemoSightingsCsv(new Date()), environment);
+  refreshDemoSightings(environment);
 }

@@ -18,12 +18,12 @@ const demoSightings = [
   { species: 'cheetah', lat: -25.2347, lon: 31.9505, ageMinutes: 3600 }, // S28
 ];
 
-export const demoSightingIds: string[] = demoSightings.map((_, index) => `demo-${index + 1}`);
+export const DEMO_ID_PREFIX = 'demo-';
 
 /** Returns input for `veldmark sightings import`, with report times relative to `now`. */
 export function buildDemoSightingsCsv(now: Date): string {
   const rows = demoSightings.map(({ ageMinutes, ...sighting }, index) => ({
-    id: demoSightingIds[index],
+    id: `${DEMO_ID_PREFIX}${now.getTime()}-${index + 1}`,
     ...sighting,
     reported_at: new Date(now.getTime() - ageMinutes * 60_000).toISOString(),
   }));

@@ -5,15 +5,16 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import {
-  createDatabaseIfMissing,
-  DATABASE_URL,
-  dropDatabase,
-} from '../../dev/environment/database';
 import { preparePack } from '../../dev/environment/pack';
 import { PREVIEW_CONFIG_PATH, SERVER_BINARY_PATH } from '../../dev/environment/paths';
 import { seedDatabase } from '../../dev/environment/seedDatabase';
-import { buildServer, type ServerEnvironment } from '../../dev/environment/serverCli';
+import {
+  buildServer,
+  DATABASE_URL,
+  migrateDatabase,
+  type ServerEnvironment,
+} from '../../dev/environment/serverCli';
+import { dropDatabase } from './dropDatabase';
 
 async function findFreePort() {
   const listener = createServer().listen(0, '127.0.0.1');
@@ -55,8 +56,8 @@ async function startPreviewServer(apiUrl: string) {
 export default async function startStack() {
   const databaseUrl = new URL(DATABASE_URL);
   databaseUrl.pathname = `/veldmark_e2e_${process.pid}`;
-  await createDatabaseIfMissing(databaseUrl.href);
   buildServer();
+  migrateDatabase(databaseUrl.href);
   const { dataDirectory, packDirectory } = await preparePack();
   const environment = { DATABASE_URL: databaseUrl.href, PACK_DIR: packDirectory };
   seedDatabase(dataDirectory, environment);
