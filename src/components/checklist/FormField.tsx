@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '../../theme';
+import { colors, radii } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { SectionLabel } from '../common/SectionLabel';
