@@ -16,7 +16,7 @@ export function ObservationsNotice({ species }: { species: Species }): ReactElem
       tone="info"
       icon="map-marker-question-outline"
       title="No records yet"
-      message="It lives in the park, but no sightings of it have been mapped in this guide."
+      message="It occurs in the park, but the guide has no mapped sightings of it."
     />
   );
 }
