@@ -39,5 +39,6 @@ func (h *handlers) getPackFile(c fiber.Ctx) error {
 		return fiber.NewError(status)
 	}
 	c.Set(fiber.HeaderCacheControl, immutableCacheControl)
+	corkResponse(c)
 	return nil
 }

@@ -28,6 +28,8 @@ const (
 	shutdownTimeout = 10 * time.Second
 	// maxHeaderBytes leaves room for the headers and cookies that a proxy forwards.
 	maxHeaderBytes = 16 << 10
+	// writeBufferBytes lets a thumbnail or a typical feed leave in one system call with its headers.
+	writeBufferBytes = 32 << 10
 )
 
 // Options holds the dependencies of a Server.
@@ -69,13 +71,14 @@ func NewServer(options Options) *Server {
 		proxyRanges[index] = prefix.String()
 	}
 	app := fiber.New(fiber.Config{
-		ErrorHandler:   routes.handleError,
-		CaseSensitive:  true,
-		UnescapePath:   true,
-		ReadTimeout:    readTimeout,
-		WriteTimeout:   writeTimeout,
-		IdleTimeout:    idleTimeout,
-		ReadBufferSize: maxHeaderBytes,
+		ErrorHandler:    routes.handleError,
+		CaseSensitive:   true,
+		UnescapePath:    true,
+		ReadTimeout:     readTimeout,
+		WriteTimeout:    writeTimeout,
+		IdleTimeout:     idleTimeout,
+		ReadBufferSize:  maxHeaderBytes,
+		WriteBufferSize: writeBufferBytes,
 		// Streaming lets a handler refuse an upload before it is buffered.
 		BodyLimit:                    maxUploadBytes,
 		StreamRequestBody:            true,

@@ -10,7 +10,7 @@ import (
 )
 
 const (
-	copyBatchSize = 20_000
+	copyBatchSize = 5_000
 
 	stagingTable           = "staged_observations"
 	createStagingStatement = `CREATE TEMPORARY TABLE ` + stagingTable + ` (LIKE observations) ON COMMIT DROP`

@@ -13,7 +13,7 @@ import (
 )
 
 // multiBatchRowCount needs more than one COPY batch.
-const multiBatchRowCount = 25_000
+const multiBatchRowCount = 6_000
 
 func newStore(t *testing.T) *observation.Store {
 	t.Helper()
@@ -61,7 +61,7 @@ func TestImportStoresNothingFromMalformedFile(t *testing.T) {
 
 	_, err := importRows(t, store, append(makeLionRows(multiBatchRowCount), "x,Panthera leo,south,31.5,2024-11-26")...)
 
-	require.ErrorContains(t, err, "row 25002")
+	require.ErrorContains(t, err, "row 6002")
 	page, err := store.ListPage(t.Context(), observation.PageQuery{SpeciesID: "lion", Limit: 1})
 	require.NoError(t, err)
 	assert.Empty(t, page.Observations)

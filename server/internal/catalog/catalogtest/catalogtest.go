@@ -8,6 +8,7 @@ import (
 	_ "embed" // For go:embed.
 	"encoding/json"
 	"fmt"
+	"image"
 	"image/color"
 	"os"
 	"path/filepath"
@@ -101,9 +102,15 @@ func buildContentDatabase(t *testing.T, statements []string) []byte {
 	return data
 }
 
+// encodePhoto draws stripes, because the plant matcher ignores a photo without detail.
 func encodePhoto(t *testing.T, fill color.Color) []byte {
 	t.Helper()
+	const side, stripeWidth = 96, 4
+	photo := imaging.New(side, side, color.Black)
+	for x := 0; x < side; x += 2 * stripeWidth {
+		photo = imaging.Paste(photo, imaging.New(stripeWidth, side, fill), image.Pt(x, 0))
+	}
 	var encoded bytes.Buffer
-	require.NoError(t, imaging.Encode(&encoded, imaging.New(96, 96, fill), imaging.JPEG))
+	require.NoError(t, imaging.Encode(&encoded, photo, imaging.JPEG))
 	return encoded.Bytes()
 }
