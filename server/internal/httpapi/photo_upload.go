@@ -6,8 +6,8 @@ import (
 	"io"
 	"mime/multipart"
 	"net/http"
-	"slices"
 
+	"github.com/bep/imagemeta"
 	"github.com/disintegration/imaging"
 	"github.com/gofiber/fiber/v3"
 	_ "golang.org/x/image/webp" // Registers the WebP decoder; imaging registers JPEG and PNG.
@@ -19,10 +19,14 @@ const (
 	maxUploadBytes  = 10 << 20
 	maxPhotoPixels  = 16_000_000
 	// maxDecodedSide bounds the memory that a photo holds while the next one is decoded.
-	maxDecodedSide = 1600
+	maxDecodedSide = 1024
 )
 
-var photoContentTypes = []string{"image/jpeg", "image/png", "image/webp"}
+var photoFormats = map[string]imagemeta.ImageFormat{
+	"image/jpeg": imagemeta.JPEG,
+	"image/png":  imagemeta.PNG,
+	"image/webp": imagemeta.WebP,
+}
 
 func readPhotoFiles(c fiber.Ctx) ([]*multipart.FileHeader, error) {
 	if err := bufferRequestBody(c); err != nil {
@@ -64,7 +68,8 @@ func decodePhoto(file *multipart.FileHeader, photoNumber int) (image.Image, erro
 	if err != nil {
 		return nil, err
 	}
-	if !slices.Contains(photoContentTypes, http.DetectContentType(data)) {
+	format, isSupported := photoFormats[http.DetectContentType(data)]
+	if !isSupported {
 		return nil, newRefusal(fiber.StatusUnsupportedMediaType, "photo %d is not a JPEG, PNG or WebP image", photoNumber)
 	}
 	header, _, err := image.DecodeConfig(bytes.NewReader(data))
@@ -75,11 +80,12 @@ func decodePhoto(file *multipart.FileHeader, photoNumber int) (image.Image, erro
 		return nil, newRefusal(fiber.StatusRequestEntityTooLarge, "photo %d has %d × %d pixels; the limit is %d megapixels",
 			photoNumber, header.Width, header.Height, maxPhotoPixels/1_000_000)
 	}
-	photo, err := imaging.Decode(bytes.NewReader(data), imaging.AutoOrientation(true))
+	photo, _, err := image.Decode(bytes.NewReader(data))
 	if err != nil {
 		return nil, newRefusal(fiber.StatusBadRequest, "photo %d is corrupt or truncated", photoNumber)
 	}
-	return imaging.Fit(photo, maxDecodedSide, maxDecodedSide, imaging.Box), nil
+	// Scaling comes first, because rotating copies the image at four bytes per pixel.
+	return applyOrientation(imaging.Fit(photo, maxDecodedSide, maxDecodedSide, imaging.Box), data, format), nil
 }
 
 func readFile(file *multipart.FileHeader) ([]byte, error) {

@@ -22,7 +22,7 @@ import (
 const (
 	queryTimeout = 3 * time.Second
 	// The read and write timeouts allow an upload and the largest pack file on a weak signal.
-	readTimeout     = time.Minute
+	readTimeout     = 90 * time.Second
 	writeTimeout    = 15 * time.Minute
 	idleTimeout     = 75 * time.Second
 	shutdownTimeout = 10 * time.Second
