@@ -1,6 +1,31 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { MediaCreditList } from '../components/about/MediaCreditList';
 import { Screen } from '../components/common/Screen';
+import { SearchField } from '../components/common/SearchField';
+import { useMediaCredits } from '../hooks/useMediaCredits';
+import type { RootScreenProps } from '../navigation/routes';
+import { spacing } from '../theme';
 
-export function CreditsScreen(): ReactElement {
-  return <Screen title="Credits" />;
+export function CreditsScreen({ navigation }: RootScreenProps<'Credits'>): ReactElement {
+  const [query, setQuery] = useState('');
+  const rows = useMediaCredits(query);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Screen title="Photo and call credits" onBack={navigation.goBack}>
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder="Species name"
+          style={styles.search}
+        />
+        {rows && <MediaCreditList rows={rows} onClearSearch={() => setQuery('')} />}
+      </Screen>
+    </KeyboardAvoidingView>
+  );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+});

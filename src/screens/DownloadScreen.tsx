@@ -1,15 +1,66 @@
-import type { ReactElement } from 'react';
-import { Button } from '../components/common/Button';
-import { Screen } from '../components/common/Screen';
+import { type ReactElement, useLayoutEffect } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText } from '../components/common/AppText';
+import { DownloadFooter } from '../components/download/DownloadFooter';
+import { FailureBanner } from '../components/download/FailureBanner';
+import { PackContents } from '../components/download/PackContents';
+import { SunsetScene } from '../components/download/SunsetScene';
 import { useServices } from '../context/ServicesContext';
+import { usePackRetry } from '../hooks/usePackRetry';
 import { usePackState } from '../hooks/usePackState';
+import { getDownloadPurpose } from '../services/pack/downloadState';
+import { colors, spacing } from '../theme';
+
+/** In a shorter window the introduction is smaller, and a failure replaces the pack's contents. */
+const FULL_LAYOUT_MIN_WINDOW_HEIGHT = 660;
 
 export function DownloadScreen(): ReactElement {
   const { packManager } = useServices();
+  const { height, fontScale } = useWindowDimensions();
   const download = usePackState(state => state.download);
+  const purpose = usePackState(getDownloadPurpose);
+  const isCompact = height < FULL_LAYOUT_MIN_WINDOW_HEIGHT * fontScale;
+  const hasFailed = download.status === 'failed';
+  usePackRetry();
+
+  // A layout effect, so that the idle state is never drawn.
+  useLayoutEffect(() => {
+    if (download.status === 'idle') {
+      packManager.checkForUpdate();
+    }
+  }, [packManager, download.status]);
+
   return (
-    <Screen title="Veldmark" subtitle={JSON.stringify(download)}>
-      <Button label="Download" onPress={() => packManager.startDownload()} />
-    </Screen>
+    <View style={styles.screen}>
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <SunsetScene />
+        <View style={styles.panel}>
+          <View style={hasFailed ? styles.failure : styles.introduction}>
+            <AppText role="heading" variant="title">
+              Veldmark
+            </AppText>
+            {hasFailed ? (
+              <FailureBanner download={download} purpose={purpose} />
+            ) : (
+              <AppText variant={isCompact ? 'small' : 'body'} color={colors.textSubtle}>
+                {purpose === 'repair'
+                  ? 'Some park data is missing or damaged and needs repair. Your checklist is safe.'
+                  : 'Kruger’s map and field guide. Download once, and it all works with no signal.'}
+              </AppText>
+            )}
+          </View>
+          {!(isCompact && hasFailed) && <PackContents download={download} />}
+        </View>
+      </ScrollView>
+      <DownloadFooter download={download} purpose={purpose} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
+  panel: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+  introduction: { gap: spacing.xs },
+  failure: { gap: spacing.md },
+});

@@ -21,7 +21,12 @@ export type DownloadState =
   | { status: 'idle' | 'checking' | 'upToDate' }
   | { status: 'available' | 'paused' | 'verifying'; progress: PackProgress }
   | { status: 'downloading'; progress: PackProgress; secondsLeft: number | null }
+  /** `progress` is null if the failure preceded any download. */
   | { status: 'failed'; failure: PackFailure; progress: PackProgress | null };
+
+export type FailedDownload = Extract<DownloadState, { status: 'failed' }>;
+
+export type DownloadPurpose = 'install' | 'repair' | 'update';
 
 export interface PackState {
   installed: InstalledPack | null;

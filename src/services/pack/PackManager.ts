@@ -1,24 +1,14 @@
 import { createStore } from 'zustand/vanilla';
-import type { SqlDatabase, SqliteDriver } from '../../types/adapters';
 import type { PackFile, PackManifest } from '../../types/api';
 import type { DownloadState, PackFailure, PackProgress, PackState } from '../../types/pack';
-import type { HttpClient } from '../api/httpClient';
-import { downloadFiles, WORKER_COUNT } from './downloadFiles';
+import { downloadLatestPack, type PackDependencies } from './downloadPack';
+import { getProgress, isInterrupted, isRunning } from './downloadState';
 import { fetchManifest, isEssentialFile } from './manifest';
 import { PackError } from './PackError';
-import { activatePack, type PendingState, readPackRecords, savePendingPack } from './packRecords';
-import type { FileSizes, PackStorage } from './PackStorage';
-import { discardDamagedFiles, findMissingFiles, verifyDownloadedPack } from './packVerification';
-import { getRemainingBytes, ProgressTracker, sumProgress } from './ProgressTracker';
-
-const PROGRESS_INTERVAL_MS = 250;
-
-interface PackDependencies {
-  storage: PackStorage;
-  sqlite: SqliteDriver;
-  database: SqlDatabase;
-  httpClient: HttpClient;
-}
+import { activatePack, markPendingPackPaused, readPackRecords } from './packRecords';
+import type { FileSizes } from './PackStorage';
+import { discardDamagedFiles } from './packVerification';
+import { ProgressTracker } from './ProgressTracker';
 
 function toFailure(error: unknown): PackFailure {
   return error instanceof PackError ? error.failure : { reason: 'transferFailed' };
@@ -55,44 +45,45 @@ export class PackManager {
       ? await discardDamagedFiles(active.manifest, storage, storedSizes)
       : [];
     activeFiles.forEach(file => this.activatedFiles.set(file.path, file));
-    damagedFiles.forEach(file => this.activatedFiles.delete(file.path));
+    for (const { path } of damagedFiles) {
+      this.activatedFiles.delete(path);
+      storedSizes.delete(path);
+    }
+    const needsRepair = damagedFiles.length > 0;
     this.store.setState({
       installed: damagedFiles.some(isEssentialFile) ? null : active,
-      needsRepair: damagedFiles.length > 0,
+      needsRepair,
     });
 
-    if (pending && pending.state !== 'downloading') {
-      const progress = this.createTracker(pending.manifest, storedSizes).getProgress();
+    const incompletePack = pending ?? (needsRepair ? active : null);
+    if (incompletePack) {
+      const progress = this.measureProgress(incompletePack.manifest, storedSizes);
       this.store.setState({ download: { status: 'paused', progress } });
-    } else if (pending || damagedFiles.length > 0) {
-      this.startDownload();
+      if (pending?.state !== 'paused') {
+        this.startDownload();
+      }
     }
   }
 
   /** Ends in `available`, `upToDate` or `failed`. It downloads no pack file. */
   checkForUpdate(): Promise<void> {
-    return this.runOperation({ status: 'checking' }, async () => {
-      const manifest = await fetchManifest(this.dependencies.httpClient);
+    return this.runOperation({ status: 'checking' }, async manifest => {
       const { installed, needsRepair } = this.store.getState();
       if (installed?.manifest.version === manifest.version && !needsRepair) {
         return { status: 'upToDate' };
       }
       const storedSizes = await this.dependencies.storage.listFileSizes();
-      return {
-        status: 'available',
-        progress: this.createTracker(manifest, storedSizes).getProgress(),
-      };
+      return { status: 'available', progress: this.measureProgress(manifest, storedSizes) };
     });
   }
 
-  /** Starts, resumes or retries: downloads whatever the server's current manifest still needs. */
+  /** Starts or resumes: downloads whatever the server's current manifest still needs. */
   startDownload(): Promise<void> {
-    const progress = this.getProgress();
+    const progress = getProgress(this.store.getState().download);
     const initialState: DownloadState = progress
       ? { status: 'downloading', progress, secondsLeft: null }
       : { status: 'checking' };
-    return this.runOperation(initialState, async signal => {
-      const manifest = await fetchManifest(this.dependencies.httpClient);
+    return this.runOperation(initialState, async (manifest, signal) => {
       await this.installPack(manifest, signal);
       return { status: 'upToDate' };
     });
@@ -103,39 +94,50 @@ export class PackManager {
     if (download.status === 'downloading') {
       this.controller.abort();
       this.store.setState({ download: { status: 'paused', progress: download.progress } });
+      markPendingPackPaused(this.dependencies.database);
     }
   }
 
-  private getProgress(): PackProgress | null {
-    const { download } = this.store.getState();
-    return 'progress' in download ? download.progress : null;
+  /** Repeats the failed check or download. A failed check never turns into a download. */
+  retryOperation(): Promise<void> {
+    return getProgress(this.store.getState().download)
+      ? this.startDownload()
+      : this.checkForUpdate();
   }
 
-  /** Progress leaves out the files that an update shares with the installed pack. */
-  private createTracker(manifest: PackManifest, storedSizes: FileSizes): ProgressTracker {
-    const isShared = (file: PackFile): boolean =>
-      this.activatedFiles.has(file.path) && storedSizes.get(file.path) === file.size;
-    return new ProgressTracker(
-      manifest.files.filter(file => !isShared(file)),
-      storedSizes,
-    );
+  /** Waits for the running operation, which may be about to fail, and retries a transient failure. */
+  async retryIfInterrupted(): Promise<void> {
+    await this.lastOperation;
+    if (isInterrupted(this.store.getState().download)) {
+      await this.retryOperation();
+    }
   }
 
-  /** Aborts the running operation, waits for it to stop, then runs `operation`. Never rejects. */
+  private measureProgress(manifest: PackManifest, storedSizes: FileSizes): PackProgress {
+    return new ProgressTracker(manifest.files, storedSizes, this.activatedFiles).getProgress();
+  }
+
+  /**
+   * Runs `operation` on the server's manifest once a paused operation has stopped. If an operation
+   * is running, returns that one instead. Never rejects.
+   */
   private runOperation(
     initialState: DownloadState,
-    operation: (signal: AbortSignal) => Promise<DownloadState>,
+    operation: (manifest: PackManifest, signal: AbortSignal) => Promise<DownloadState>,
   ): Promise<void> {
-    this.controller.abort();
+    if (isRunning(this.store.getState().download)) {
+      return this.lastOperation;
+    }
     this.controller = new AbortController();
     const { signal } = this.controller;
     this.publishState(initialState, signal);
     this.lastOperation = this.lastOperation
-      .then(() => operation(signal))
+      .then(() => fetchManifest(this.dependencies.httpClient, signal))
+      .then(manifest => operation(manifest, signal))
       .catch((error): DownloadState => ({
         status: 'failed',
         failure: toFailure(error),
-        progress: this.getProgress(),
+        progress: getProgress(this.store.getState().download),
       }))
       .then(finalState => this.publishState(finalState, signal));
     return this.lastOperation;
@@ -147,69 +149,22 @@ export class PackManager {
     }
   }
 
-  private async installPack(manifest: PackManifest, signal: AbortSignal): Promise<void> {
-    const { database, storage, sqlite } = this.dependencies;
-    const storedSizes = await storage.deleteOtherFiles([
-      ...this.activatedFiles.values(),
-      ...manifest.files,
-    ]);
-    const tracker = this.createTracker(manifest, storedSizes);
-    const saveRecord = (state: PendingState): Promise<void> =>
-      // On a full disk the record cannot be written, and the download reports the missing space.
-      savePendingPack(database, { manifest, state }, sumProgress(tracker.getProgress())).catch(
-        error => console.warn(`Cannot store pack state ${state}`, error),
-      );
-
-    try {
-      await saveRecord('downloading');
-      await this.downloadMissingFiles(findMissingFiles(manifest, storedSizes), tracker, signal);
-      this.publishState({ status: 'verifying', progress: tracker.getProgress() }, signal);
-      await verifyDownloadedPack(manifest, storage, sqlite);
-      const installed = { manifest, downloadedAt: Date.now() };
-      await activatePack(database, installed);
-      manifest.files.forEach(file => this.activatedFiles.set(file.path, file));
-      this.store.setState({ installed, needsRepair: false });
-    } catch (error) {
-      await saveRecord(signal.aborted ? 'paused' : 'failed');
-      throw error;
-    }
-  }
-
-  private async downloadMissingFiles(
-    files: PackFile[],
-    tracker: ProgressTracker,
-    signal: AbortSignal,
-  ): Promise<void> {
-    const { storage, httpClient } = this.dependencies;
-    const publishProgress = (): void =>
-      this.publishState(
-        {
-          status: 'downloading',
-          progress: tracker.getProgress(),
-          secondsLeft: tracker.estimateSecondsLeft(),
-        },
-        signal,
-      );
-
-    await storage.createDirectories(files);
-    if (signal.aborted) {
-      throw new Error('The download was aborted before its first request');
-    }
-    publishProgress();
-    const progressTimer = setInterval(publishProgress, PROGRESS_INTERVAL_MS);
-    try {
-      await downloadFiles({
-        storage,
-        files,
-        workerCount: WORKER_COUNT,
-        signal,
-        getUrl: file => httpClient.getUri({ url: `/pack/${file.path}` }),
-        getRemainingBytes: () => getRemainingBytes(tracker.getProgress()),
-        onStoredBytes: (file, byteCount) => tracker.setStoredBytes(file, byteCount),
-      });
-    } finally {
-      clearInterval(progressTimer);
-      publishProgress();
-    }
+  private async installPack(requestedManifest: PackManifest, signal: AbortSignal): Promise<void> {
+    const manifest = await downloadLatestPack({
+      ...this.dependencies,
+      manifest: requestedManifest,
+      activatedFiles: this.activatedFiles,
+      signal,
+      onStateChange: state => this.publishState(state, signal),
+    });
+    // Repairing a pack that is in use keeps its identity, so that its content is not loaded again.
+    const current = this.store.getState().installed;
+    const installed =
+      current?.manifest.version === manifest.version
+        ? current
+        : { manifest, downloadedAt: Date.now() };
+    await activatePack(this.dependencies.database, installed);
+    manifest.files.forEach(file => this.activatedFiles.set(file.path, file));
+    this.store.setState({ installed, needsRepair: false });
   }
 }

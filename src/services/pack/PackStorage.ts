@@ -6,7 +6,7 @@ const TEMPORARY_DIRECTORY = 'temporary';
 /** Sizes in bytes, by path relative to the pack directory. */
 export type FileSizes = Map<string, number>;
 
-/** Path of the verified-so-far prefix of `file`. Its size is the resume offset. */
+/** Path of the downloaded prefix of `file`. Its size is the resume offset. */
 export function getPartialPath(file: PackFile): string {
   return `${file.path}.part`;
 }
@@ -68,10 +68,34 @@ export class PackStorage {
   async deleteOtherFiles(keptFiles: readonly PackFile[]): Promise<FileSizes> {
     const keptPaths = new Set(keptFiles.flatMap(file => [file.path, getPartialPath(file)]));
     const sizes = await this.listFileSizes();
-    for (const path of [...sizes.keys()].filter(storedPath => !keptPaths.has(storedPath))) {
-      await this.deleteFileIfPresent(path);
+    const otherPaths = [...sizes.keys()].filter(path => !keptPaths.has(path));
+    for (const path of otherPaths) {
+      await this.deleteUnusedPath(path);
       sizes.delete(path);
     }
+    if (otherPaths.length > 0) {
+      await this.deleteEmptyDirectories('');
+    }
     return sizes;
+  }
+
+  /** Never rejects: an unused path only wastes space, and must not prevent a launch. */
+  private deleteUnusedPath(relativePath: string): Promise<void> {
+    return this.fileSystem
+      .deletePath(this.resolvePath(relativePath))
+      .catch(error => console.warn(`Cannot delete unused pack path ${relativePath}`, error));
+  }
+
+  /** Deletes the empty directories below `directory`, and returns its remaining entry count. */
+  private async deleteEmptyDirectories(directory: string): Promise<number> {
+    const entries = await this.fileSystem.listDirectory(this.resolvePath(directory));
+    let entryCount = entries.length;
+    for (const { name } of entries.filter(entry => entry.isDirectory)) {
+      if ((await this.deleteEmptyDirectories(`${directory}${name}/`)) === 0) {
+        await this.deleteUnusedPath(`${directory}${name}`);
+        entryCount -= 1;
+      }
+    }
+    return entryCount;
   }
 }

@@ -1,4 +1,6 @@
 import type { PackFile } from '../../types/api';
+import { assertNotAborted, waitUnlessAborted } from './abortSignals';
+import { isEssentialFile } from './manifest';
 import { PackError } from './PackError';
 import type { PackStorage } from './PackStorage';
 import { transferFile } from './transferFile';
@@ -9,10 +11,9 @@ const RETRY_DELAYS_MS = [1000, 3000];
 /** Covers temporary files and the blocks that Android counts as free but reserves. */
 export const FREE_SPACE_MARGIN_BYTES = 30_000_000;
 
-export interface FileDownloads {
+interface FileDownloads {
   storage: PackStorage;
   files: readonly PackFile[];
-  workerCount: number;
   signal: AbortSignal;
   getUrl(file: PackFile): string;
   getRemainingBytes(): number;
@@ -30,17 +31,15 @@ async function assertFreeSpace({ storage, getRemainingBytes }: FileDownloads): P
   }
 }
 
-function waitUnlessAborted(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise(resolve => {
-    const timer = setTimeout(finishWaiting, signal.aborted ? 0 : delayMs);
-    signal.addEventListener('abort', finishWaiting);
-
-    function finishWaiting(): void {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', finishWaiting);
-      resolve();
-    }
-  });
+/**
+ * Puts the essential files first, so that the longest transfers overlap the short ones. Media files
+ * keep their order, which mixes their sizes and so keeps the byte rate steady.
+ */
+function orderFiles(files: readonly PackFile[]): PackFile[] {
+  return [
+    ...files.filter(isEssentialFile).sort((first, second) => second.size - first.size),
+    ...files.filter(file => !isEssentialFile(file)),
+  ];
 }
 
 /** Retries with backoff. Reaching a new highest offset resets the count of failures. */
@@ -80,11 +79,14 @@ async function transferWithRetries(downloads: FileDownloads, file: PackFile): Pr
  * after every worker has stopped, so that a later call never shares a partial file with this one.
  */
 export async function downloadFiles(downloads: FileDownloads): Promise<void> {
+  await assertFreeSpace(downloads);
+  await downloads.storage.createDirectories(downloads.files);
+  assertNotAborted(downloads.signal);
+
   const workerController = new AbortController();
   downloads.signal.addEventListener('abort', () => workerController.abort());
   const workerDownloads = { ...downloads, signal: workerController.signal };
-  // Files are taken from the end, so the longest transfers overlap all the short ones.
-  const queue = [...downloads.files].sort((first, second) => first.size - second.size);
+  const queue = orderFiles(downloads.files).reverse();
   const errors: unknown[] = [];
 
   async function runWorker(): Promise<void> {
@@ -98,8 +100,7 @@ export async function downloadFiles(downloads: FileDownloads): Promise<void> {
     }
   }
 
-  await assertFreeSpace(downloads);
-  await Promise.all(Array.from({ length: downloads.workerCount }, runWorker));
+  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   if (errors.length > 0) {
     throw errors[0];
   }

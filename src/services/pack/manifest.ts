@@ -1,8 +1,13 @@
 import { z } from 'zod';
 import type { PackCounts, PackFile, PackManifest } from '../../types/api';
 import { type HttpClient, isNetworkError, sendRequest } from '../api/httpClient';
+import { assertNotAborted, rejectOnAbort } from './abortSignals';
 import { PackError } from './PackError';
 
+export type FilesByPath = ReadonlyMap<string, PackFile>;
+
+/** The manifest is about 250 kB, which a slow connection cannot fetch within the default timeout. */
+export const MANIFEST_TIMEOUT_MS = 30_000;
 const SUPPORTED_FORMAT_VERSION = 1;
 export const EXPECTED_COUNTS: PackCounts = { species: 718, photos: 929, sounds: 119 };
 
@@ -53,6 +58,19 @@ export function assertExpectedCounts(counts: PackCounts): void {
   }
 }
 
+/** Rejects a manifest whose download would overwrite one of `activatedFiles`. */
+export function assertImmutablePaths(manifest: PackManifest, activatedFiles: FilesByPath): void {
+  for (const { path, sha256 } of manifest.files) {
+    const expectedHash = activatedFiles.get(path)?.sha256 ?? sha256;
+    if (sha256 !== expectedHash) {
+      throw new PackError(
+        { reason: 'invalidPack' },
+        `The manifest gives ${path} SHA-256 ${sha256}, expected ${expectedHash}`,
+      );
+    }
+  }
+}
+
 export function parseManifest(body: unknown): PackManifest {
   const header = headerSchema.safeParse(body);
   if (!header.success) {
@@ -73,10 +91,14 @@ export function parseManifest(body: unknown): PackManifest {
   return manifest.data;
 }
 
-export async function fetchManifest(httpClient: HttpClient): Promise<PackManifest> {
+export async function fetchManifest(
+  httpClient: HttpClient,
+  signal: AbortSignal,
+): Promise<PackManifest> {
+  assertNotAborted(signal);
   try {
-    const response = await sendRequest(httpClient, { url: '/pack/manifest.json' });
-    return parseManifest(response.data);
+    const request = sendRequest(httpClient, { url: '/pack/manifest.json' }, MANIFEST_TIMEOUT_MS);
+    return parseManifest((await rejectOnAbort(request, signal)).data);
   } catch (error) {
     throw isNetworkError(error) ? new PackError({ reason: 'noNetwork' }, String(error)) : error;
   }

@@ -1,4 +1,4 @@
-import type { SqlDatabase } from '../../types/adapters';
+import type { SqlDatabase, SqlValue } from '../../types/adapters';
 import type { PackManifest } from '../../types/api';
 import type { ByteProgress, InstalledPack } from '../../types/pack';
 import { sumValues } from '../../utils/math';
@@ -40,21 +40,37 @@ export async function readPackRecords(database: SqlDatabase): Promise<PackRecord
   };
 }
 
+/** Never rejects: on a full disk the write fails, and the download reports the missing space. */
+function writePendingRecord(
+  database: SqlDatabase,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<void> {
+  return database
+    .runTransaction(transaction => transaction.execute(sql, parameters))
+    .catch(error => console.warn('Cannot write the pending pack record', error));
+}
+
 export function savePendingPack(
   database: SqlDatabase,
   { manifest, state }: PendingPack,
   { bytesDone, bytesTotal }: ByteProgress,
 ): Promise<void> {
-  return database.runTransaction(transaction =>
-    transaction.execute(REPLACE_RECORD_SQL, [
-      'pending',
-      manifest.version,
-      JSON.stringify(manifest),
-      state,
-      bytesDone,
-      bytesTotal,
-      null,
-    ]),
+  return writePendingRecord(database, REPLACE_RECORD_SQL, [
+    'pending',
+    manifest.version,
+    JSON.stringify(manifest),
+    state,
+    bytesDone,
+    bytesTotal,
+    null,
+  ]);
+}
+
+export function markPendingPackPaused(database: SqlDatabase): Promise<void> {
+  return writePendingRecord(
+    database,
+    "UPDATE content_packs SET state = 'paused' WHERE role = 'pending'",
   );
 }
 

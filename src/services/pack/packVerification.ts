@@ -8,15 +8,18 @@ export function findMissingFiles(manifest: PackManifest, storedSizes: FileSizes)
   return manifest.files.filter(file => storedSizes.get(file.path) !== file.size);
 }
 
-/** Checks the row counts of a downloaded pack, and that every file it refers to is stored. */
+/**
+ * Checks the row counts of a downloaded pack, and that every file it refers to is stored. Essential
+ * files are hashed again, since an interrupted download may have stored them days ago.
+ */
 export async function verifyDownloadedPack(
   manifest: PackManifest,
   storage: PackStorage,
   sqlite: SqliteDriver,
 ): Promise<void> {
-  const [missingFile] = findMissingFiles(manifest, await storage.listFileSizes());
-  if (missingFile) {
-    throw new Error(`${missingFile.path} is missing after the download`);
+  const [damagedFile] = await discardDamagedFiles(manifest, storage, await storage.listFileSizes());
+  if (damagedFile) {
+    throw new Error(`${damagedFile.path} is missing or damaged after the download`);
   }
   const database = await sqlite.openReadOnly(storage.resolvePath(getContentDatabasePath(manifest)));
   try {
@@ -45,9 +48,9 @@ export async function verifyDownloadedPack(
 }
 
 /**
- * Returns the files of an activated pack that must be downloaded again. Media files are checked by
- * size. Essential files are hashed too, because a corrupt tileset aborts the map library's process,
- * and are deleted on a mismatch.
+ * Returns the files that must be downloaded again. Media files are checked by size. Essential files
+ * are hashed too, because a corrupt tileset aborts the map library's process, and are deleted if
+ * they are unreadable or do not match.
  */
 export async function discardDamagedFiles(
   manifest: PackManifest,
@@ -60,7 +63,10 @@ export async function discardDamagedFiles(
   );
   await Promise.all(
     filesToHash.map(async file => {
-      if ((await storage.fileSystem.hashFile(storage.resolvePath(file.path))) !== file.sha256) {
+      const actualHash = await storage.fileSystem
+        .hashFile(storage.resolvePath(file.path))
+        .catch(() => null);
+      if (actualHash !== file.sha256) {
         await storage.deleteFileIfPresent(file.path);
         damagedFiles.add(file);
       }

@@ -1,4 +1,5 @@
 import type { DownloadRequest, FileSystem } from '../../types/adapters';
+import { assertNotAborted, rejectOnAbort } from './abortSignals';
 
 /** Longer than the native read timeout, because iOS reports no progress for a 206 response. */
 export const STALL_TIMEOUT_MS = 45_000;
@@ -12,41 +13,29 @@ export async function runDownloadTask(
   request: Omit<DownloadRequest, 'onProgress'>,
   signal: AbortSignal,
 ): Promise<number> {
-  if (signal.aborted) {
-    throw new Error(`Download of ${request.url} was aborted`);
-  }
-  return new Promise((resolve, reject) => {
-    let stallTimer = setTimeout(handleStall, STALL_TIMEOUT_MS);
-    let isSettled = false;
-    const task = fileSystem.startDownload({ ...request, onProgress: restartStallTimer });
-    signal.addEventListener('abort', handleAbort);
-    task.result.finally(releaseListeners).then(result => resolve(result.statusCode), reject);
-
-    function restartStallTimer(): void {
-      if (!isSettled) {
-        clearTimeout(stallTimer);
-        stallTimer = setTimeout(handleStall, STALL_TIMEOUT_MS);
-      }
-    }
-
-    function releaseListeners(): void {
-      isSettled = true;
+  assertNotAborted(signal);
+  let stallTimer: ReturnType<typeof setTimeout> | undefined;
+  let restartStallTimer: (() => void) | undefined;
+  const task = fileSystem.startDownload({ ...request, onProgress: () => restartStallTimer?.() });
+  const stall = new Promise<never>((_resolve, reject) => {
+    restartStallTimer = () => {
       clearTimeout(stallTimer);
-      signal.removeEventListener('abort', handleAbort);
-    }
-
-    function cancelTask(cause: string): void {
-      releaseListeners();
-      task.cancel();
-      reject(new Error(`Download of ${request.url} ${cause}`));
-    }
-
-    function handleStall(): void {
-      cancelTask(`made no progress for ${STALL_TIMEOUT_MS} ms`);
-    }
-
-    function handleAbort(): void {
-      cancelTask('was aborted');
-    }
+      stallTimer = setTimeout(
+        () => reject(new Error(`${request.url} made no progress for ${STALL_TIMEOUT_MS} ms`)),
+        STALL_TIMEOUT_MS,
+      );
+    };
+    restartStallTimer();
   });
+
+  try {
+    return (await rejectOnAbort(Promise.race([task.result, stall]), signal)).statusCode;
+  } catch (error) {
+    task.cancel();
+    throw error;
+  } finally {
+    // A cancelled task may still report progress.
+    restartStallTimer = undefined;
+    clearTimeout(stallTimer);
+  }
 }

@@ -5,7 +5,7 @@ import { runDownloadTask } from './runDownloadTask';
 /** The most that one worker repeats after a kill. */
 export const CHUNK_BYTES = 256 * 1024;
 
-export interface FileTransfer {
+interface FileTransfer {
   storage: PackStorage;
   file: PackFile;
   url: string;
@@ -31,7 +31,7 @@ async function commitFile(transfer: FileTransfer, sourcePath: string): Promise<v
   transfer.onStoredBytes(file.size);
 }
 
-/** Extends the partial file from `offset` by one response and returns its new size. */
+/** Stores one response from `offset`, commits the file if that completes it, and returns its size. */
 async function downloadChunk(transfer: FileTransfer, offset: number): Promise<number> {
   const { storage, file, url, signal } = transfer;
   const { fileSystem } = storage;
@@ -42,7 +42,7 @@ async function downloadChunk(transfer: FileTransfer, offset: number): Promise<nu
     : { Range: `bytes=${offset}-${end - 1}` };
   const temporaryPath = storage.createTemporaryPath();
   const destinationPath = storage.resolvePath(temporaryPath);
-  const partialPath = storage.resolvePath(getPartialPath(file));
+  const partialPath = getPartialPath(file);
 
   try {
     const statusCode = await runDownloadTask(fileSystem, { url, destinationPath, headers }, signal);
@@ -55,13 +55,17 @@ async function downloadChunk(transfer: FileTransfer, offset: number): Promise<nu
     if (actualSize !== expectedSize) {
       throw new Error(`${url} returned ${actualSize} bytes, expected ${expectedSize}`);
     }
-    if (statusCode === 206) {
-      await fileSystem.appendFile(destinationPath, partialPath);
-      return end;
+    if (statusCode === 200) {
+      await storage.deleteFileIfPresent(partialPath);
+      await commitFile(transfer, temporaryPath);
+      return file.size;
     }
-    await storage.deleteFileIfPresent(getPartialPath(file));
-    await fileSystem.moveFile(destinationPath, partialPath);
-    return file.size;
+    await fileSystem.appendFile(destinationPath, storage.resolvePath(partialPath));
+    transfer.onStoredBytes(end);
+    if (end === file.size) {
+      await commitFile(transfer, partialPath);
+    }
+    return end;
   } finally {
     await storage.deleteFileIfPresent(temporaryPath);
   }
@@ -71,10 +75,12 @@ async function downloadChunk(transfer: FileTransfer, offset: number): Promise<nu
 export async function transferFile(transfer: FileTransfer): Promise<void> {
   const { storage, file } = transfer;
   const partialPath = getPartialPath(file);
-  let storedSize = await storage.fileSystem.getFileSize(storage.resolvePath(partialPath));
-  while (storedSize === null || storedSize < file.size) {
-    storedSize = await downloadChunk(transfer, storedSize ?? 0);
-    transfer.onStoredBytes(storedSize);
+  const partialSize = await storage.fileSystem.getFileSize(storage.resolvePath(partialPath));
+  if (partialSize !== null && partialSize >= file.size) {
+    return commitFile(transfer, partialPath);
   }
-  await commitFile(transfer, partialPath);
+  let offset = partialSize ?? 0;
+  do {
+    offset = await downloadChunk(transfer, offset);
+  } while (offset < file.size);
 }
