@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+import { getButton, openTab } from './app';
+
+export async function openSpecies(page: Page, commonName: string) {
+  await openTab(page, 'Guide');
+  await page.getByRole('searchbox').fill(commonName);
+  await getButton(page, new RegExp(`^${commonName},`)).click();
+  await page.getByRole('heading', { name: commonName, exact: true }).waitFor();
+}
+
+export async function playFirstCall(page: Page) {
+  await getButton(page, 'Play call').click();
+  await getButton(page, 'Play the call').click();
+}
+
+export async function openFirstPhoto(page: Page) {
+  await getButton(page, /^Enlarge photo 1 /).tap();
+  await getButton(page, 'Close photo').waitFor();
+}
