@@ -34,7 +34,7 @@
   category: bird
   family: Bucerotidae
   iucn: LC
-  sizeClass: l
+  sizeClass: m
   colours: [black, white, yellow, grey]
   habitats: [woodland, mopane, camp, grassland]
   activity: day
@@ -63,7 +63,7 @@
   category: bird
   family: Bucerotidae
   iucn: LC
-  sizeClass: l
+  sizeClass: m
   colours: [black, white, red, grey]
   habitats: [mopane, woodland, camp, grassland]
   activity: day
@@ -92,7 +92,7 @@
   category: bird
   family: Bucerotidae
   iucn: LC
-  sizeClass: l
+  sizeClass: m
   colours: [grey, brown, white, black]
   habitats: [woodland, mopane, riverine, camp]
   activity: day
@@ -120,7 +120,7 @@
   category: bird
   family: Bucerotidae
   iucn: LC
-  sizeClass: l
+  sizeClass: m
   colours: [brown, black, white, red]
   habitats: [riverine, woodland, thicket]
   activity: day
@@ -230,7 +230,7 @@
   category: bird
   family: Phoeniculidae
   iucn: LC
-  sizeClass: m
+  sizeClass: s
   colours: [black, blue, purple]
   habitats: [woodland, mopane]
   activity: day

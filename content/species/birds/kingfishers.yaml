@@ -5,7 +5,7 @@
   category: bird
   family: Alcedinidae
   iucn: LC
-  sizeClass: m
+  sizeClass: s
   colours: [black, white]
   habitats: [water, riverine]
   activity: day
@@ -33,7 +33,7 @@
   category: bird
   family: Alcedinidae
   iucn: LC
-  sizeClass: l
+  sizeClass: m
   colours: [black, white, brown, orange, grey]
   habitats: [water, riverine]
   activity: day

@@ -8,7 +8,7 @@
   family: Musophagidae
   iucn: LC
   gbifTaxonKey: 11276653
-  sizeClass: l
+  sizeClass: m
   colours: [grey]
   habitats: [woodland, camp, riverine, mopane]
   activity: day
@@ -36,7 +36,7 @@
   category: bird
   family: Musophagidae
   iucn: LC
-  sizeClass: l
+  sizeClass: m
   colours: [green, purple, blue, red]
   habitats: [riverine, thicket, camp]
   activity: day
@@ -89,7 +89,7 @@
   category: bird
   family: Coliidae
   iucn: LC
-  sizeClass: m
+  sizeClass: s
   colours: [brown, grey, tan]
   habitats: [thicket, riverine, camp, woodland]
   activity: day
@@ -116,7 +116,7 @@
   category: bird
   family: Coliidae
   iucn: LC
-  sizeClass: m
+  sizeClass: s
   colours: [grey, red, tan, blue]
   habitats: [woodland, thicket, mopane, riverine, camp]
   activity: day

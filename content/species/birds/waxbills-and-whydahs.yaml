@@ -8,7 +8,7 @@
   iucn: LC
   sizeClass: xs
   colours: [blue, brown]
-  habitats: [woodland, thicket, camp, mopane]
+  habitats: [woodland, thicket, camp, mopane, grassland]
   activity: day
   feeding: >-
     Pecks tiny grass seeds from bare ground, takes a few termites and drinks often.
@@ -61,7 +61,7 @@
   iucn: LC
   sizeClass: xs
   colours: [red, brown, pink]
-  habitats: [woodland, thicket, riverine, camp]
+  habitats: [woodland, thicket, riverine, camp, grassland]
   activity: day
   similarSpecies: [jamesons-firefinch, african-firefinch]
   feeding: >-
@@ -142,7 +142,7 @@
   iucn: LC
   sizeClass: xs
   colours: [green, red, grey, yellow, white]
-  habitats: [thicket, woodland, mopane]
+  habitats: [thicket, woodland, mopane, grassland]
   activity: day
   similarSpecies: [jamesons-firefinch]
   feeding: >-
@@ -279,7 +279,7 @@
   iucn: LC
   sizeClass: xs
   colours: [black, blue, red, brown]
-  habitats: [woodland, camp, riverine, mopane]
+  habitats: [woodland, camp, riverine, mopane, grassland]
   activity: day
   similarSpecies: [dusky-indigobird, purple-indigobird]
   feeding: >-
@@ -306,7 +306,7 @@
   iucn: LC
   sizeClass: xs
   colours: [black, blue, brown]
-  habitats: [woodland, riverine, thicket]
+  habitats: [woodland, riverine, thicket, grassland]
   activity: day
   similarSpecies: [village-indigobird, purple-indigobird]
   feeding: >-
@@ -334,7 +334,7 @@
   iucn: LC
   sizeClass: xs
   colours: [black, purple, blue, brown]
-  habitats: [woodland, mopane, thicket]
+  habitats: [woodland, mopane, thicket, grassland]
   activity: day
   similarSpecies: [dusky-indigobird, village-indigobird]
   feeding: >-

@@ -6,7 +6,7 @@
   category: frog
   family: Rhacophoridae
   iucn: LC
-  sizeClass: l
+  sizeClass: m
   colours: [grey, white, tan, brown]
   habitats: [water, woodland, camp, mopane, riverine]
   activity: both
