@@ -45,7 +45,15 @@ const SIZE_LABELS: Record<Category, Record<SizeClass, string>> = {
   },
 };
 
+const GENERIC_SIZE_LABELS: Record<SizeClass, string> = {
+  xs: 'Very small',
+  s: 'Small',
+  m: 'Medium',
+  l: 'Large',
+  xl: 'Very large',
+};
+
 /** Size classes are relative to the category: an `m` bird is "Dove-sized". */
-export function getSizeLabel(category: Category, sizeClass: SizeClass): string {
-  return SIZE_LABELS[category][sizeClass];
+export function getSizeLabel(category: Category | null, sizeClass: SizeClass): string {
+  return (category ? SIZE_LABELS[category] : GENERIC_SIZE_LABELS)[sizeClass];
 }

@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useResultListProps } from '../../hooks/useResultListProps';
+import { listFilters } from '../../services/identify/answers';
+import { formatScoreHeading } from '../../services/identify/resultLabels';
+import { spacing } from '../../theme';
+import { SectionLabel } from '../common/SectionLabel';
+import { FilterChips } from './FilterChips';
+import { MatchRow } from './MatchRow';
+import { PlantPhotoLink } from './PlantPhotoLink';
+import { SizeSuggestion } from './SizeSuggestion';
+import type { WizardProps } from './WizardProps';
+
+export function MatchList({ wizard }: WizardProps): ReactElement {
+  const { answers, matches } = wizard;
+  const filters = listFilters(answers);
+  const listProps = useResultListProps(matches);
+  return (
+    <FlashList
+      {...listProps}
+      keyExtractor={match => match.species.id}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <FilterChips wizard={wizard} filters={filters} />
+          {answers.category === 'plant' && <PlantPhotoLink />}
+        </View>
+      }
+      renderItem={({ item: { species, score }, index }) => (
+        <>
+          {score !== matches[index - 1]?.score && (
+            <SectionLabel style={styles.heading}>
+              {formatScoreHeading(score, filters.length)}
+            </SectionLabel>
+          )}
+          <MatchRow species={species} answers={answers} />
+        </>
+      )}
+      ListFooterComponent={<SizeSuggestion wizard={wizard} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: spacing.lg },
+  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+});

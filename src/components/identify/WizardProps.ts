@@ -1,0 +1,5 @@
+import type { IdentifyWizard } from '../../hooks/useIdentifyWizard';
+
+export interface WizardProps {
+  wizard: IdentifyWizard;
+}

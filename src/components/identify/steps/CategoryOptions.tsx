@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { CATEGORY_LABELS } from '../../../services/content/speciesLabels';
+import { colors, spacing } from '../../../theme';
+import { CATEGORIES } from '../../../types/species';
+import { AppText } from '../../common/AppText';
+import { Silhouette } from '../../common/Silhouette';
+import type { WizardProps } from '../WizardProps';
+import { OptionCard } from './OptionCard';
+
+export function CategoryOptions({ wizard }: WizardProps): ReactElement[] {
+  return CATEGORIES.map(category => (
+    <OptionCard
+      key={category}
+      wizard={wizard}
+      filter={{ step: 'category', value: category }}
+      style={styles.option}
+    >
+      <Silhouette
+        name={category}
+        size={64}
+        color={wizard.answers.category === category ? colors.accent : colors.textSubtle}
+      />
+      <AppText variant="bodyStrong">{CATEGORY_LABELS[category]}</AppText>
+    </OptionCard>
+  ));
+}
+
+const styles = StyleSheet.create({
+  option: { flexBasis: '45%', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+});
