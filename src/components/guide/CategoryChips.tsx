@@ -18,10 +18,13 @@ export function CategoryChips({
   counts,
   selectedCategory,
   onSelect,
-}: CategoryChipsProps): ReactElement {
+}: CategoryChipsProps): ReactElement | null {
   const categories = CATEGORIES.filter(
     category => counts[category] > 0 || category === selectedCategory,
   );
+  if (categories.length === 0) {
+    return null;
+  }
   return (
     <View style={styles.chips}>
       <Chip label="All" isSelected={selectedCategory === null} onPress={() => onSelect(null)} />
@@ -41,8 +44,10 @@ const styles = StyleSheet.create({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: 6,
-    paddingHorizontal: spacing.lg,
+    // The narrow gap and right padding fit all chips in two rows on a 390-point screen.
+    columnGap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
     paddingBottom: spacing.xs,
   },
 });

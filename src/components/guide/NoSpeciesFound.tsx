@@ -25,7 +25,7 @@ export function NoSpeciesFound({
       <EmptyState
         icon="filter-outline"
         title={`No ${CATEGORY_LABELS[category].toLowerCase()} found`}
-        message="That name is elsewhere in the guide."
+        message="Other groups have a match."
         action={{
           label: `Show ${formatCount(matchCount, 'other match', 'other matches')}`,
           onPress: onClearCategory,
@@ -37,7 +37,7 @@ export function NoSpeciesFound({
     <EmptyState
       icon="book-search-outline"
       title="No species found"
-      message="Try part of an English, Afrikaans or scientific name."
+      message="Try just the first few letters of its English, Afrikaans or scientific name."
       action={{ label: 'Browse all species', onPress: onClearFilters }}
     />
   );

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import type { Species, SpeciesDetail } from '../../types/species';
-import { Banner } from '../common/Banner';
 import { ObservationsSection } from '../observations/ObservationsSection';
 import { CallCard } from './CallCard';
+import { SafetyWarning } from './SafetyWarning';
 import { SimilarSpecies } from './SimilarSpecies';
 import { SpeciesNames } from './SpeciesNames';
 import { SpeciesTags } from './SpeciesTags';
@@ -27,9 +27,7 @@ export function SpeciesArticle({
     <View style={styles.article}>
       <View style={styles.summary}>
         <SpeciesNames species={species} otherNames={detail.otherNames} />
-        {detail.warning !== null && (
-          <Banner tone="error" icon="alert" title="Safety warning" message={detail.warning} />
-        )}
+        {detail.warning !== null && <SafetyWarning text={detail.warning} />}
         <SpeciesTags species={species} />
         {detail.sound && <CallCard sound={detail.sound} />}
       </View>

@@ -21,5 +21,5 @@ export const IUCN_LABELS: Record<IucnCategory, string> = {
 export const ACTIVITY_LABELS: Record<Activity, string> = {
   day: 'Day',
   night: 'Night',
-  both: 'Day and night',
+  both: 'Day & night',
 };
