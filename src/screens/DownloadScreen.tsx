@@ -34,7 +34,7 @@ export function DownloadScreen(): ReactElement {
     <View style={styles.screen}>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
         <SunsetScene />
-        <View style={styles.panel}>
+        <View style={[styles.panel, isCompact && styles.compactPanel]}>
           <View style={hasFailed ? styles.failure : styles.introduction}>
             <AppText role="heading" variant="title">
               Veldmark
@@ -60,7 +60,8 @@ export function DownloadScreen(): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  panel: { gap: spacing.lg, paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+  panel: { gap: spacing.lg, paddingTop: spacing.lg, paddingHorizontal: spacing.xl },
+  compactPanel: { gap: spacing.md, paddingTop: spacing.xs },
   introduction: { gap: spacing.xs },
   failure: { gap: spacing.md },
 });

@@ -4,7 +4,7 @@ export const sunsetColors = {
   sky: ['#222A4A', '#453B5C', '#8C4B52', '#C9683B', '#EB9F45', '#F6C866'],
   star: '#F3EDDF',
   sunTop: '#FFF3CF',
-  sunBottom: '#FBD582',
+  sunBottom: '#FFE5A3',
   sunGlow: '#FFD98A',
   cloud: '#F7B877',
   farHills: '#B9703F',

@@ -37,6 +37,21 @@ export class FakeFileSystem implements FileSystem {
     return bytes;
   }
 
+  /** Moves the app's container, as an app update does on iOS. */
+  async moveDataDirectory(targetDirectory: string) {
+    for (const path of this.listTree(this.dataDirectory).filter(entry => this.files.has(entry))) {
+      const targetPath = path.replace(this.dataDirectory, targetDirectory);
+      await this.createDirectory(posix.dirname(targetPath));
+      await this.moveFile(path, targetPath);
+    }
+    await this.deletePath(this.dataDirectory);
+    this.dataDirectory = targetDirectory;
+  }
+
+  setFreeBytes(byteCount: number) {
+    this.capacityBytes = this.countUsedBytes() + byteCount;
+  }
+
   async createDirectory(path: string) {
     for (
       let directory = posix.resolve(path);
@@ -82,8 +97,13 @@ export class FakeFileSystem implements FileSystem {
   }
 
   async deletePath(path: string) {
-    this.readFile(path);
-    this.files.delete(path);
+    if (!this.files.has(path) && !this.directories.has(path)) {
+      throw new Error(`${path} does not exist`);
+    }
+    for (const entryPath of this.listTree(path)) {
+      this.files.delete(entryPath);
+      this.directories.delete(entryPath);
+    }
   }
 
   async hashFile(path: string) {
@@ -111,10 +131,18 @@ export class FakeFileSystem implements FileSystem {
     return { result, cancel() {} };
   }
 
-  private countFreeBytes() {
-    return Math.max(
-      0,
-      this.capacityBytes - sumValues(Array.from(this.files.values(), bytes => bytes.length)),
+  /** Returns `rootPath` and the paths of everything below it. */
+  private listTree(rootPath: string) {
+    return [...this.directories, ...this.files.keys()].filter(path =>
+      `${path}/`.startsWith(`${rootPath}/`),
     );
+  }
+
+  private countUsedBytes() {
+    return sumValues(Array.from(this.files.values(), bytes => bytes.length));
+  }
+
+  private countFreeBytes() {
+    return Math.max(0, this.capacityBytes - this.countUsedBytes());
   }
 }

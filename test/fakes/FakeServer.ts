@@ -17,19 +17,38 @@ export interface FakeResponse {
 
 type RequestHandler = (request: FakeRequest) => FakeResponse | Promise<FakeResponse>;
 
+export const MANIFEST_PATH = '/pack/manifest.json';
+
+/** Returns the request's byte range, with an exclusive end, or null if it has none. */
+export function getByteRange({ headers }: FakeRequest) {
+  const match = /^bytes=(\d+)-(\d+)$/.exec(String(headers.get('Range')));
+  return match && { start: Number(match[1]), end: Number(match[2]) + 1 };
+}
+
+function isPackFileRequest({ path }: FakeRequest) {
+  return path.startsWith('/pack/') && path !== MANIFEST_PATH;
+}
+
 /** Answers the HTTP client and the fake downloader. A handler that throws is a lost connection. */
 export class FakeServer {
   readonly httpClient = createHttpClient('https://api.test');
   readonly requests: FakeRequest[] = [];
   /** By path. A path without a handler falls to the published pack. */
   readonly handlers = new Map<string, RequestHandler>();
+  /** Replaces `servePack` for every pack file but the manifest. */
+  packFileHandler: RequestHandler | null = null;
   isReachable = true;
+  isRangeSupported = true;
 
   private manifest: TestPack['manifest'] | null = null;
   private readonly packFiles = new Map<string, Uint8Array>();
 
   constructor() {
     this.httpClient.defaults.adapter = config => this.handleClientRequest(config);
+  }
+
+  get packFileRequests() {
+    return this.requests.filter(isPackFileRequest);
   }
 
   /** Like the real server, it keeps serving the files of the previous pack. */
@@ -45,20 +64,22 @@ export class FakeServer {
     const { pathname, searchParams } = new URL(url);
     const request = { path: pathname, query: searchParams, headers, body };
     this.requests.push(request);
-    return (await this.handlers.get(pathname)?.(request)) ?? this.servePack(request);
+    const handler =
+      this.handlers.get(pathname) ?? (isPackFileRequest(request) ? this.packFileHandler : null);
+    return (await handler?.(request)) ?? this.servePack(request);
   }
 
-  servePack({ path, headers }: FakeRequest): FakeResponse {
-    if (path === '/pack/manifest.json' && this.manifest) {
+  servePack(request: FakeRequest): FakeResponse {
+    if (request.path === MANIFEST_PATH && this.manifest) {
       return { status: 200, body: this.manifest };
     }
-    const bytes = this.packFiles.get(path);
+    const bytes = this.packFiles.get(request.path);
     if (!bytes) {
       return { status: 404 };
     }
-    const range = /^bytes=(\d+)-(\d+)$/.exec(String(headers.get('Range')));
+    const range = this.isRangeSupported && getByteRange(request);
     return range
-      ? { status: 206, body: bytes.subarray(Number(range[1]), Number(range[2]) + 1) }
+      ? { status: 206, body: bytes.subarray(range.start, range.end) }
       : { status: 200, body: bytes };
   }
 

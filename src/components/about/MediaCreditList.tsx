@@ -19,7 +19,7 @@ export function MediaCreditList({ rows, onClearSearch }: MediaCreditListProps): 
       <EmptyState
         icon="image-search-outline"
         title="No credits found"
-        message="No species of that name has a photo or a call."
+        message="Only species with a photo or a call are listed, so try another name."
         action={{ label: 'Show all credits', onPress: onClearSearch }}
       />
     );

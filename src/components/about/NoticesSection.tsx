@@ -12,7 +12,7 @@ export function NoticesSection(): ReactElement {
         <IconNote
           icon="text-box-edit-outline"
           title="The text may have mistakes"
-          message="It was written by an AI model and has not been reviewed by an expert. For your safety, follow the park’s rules and its rangers."
+          message="It was written by an AI model and has not been reviewed by an expert. Always follow the park’s rules and its rangers."
           style={styles.note}
         />
         <IconNote

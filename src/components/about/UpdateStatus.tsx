@@ -53,7 +53,7 @@ export function UpdateStatus({ download, purpose }: UpdateStatusProps): ReactEle
           icon="arrow-down-circle"
           iconColor={colors.accent}
           title="Update available"
-          message={`${formatRemainingSize(download.progress)}: only what has changed.`}
+          message={`${formatRemainingSize(download.progress)} to download.`}
         />
       );
     case 'downloading':

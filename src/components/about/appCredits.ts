@@ -26,7 +26,7 @@ export const APP_CREDITS: readonly Credit[] = [
   },
   {
     title: 'game-icons.net',
-    attribution: 'Silhouettes by Lorc, Delapouite and contributors, recoloured',
+    attribution: 'Silhouettes by Lorc, Delapouite and contributors, adapted',
     license: 'CC BY 3.0',
   },
 ];

@@ -30,6 +30,8 @@ export function PackGroupRow({
 }: PackGroupRowProps): ReactElement {
   const isComplete = progress && getFractionDone(progress) === 1;
   const isInProgress = progress && hasStarted && !isComplete;
+  const summary =
+    isComplete && progress.bytesTotal > 0 ? formatSize(progress.bytesTotal) : description;
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
@@ -37,7 +39,7 @@ export function PackGroupRow({
         <View style={styles.texts}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="small" color={colors.textSubtle} style={isInProgress && styles.figures}>
-            {isInProgress ? formatByteProgress(progress) : description}
+            {isInProgress ? formatByteProgress(progress) : summary}
           </AppText>
         </View>
         {progress && !isComplete && (

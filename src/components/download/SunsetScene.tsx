@@ -4,7 +4,7 @@ import { SunsetLandscape } from './SunsetLandscape';
 import { SunsetSky } from './SunsetSky';
 
 /** Takes the height that its siblings leave. Memoized, since its screen renders on each progress update. */
-export const SunsetScene = memo(function SunsetScene(): ReactElement {
+export const SunsetScene = memo(function SunsetSceneContent(): ReactElement {
   return (
     <View aria-hidden style={styles.scene}>
       <View style={styles.sky}>

@@ -26,7 +26,7 @@ export function getFailureLabels(
     case 'noNetwork':
       return {
         title: NO_NETWORK_TITLES[purpose],
-        message: 'Veldmark tries again when you are back online.',
+        message: 'Veldmark tries again by itself as soon as you are back online.',
       };
     case 'lowStorage':
       return {

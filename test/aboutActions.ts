@@ -1,0 +1,6 @@
+import { openTab, pressButton } from './renderApp';
+
+export async function openAbout() {
+  await openTab('Guide');
+  await pressButton('About Veldmark');
+}
