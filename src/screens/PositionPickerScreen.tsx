@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomBar } from '../components/checklist/BottomBar';
 import { PositionSummary } from '../components/checklist/PositionSummary';
+import { BottomBar } from '../components/common/BottomBar';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
 import { MapAttribution } from '../components/map/MapAttribution';
