@@ -80,9 +80,9 @@
 - id: jock
   name: Jock Pride
   notes: >-
-    The pride best known to the guides of the Jock concession, on the Biyamiti River, though this
-    record is an old one. In March 2013 rival prides had pushed it into country without roads. Seven
-    of its cubs were nearly a year old, the survivors of 13 counted four months earlier.
+    The pride best known to the guides of the Jock concession, though this record is an old one. In
+    March 2013 rival prides had pushed it into country without roads. Seven of its cubs were nearly
+    a year old, the survivors of 13 counted four months earlier.
   source: http://www.jocksafarilodge.com/propertyblogarticle.asp?id=263&categoryid=23
   updatedAt: 2013-03-01 # the source gives only the month
   anchors:
@@ -103,12 +103,12 @@
 - id: mountain
   name: Mountain Pride
   notes: >-
-    Once the largest pride of the Singita concession. In November 2013 it was seen almost daily in
-    the north, with at least six cubs thought to be hidden along the Xhikelengane stream. By July
-    2022 guides believed that it had moved almost entirely into Mozambique, so the outline shows its
-    former ground.
-  source: https://singita.com/wildife-report/singita-kruger-national-park-7/
-  updatedAt: 2013-11-01 # the source gives only the month
+    Once the pride seen most often on the Singita concession. By July 2022 guides believed that it
+    had moved almost entirely into Mozambique, probably because the larger Mananga Pride was pushing
+    east. The outline shows its former ground.
+  source: https://singita.com/2022/07/kruger-national-park-july-2022/
+  updatedAt: 2022-07-01 # the source gives only the month
+  # Anchor source (November 2013): https://singita.com/wildife-report/singita-kruger-national-park-7/
   anchors:
     - { name: Upper Xhikelengane stream, lat: -24.271, lon: 31.929 }
     - { name: Middle Xhikelengane stream, lat: -24.32, lon: 31.951 }

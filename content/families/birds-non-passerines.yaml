@@ -37,8 +37,8 @@
   commonName: Herons, egrets and bitterns
   notes: >-
     Long-legged hunters of the shallows that strike with a sudden straightening of the neck. They
-    fly with the head drawn back on to the shoulders, which separates them at any distance from
-    storks, ibises and spoonbills.
+    fly with the head drawn back on to the shoulders, unlike ibises, spoonbills and all the local
+    storks except the Marabou.
 
 - name: Bucerotidae
   commonName: Hornbills
@@ -113,9 +113,9 @@
 - name: Falconidae
   commonName: Falcons and kestrels
   notes: >-
-    Fast, dark-eyed hunters with pointed wings, more closely related to parrots than to hawks. They
-    kill with a bite from a notched bill and build no nest, using ledges, holes or the old nests of
-    other birds.
+    Fast, usually dark-eyed hunters with pointed wings, more closely related to parrots than to
+    hawks. They kill with a bite from a notched bill and build no nest, using ledges, holes or the
+    old nests of other birds.
 
 - name: Glareolidae
   commonName: Coursers and pratincoles
@@ -127,9 +127,9 @@
 - name: Indicatoridae
   commonName: Honeyguides
   notes: >-
-    Drab birds with white outer tail feathers and the rare ability to digest wax. All lay in the
-    nests of other species, and the chicks of those in Kruger hatch with bill hooks for killing
-    their nest mates.
+    Drab birds with white outer tail feathers and the rare ability to digest wax. Those in Kruger
+    lay in the nests of other species, and their chicks hatch with bill hooks for killing their nest
+    mates.
 
 - name: Jacanidae
   commonName: Jacanas
@@ -219,8 +219,8 @@
   commonName: Wood hoopoes and scimitarbills
   notes: >-
     Glossy, dark, long-tailed birds found only in Africa. They climb acrobatically over trunks and
-    branches, probing crevices with curved bills, and both sleep and nest in tree cavities, which
-    they defend with a strong-smelling oil.
+    branches, probing crevices with curved bills, and nest in natural tree cavities or the old holes
+    of barbets and woodpeckers.
 
 - name: Picidae
   commonName: Woodpeckers
@@ -281,9 +281,9 @@
 - name: Scolopacidae
   commonName: Sandpipers and allies
   notes: >-
-    Waders that breed in the far north and spend the southern summer here in plain grey and brown
-    plumage. Many find food by touch with sensitive bill tips. Bill shape, leg colour and call are
-    the best guides to identity.
+    Waders, nearly all of which breed in the far north and spend the southern summer here in plain
+    grey and brown plumage. Many find food by touch with sensitive bill tips. Bill shape, leg colour
+    and call are the best guides to identity.
 
 - name: Scopidae
   commonName: Hamerkop

@@ -218,9 +218,9 @@
 - name: Viduidae
   commonName: Whydahs and indigobirds
   notes: >-
-    Small African finches that lay their eggs in the nests of waxbills and their relatives, most
-    using a single host species. Breeding males are largely black, with long tail plumes in the
-    whydahs; in winter all are streaky brown.
+    Small African finches that lay their eggs in other birds' nests. Whydahs and indigobirds use
+    waxbills and their relatives, most keeping to a single host species. Their breeding males are
+    largely black, with long tail plumes in the whydahs; in winter all are streaky brown.
 
 - name: Zosteropidae
   commonName: White-eyes

@@ -93,8 +93,8 @@
   commonName: Blues, coppers and hairtails
   notes: >-
     Small butterflies, often iridescent above and finely patterned below, many with delicate tails
-    on the hindwings. They make up about half of South Africa's butterfly species. The caterpillars
-    frequently supply ants with sweet secretions in return for protection.
+    on the hindwings. The caterpillars frequently supply ants with sweet secretions in return for
+    protection.
 
 - name: Mantidae
   commonName: Praying mantises

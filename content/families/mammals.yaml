@@ -70,9 +70,9 @@
 - name: Hippopotamidae
   commonName: Hippopotamuses
   notes: >-
-    Two African species whose nearest living relatives are whales and dolphins. Eyes, ears and
-    nostrils sit on top of the head, and the bare skin oozes a reddish fluid that acts as sunscreen.
-    They push off the bottom instead of truly swimming.
+    Two African species whose nearest living relatives are whales and dolphins. The common hippo's
+    eyes, ears and nostrils sit on top of the head, and the bare skin oozes a reddish fluid that
+    acts as sunscreen. Hippos push off the bottom instead of truly swimming.
 
 - name: Hyaenidae
   commonName: Hyenas and aardwolf

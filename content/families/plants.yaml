@@ -300,7 +300,7 @@
 - name: Stilbaceae
   commonName: Wild elder family
   notes: >-
-    A small, mainly African family made up of Cape shrubs and the wild elders. The latter are
+    A small, mainly African family that includes Cape shrubs and the wild elders. The latter are
     evergreen trees of forests and river banks, with paired or whorled leaves and clusters of tiny
     white flowers.
 
@@ -314,9 +314,9 @@
 - name: Velloziaceae
   commonName: Black-stick lily family
   notes: >-
-    Plants of bare rock in Africa and South America, with stems sheathed in old, fire-resistant leaf
-    bases. Many are resurrection plants, whose leaves can dry out completely and turn green again
-    after rain.
+    Plants of bare rock, mainly in Africa, Madagascar and South America, with stems sheathed in old,
+    fire-resistant leaf bases. Many are resurrection plants, whose leaves can dry out completely and
+    turn green again after rain.
 
 - name: Verbenaceae
   commonName: Verbena family

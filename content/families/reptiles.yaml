@@ -65,8 +65,8 @@
   commonName: Sand lizards and relatives
   notes: >-
     Slim, long-tailed, fast-running lizards of Africa and Eurasia, with fine scales above and larger
-    plates on the belly. Most local species hunt on open ground in hot sunshine, lay eggs in sand
-    and live only a year or two.
+    plates on the belly. Most local species hunt on open ground in hot sunshine and lay their eggs
+    in sand.
 
 - name: Lamprophiidae
   commonName: House snakes and relatives

@@ -123,11 +123,10 @@
   label: River crossing
   lat: -25.02915
   lon: 31.30345
-  nameMeaning:
+  history:
     text: >-
       The road here is named Doispane, after a spot on this stream where ranger Harry Wolhuter used
       to camp. Doispane Mongwe once lived there; his name came from the English “dustbin”.
-    language: Tsonga
     source: https://www.everand.com/article/689366784/Knp-History-History-Of-Gates
 
 - id: mafunyana-crossing

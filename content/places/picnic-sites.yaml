@@ -80,12 +80,6 @@
   lat: -24.71011
   lon: 31.65653
   facilities: [toilets, braai]
-  nameMeaning:
-    text: >-
-      Probably “place of the magic guarri”, an evergreen shrub. That is the meaning given for
-      Mhlanguleni, a road elsewhere in the park.
-    language: Probably Tsonga
-    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: muzandzeni
   name: Muzandzeni

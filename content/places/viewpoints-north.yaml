@@ -127,8 +127,8 @@
     source: https://www.krugerpark.co.za/Self_Drive_in_the_The_North-travel/explore-kruger-park-around-shingwedzi.html
   history:
     text: >-
-      Kanniedood Dam held back the Shingwedzi below the camp for 40 years. Built in 1978, it was
-      demolished in 2018.
+      Kanniedood Dam was built in 1978, 9 km downstream of Shingwedzi camp. It was demolished in
+      2018 as part of a rehabilitation project.
     source: https://af.wikipedia.org/wiki/Shingwedzi
 
 - id: sirheni-hide

@@ -6,7 +6,7 @@
   lon: 31.60763
   nameMeaning:
     text: >-
-      After the wild gardenias that grow around it, covered in cream and yellow flowers in spring.
+      After the gardenia trees of the area, covered in cream and yellow flowers in spring.
     language: English
     source: http://pathfinda.com/en/kruger-national-park/southern-region/attractions/gardenia-hide
 

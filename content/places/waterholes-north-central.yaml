@@ -117,6 +117,6 @@
   lon: 31.48739
   nameMeaning:
     text: >-
-      “Little Nshawu”, to tell it from the Nshawu pans nearby.
+      “Little Nshawu”, to tell it from the Nshawu pans farther east.
     language: Afrikaans
     source: http://www.thekruger.com/mopani/buffalokill6lions.htm

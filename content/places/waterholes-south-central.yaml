@@ -90,12 +90,6 @@
   label: Pan
   lat: -24.53155
   lon: 31.75697
-  nameMeaning:
-    text: >-
-      Probably the knob-thorn. Nkayanini, a road elsewhere in the park, is “place of the
-      knob-thorns”.
-    language: Probably Tsonga
-    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: shimangwaneni-dam
   name: Shimangwaneni Dam
