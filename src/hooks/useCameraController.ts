@@ -11,14 +11,10 @@ import { getBounds } from '../utils/geo';
 export function useCameraController(
   initialTarget: Partial<CameraTarget> & { padding: Padding },
 ): CameraController {
-  const { boundary } = useContent().extent;
-  const [controller] = useState(
-    () =>
-      new CameraController({
-        bounds: getBounds(boundary.coordinates[0]),
-        maxZoom: MAX_ZOOM,
-        ...initialTarget,
-      }),
-  );
+  const { boundary, bounds } = useContent().extent;
+  const [controller] = useState(() => {
+    const wholePark = { bounds: getBounds(boundary.coordinates[0]), maxZoom: MAX_ZOOM };
+    return new CameraController({ ...wholePark, ...initialTarget }, bounds);
+  });
   return controller;
 }

@@ -1,7 +1,7 @@
 import type { LayerSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Feature, FeatureCollection } from 'geojson';
 import type { Ref } from 'react';
-import type { Bounds, Coordinate } from './geo';
+import type { Coordinate } from './geo';
 import type { FieldNote, LionPride, Place, Road, RoadSegment } from './park';
 import type { RecentSighting } from './sighting';
 
@@ -87,8 +87,6 @@ export interface MapCanvasProps {
   initialCamera: Camera;
   minZoom: number;
   maxZoom: number;
-  /** Constrains the camera's centre. */
-  centerBounds: Bounds;
   isInteractive: boolean;
   tappableLayerIds: string[];
   /** In points. */

@@ -1,21 +1,10 @@
-import {
-  Camera,
-  type CameraRef,
-  type LngLat,
-  Map as MapLibreMap,
-} from '@maplibre/maplibre-react-native';
+import { Camera, type CameraRef, Map as MapLibreMap } from '@maplibre/maplibre-react-native';
 import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Bounds, Coordinate } from '../../types/geo';
 import type { MapCanvasProps } from '../../types/map';
-import { clamp } from '../../utils/math';
+import { toLonLat } from '../../utils/geo';
 import { OverlayLayers } from './OverlayLayers';
 import { useMapEvents } from './useMapEvents';
-
-/** iOS lets a command leave `maxBounds`, and then refuses every gesture that ends outside them. */
-function clampCenter({ lat, lon }: Coordinate, [west, south, east, north]: Bounds): LngLat {
-  return [clamp(lon, west, east), clamp(lat, south, north)];
-}
 
 export function MapCanvas({
   ref,
@@ -24,7 +13,6 @@ export function MapCanvas({
   initialCamera,
   minZoom,
   maxZoom,
-  centerBounds,
   isInteractive,
   ...eventOptions
 }: MapCanvasProps): ReactElement {
@@ -33,7 +21,7 @@ export function MapCanvas({
   // The library would serialize an object on every render.
   const [styleJson] = useState(() => JSON.stringify(baseStyle));
   const [initialViewState] = useState(() => ({
-    center: clampCenter(initialCamera.center, centerBounds),
+    center: toLonLat(initialCamera.center),
     zoom: initialCamera.zoom,
   }));
 
@@ -41,13 +29,9 @@ export function MapCanvas({
     ref,
     () => ({
       moveCamera: ({ center, zoom, durationMs }) =>
-        camera.current?.easeTo({
-          center: clampCenter(center, centerBounds),
-          zoom,
-          duration: durationMs,
-        }),
+        camera.current?.easeTo({ center: toLonLat(center), zoom, duration: durationMs }),
     }),
-    [centerBounds],
+    [],
   );
 
   return (
@@ -73,7 +57,6 @@ export function MapCanvas({
           initialViewState={initialViewState}
           minZoom={minZoom}
           maxZoom={maxZoom}
-          maxBounds={centerBounds}
         />
         {overlays.map(overlay => (
           <OverlayLayers key={overlay.id} overlay={overlay} />

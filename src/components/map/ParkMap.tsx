@@ -43,7 +43,6 @@ function StyledCanvas({
   appearance,
 }: StyledCanvasProps): ReactElement | null {
   const { adapters, packStorage } = useServices();
-  const { extent } = useContent();
   const canvas = useRef<MapCanvasHandle>(null);
   const durationMs = useReducedMotion() ? 0 : CAMERA_DURATION_MS;
   const [initialCamera] = useState(camera.store.getState);
@@ -64,14 +63,13 @@ function StyledCanvas({
         initialCamera={initialCamera}
         minZoom={MIN_ZOOM}
         maxZoom={MAX_ZOOM}
-        centerBounds={extent.bounds}
         isInteractive={isInteractive}
         tappableLayerIds={tappableLayerIds}
         tapRadius={TOUCH_TARGET_SIZE / 4}
         onReady={() =>
           camera.attachCanvas(target => canvas.current?.moveCamera({ ...target, durationMs }))
         }
-        onCameraChange={nextCamera => camera.store.setState(nextCamera)}
+        onCameraChange={nextCamera => camera.handleMoveEnd(nextCamera)}
         onUserGesture={() => onUserGesture?.()}
         onTap={tap => onTap?.(tap)}
       />

@@ -5,6 +5,7 @@ import { clamp } from '../../utils/math';
 import {
   areBoundsVisible,
   type CameraTarget,
+  constrainCamera,
   fitCamera,
   MAX_ZOOM,
   MIN_ZOOM,
@@ -24,11 +25,13 @@ export class CameraController {
   readonly store = createStore<Camera | null>(() => null);
 
   private readonly initialTarget: CameraTarget;
+  private readonly mapBounds: Bounds;
   private viewport: Size = { width: 0, height: 0 };
   private moveCanvas: ((camera: Camera) => void) | null = null;
   private readonly pendingRequests: CameraRequest[] = [];
 
-  constructor(initialTarget: CameraTarget) {
+  constructor(initialTarget: CameraTarget, mapBounds: Bounds) {
+    this.mapBounds = mapBounds;
     this.initialTarget = initialTarget;
   }
 
@@ -47,6 +50,14 @@ export class CameraController {
 
   detachCanvas(): void {
     this.moveCanvas = null;
+  }
+
+  /** Records where the canvas stopped, and moves back if the visitor panned off the map. */
+  handleMoveEnd(camera: Camera): void {
+    this.store.setState(camera);
+    this.requestMove((latestCamera, viewport) =>
+      constrainCamera(latestCamera, this.mapBounds, viewport),
+    );
   }
 
   changeZoom(delta: number): void {

@@ -102,6 +102,22 @@ export function areBoundsVisible(
   );
 }
 
+/**
+ * Returns the nearest camera that keeps `mapBounds` in view, or null if `camera` does. The centre may
+ * lie a third of the viewport beyond them, so that their edge can show above a sheet.
+ */
+export function constrainCamera(camera: Camera, mapBounds: Bounds, viewport: Size): Camera | null {
+  const [topLeft, bottomRight] = projectBounds(mapBounds);
+  const center = projectCoordinate(camera.center);
+  const scale = 2 ** camera.zoom;
+  const marginX = viewport.width / 3 / scale;
+  const marginY = viewport.height / 3 / scale;
+  const x = clamp(center.x, topLeft.x - marginX, bottomRight.x + marginX);
+  const y = clamp(center.y, topLeft.y - marginY, bottomRight.y + marginY);
+  const isWithinOnePoint = Math.hypot(x - center.x, y - center.y) * scale < 1;
+  return isWithinOnePoint ? null : { center: unprojectPoint({ x, y }), zoom: camera.zoom };
+}
+
 /** Returns the longest round distance that fits in `maxWidth` points, and its width. */
 export function getScaleBar(
   { center, zoom }: Camera,

@@ -13,7 +13,10 @@ const VIEWPORT = { width: 400, height: 800 };
 const SHEET_PADDING = { top: 100, right: 20, bottom: 480, left: 20 };
 
 function createController({ zoom = 11, isReady = true } = {}) {
-  const controller = new CameraController(buildPointTarget(SKUKUZA, zoom));
+  const controller = new CameraController(
+    buildPointTarget(SKUKUZA, zoom),
+    [30.7, -25.7, 32.2, -22.1],
+  );
   const moveCanvas = jest.fn();
   controller.setViewport(VIEWPORT);
   if (isReady) {
@@ -48,6 +51,25 @@ it('stops at the maximum zoom', () => {
   controller.changeZoom(1);
 
   expect(controller.store.getState()?.zoom).toBe(MAX_ZOOM);
+});
+
+it('moves back after a pan off the map', () => {
+  const { controller, moveCanvas } = createController();
+
+  controller.handleMoveEnd({ center: { lat: -25, lon: 28 }, zoom: 11 });
+
+  expect(moveCanvas.mock.calls).toEqual([
+    [{ center: { lat: expect.closeTo(-25), lon: expect.closeTo(30.65) }, zoom: 11 }],
+  ]);
+});
+
+it('lets a selection at the southern edge stay above its sheet', () => {
+  const { controller, moveCanvas } = createController({ zoom: 6 });
+  controller.revealBounds([31.5, -25.5, 31.5, -25.5], () => SHEET_PADDING);
+
+  controller.handleMoveEnd(moveCanvas.mock.lastCall[0]);
+
+  expect(moveCanvas).toHaveBeenCalledTimes(1);
 });
 
 it('leaves the camera alone when the bounds to reveal are visible', () => {
