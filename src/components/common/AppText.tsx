@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
-import { colors, type TextVariant, typography } from '../../theme';
+import { Platform, Text, type TextProps } from 'react-native';
+import { colors, fonts, type TextVariant, typography } from '../../theme';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -21,10 +21,13 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const isDisplay = variant === 'title' || variant === 'heading' || variant === 'figure';
   const textAlign = isCentered ? 'center' : undefined;
+  // iOS needs fontStyle to pick the italic face. Android would fall back to the system font with it.
+  const needsItalicStyle = Platform.OS === 'ios' && typography[variant].fontFamily === fonts.italic;
+  const fontStyle = needsItalicStyle ? 'italic' : 'normal';
   return (
     <Text
       maxFontSizeMultiplier={isDisplay ? MAX_DISPLAY_FONT_SCALE : MAX_FONT_SCALE}
-      style={[typography[variant], { color, textAlign }, style]}
+      style={[typography[variant], { color, textAlign, fontStyle }, style]}
       {...textProps}
     />
   );
