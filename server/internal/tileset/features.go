@@ -16,10 +16,14 @@ import (
 const (
 	numberedGravelMinZoom   = 6
 	waterMinZoom            = 8
+	riverNameMinZoom        = 8
 	streamMinZoom           = 9
 	unnumberedGravelMinZoom = 9
 	closedRoadMinZoom       = 10
+	streamNameMinZoom       = 11
 )
+
+const waterwayNamesLayer = "waterway_names"
 
 // feature is a Point, LineString or Polygon in a tile layer.
 type feature struct {
@@ -38,8 +42,15 @@ func listFeatures(parkMap parkdata.Map, segments []roadstats.Segment) []feature 
 	}
 	addWaterways := func(kind string, zoom maptile.Zoom, ways []parkdata.Way[parkdata.WaterwayTags]) {
 		for _, way := range joinWays(ways) {
-			properties := geojson.Properties{"kind": kind, "name": way.Tags.Name, "is_intermittent": way.Tags.IsIntermittent}
+			properties := geojson.Properties{"kind": kind, "is_intermittent": way.Tags.IsIntermittent}
 			addFeature("waterways", zoom, way.Line, properties)
+		}
+	}
+	addWaterwayNames := func(zoom maptile.Zoom, ways []parkdata.Way[parkdata.WaterwayTags]) {
+		for _, way := range joinWays(ways) {
+			if way.Tags.Name != "" {
+				addFeature(waterwayNamesLayer, zoom, way.Line, geojson.Properties{"name": way.Tags.Name})
+			}
 		}
 	}
 
@@ -55,6 +66,8 @@ func listFeatures(parkMap parkdata.Map, segments []roadstats.Segment) []feature 
 	}
 	addWaterways("stream", streamMinZoom, parkMap.Streams)
 	addWaterways("river", minZoom, parkMap.Rivers)
+	addWaterwayNames(riverNameMinZoom, parkMap.Rivers)
+	addWaterwayNames(streamNameMinZoom, parkMap.Streams)
 	for _, road := range joinWays(parkMap.Roads) {
 		properties := geojson.Properties{"class": road.Tags.Class, "ref": road.Tags.Ref, "name": road.Tags.Name}
 		addFeature("roads", getRoadMinZoom(road.Tags), road.Line, properties)

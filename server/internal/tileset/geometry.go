@@ -21,19 +21,29 @@ const (
 	simplifyTolerance = 4
 	// maxZoomSimplifyTolerance is lower because the map magnifies those tiles.
 	maxZoomSimplifyTolerance = 1
+	// labelSimplifyTolerance removes meanders, on which MapLibre would place no label.
+	labelSimplifyTolerance = 96
 )
+
+func getSimplifyTolerance(layerName string, zoom maptile.Zoom) float64 {
+	switch {
+	case zoom == maxZoom:
+		return maxZoomSimplifyTolerance
+	case layerName == waterwayNamesLayer:
+		return labelSimplifyTolerance
+	default:
+		return simplifyTolerance
+	}
+}
 
 // projectGeometry returns a simplified copy of geometry in world coordinates: tile units from the
 // north-west corner of the world at zoom. Simplifying before clipping makes adjacent tiles agree.
-func projectGeometry(geometry orb.Geometry, zoom maptile.Zoom) orb.Geometry {
+func projectGeometry(geometry orb.Geometry, zoom maptile.Zoom, tolerance float64) orb.Geometry {
 	projected := project.Geometry(orb.Clone(geometry), func(point orb.Point) orb.Point {
 		fraction := maptile.Fraction(point, zoom)
 		return orb.Point{math.Round(fraction.X() * tileExtent), math.Round(fraction.Y() * tileExtent)}
 	})
-	if zoom == maxZoom {
-		return simplify.DouglasPeucker(maxZoomSimplifyTolerance).Simplify(projected)
-	}
-	return simplify.DouglasPeucker(simplifyTolerance).Simplify(projected)
+	return simplify.DouglasPeucker(tolerance).Simplify(projected)
 }
 
 // tileClipper converts world coordinates to the integer coordinates of one buffered tile.

@@ -29,7 +29,7 @@ func encodeZoomLevel(ctx context.Context, features []feature, bounds orb.Bound, 
 	var projected []projectedFeature
 	for _, feature := range features {
 		if zoom >= feature.minZoom {
-			feature.geometry = projectGeometry(feature.geometry, zoom)
+			feature.geometry = projectGeometry(feature.geometry, zoom, getSimplifyTolerance(feature.layerName, zoom))
 			projected = append(projected, projectedFeature{feature, feature.geometry.Bound()})
 		}
 	}

@@ -84,14 +84,15 @@ func TestLayersHaveDocumentedProperties(t *testing.T) {
 		propertiesByLayer[name] = layer.Features[0].Properties
 	}
 	assert.Equal(t, map[string]geojson.Properties{
-		"park":          nil,
-		"boundary":      nil,
-		"vegetation":    {"group": "mopane"},
-		"water":         {"name": "Sunset Dam"},
-		"waterways":     {"kind": "river", "name": "Sabie", "is_intermittent": false},
-		"roads":         {"class": "tar", "ref": "H4-1"},
-		"road_segments": {"id": 7.0, "bin": 0.0},
-		"towns":         {"name": "Hazyview"},
+		"park":           nil,
+		"boundary":       nil,
+		"vegetation":     {"group": "mopane"},
+		"water":          {"name": "Sunset Dam"},
+		"waterways":      {"kind": "river", "is_intermittent": false},
+		"waterway_names": {"name": "Sabie"},
+		"roads":          {"class": "tar", "ref": "H4-1"},
+		"road_segments":  {"id": 7.0, "bin": 0.0},
+		"towns":          {"name": "Hazyview"},
 	}, propertiesByLayer)
 }
 
@@ -120,6 +121,18 @@ func TestHoleWindsOppositeToExteriorRing(t *testing.T) {
 
 	require.True(t, isPolygon)
 	assert.Equal(t, []orb.Orientation{orb.CCW, orb.CW}, []orb.Orientation{polygon[0].Orientation(), polygon[1].Orientation()})
+}
+
+func TestWaterwayNameLineOmitsMeanders(t *testing.T) {
+	line := orb.LineString{
+		{center.Lon() - 0.004, center.Lat()}, {center.Lon(), center.Lat() + 0.002}, {center.Lon() + 0.004, center.Lat()},
+	}
+	rivers := []parkdata.Way[parkdata.WaterwayTags]{{Tags: parkdata.WaterwayTags{Name: "Sabie"}, Line: line}}
+
+	layers := readCenterTile(t, writeTileset(t, parkdata.Map{Boundary: smallSquare, Rivers: rivers}), 10)
+
+	assert.Len(t, layers["waterways"].Features[0].Geometry, 3)
+	assert.Len(t, layers["waterway_names"].Features[0].Geometry, 2)
 }
 
 func TestConnectedWaysBecomeOneFeature(t *testing.T) {
