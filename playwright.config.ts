@@ -24,7 +24,8 @@ export default defineConfig({
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium's software compositor is much faster than its emulated one.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu-compositing'] },
     viewport: { width: 390, height: 844 },
     // Far from the park, so that a time shown in the phone's own zone fails a test.
     timezoneId: 'America/Los_Angeles',

@@ -24,15 +24,14 @@ async function findFreePort() {
   return port;
 }
 
-async function startApiServer(environment: ServerEnvironment) {
-  const address = `127.0.0.1:${await findFreePort()}`;
+async function startApiServer(address: string, environment: ServerEnvironment) {
   const server = spawn(SERVER_BINARY_PATH, ['serve'], {
     env: { ...process.env, ...environment, LISTEN_ADDRESS: address },
     stdio: 'ignore',
   });
   process.on('exit', () => server.kill());
   await expect(() => fetch(`http://${address}/healthz`)).toPass({ timeout: 30_000 });
-  return { url: `http://${address}`, stop: () => server.kill() };
+  return server;
 }
 
 async function startPreviewServer(apiUrl: string) {
@@ -54,15 +53,17 @@ async function startPreviewServer(apiUrl: string) {
 
 /** Starts the real server on its own database and port, and a production build of the preview. */
 export default async function startStack() {
-  const databaseUrl = new URL(DATABASE_URL);
-  databaseUrl.pathname = `/veldmark_e2e_${process.pid}`;
   buildServer();
-  migrateDatabase(databaseUrl.href);
   const { dataDirectory, packDirectory } = await preparePack();
+  const apiAddress = `127.0.0.1:${await findFreePort()}`;
+  const preview = await startPreviewServer(`http://${apiAddress}`);
+
+  const databaseUrl = new URL(DATABASE_URL);
+  databaseUrl.pathname = `/veldmark_e2e_${Date.now()}`;
   const environment = { DATABASE_URL: databaseUrl.href, PACK_DIR: packDirectory };
+  migrateDatabase(databaseUrl.href);
   seedDatabase(dataDirectory, environment);
-  const api = await startApiServer(environment);
-  const preview = await startPreviewServer(api.url);
+  const apiServer = await startApiServer(apiAddress, environment);
   // Workers inherit these, so their server commands act on the same database and pack.
   Object.assign(process.env, environment, {
     PLAYWRIGHT_TEST_BASE_URL: preview.url,
@@ -71,7 +72,7 @@ export default async function startStack() {
 
   return async () => {
     await preview.stop();
-    api.stop();
+    apiServer.kill();
     await dropDatabase(databaseUrl.href);
   };
 }

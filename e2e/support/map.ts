@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 import type { Coordinate } from '../../src/types/geo';
-import { getButton } from './app';
+import { getButton, simulateDevice } from './app';
 
 type MapElement = HTMLElement & { map: MapLibreMap };
 
