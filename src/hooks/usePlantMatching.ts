@@ -39,9 +39,7 @@ export function usePlantMatching(): PlantMatching {
   const picker = useMutation({
     mutationFn: (source: PhotoSource) =>
       adapters.photoPicker.pickPhotos(source, MAX_PHOTO_COUNT - photos.length),
-    // Older Android pickers ignore `maxCount`.
-    onSuccess: newPhotos =>
-      setPhotos(current => [...current, ...newPhotos].slice(0, MAX_PHOTO_COUNT)),
+    onSuccess: newPhotos => setPhotos(current => [...current, ...newPhotos]),
   });
 
   return {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { listFilters } from '../../services/identify/answers';
 import { NO_MATCH_MESSAGE } from '../../services/identify/resultLabels';
 import { spacing } from '../../theme';
@@ -9,12 +9,16 @@ import type { WizardProps } from './WizardProps';
 
 export function NoMatches({ wizard }: WizardProps): ReactElement {
   return (
-    <EmptyState icon="filter-remove-outline" title={NO_MATCH_MESSAGE}>
-      <FilterChips wizard={wizard} filters={listFilters(wizard.answers)} style={styles.chips} />
-    </EmptyState>
+    <View style={styles.column}>
+      <EmptyState icon="filter-remove-outline" title={NO_MATCH_MESSAGE}>
+        <FilterChips wizard={wizard} filters={listFilters(wizard.answers)} style={styles.chips} />
+      </EmptyState>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // At this width the message wraps at its dash.
+  column: { flex: 1, width: '100%', maxWidth: 320, alignSelf: 'center' },
   chips: { justifyContent: 'center', marginTop: spacing.sm },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../hooks/useIsCompactHeight';
 import { listFilters } from '../../services/identify/answers';
 import { getStepPrompt } from '../../services/identify/stepPrompts';
 import { isMultipleChoice } from '../../services/identify/wizard';
@@ -11,11 +12,14 @@ import { StepFooter } from './StepFooter';
 import { StepOptions } from './steps/StepOptions';
 import type { WizardProps } from './WizardProps';
 
+/** In a compact height the chips follow the options, so that the options start on screen. */
 export function StepPage({ wizard }: WizardProps): ReactElement {
   const { answers, step } = wizard;
+  const isCompactHeight = useIsCompactHeight();
   const { question, hint } = getStepPrompt(step, answers.category);
   // A chip for the current step could add a row and move the options between two taps.
   const otherFilters = listFilters(answers).filter(filter => filter.step !== step);
+  const chips = <FilterChips wizard={wizard} filters={otherFilters} />;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(question);
@@ -24,7 +28,7 @@ export function StepPage({ wizard }: WizardProps): ReactElement {
   return (
     <>
       <ScrollView key={step} contentContainerStyle={styles.content}>
-        <FilterChips wizard={wizard} filters={otherFilters} />
+        {!isCompactHeight && chips}
         {answers.category === 'plant' && <PlantPhotoLink />}
         <View style={styles.prompt}>
           <AppText role="heading" variant="heading">
@@ -37,6 +41,7 @@ export function StepPage({ wizard }: WizardProps): ReactElement {
         <View role={isMultipleChoice(step) ? 'group' : 'radiogroup'} style={styles.options}>
           <StepOptions wizard={wizard} />
         </View>
+        {isCompactHeight && chips}
       </ScrollView>
       <StepFooter wizard={wizard} />
     </>
@@ -44,7 +49,7 @@ export function StepPage({ wizard }: WizardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
   prompt: { paddingTop: spacing.sm, paddingBottom: spacing.md },
-  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingBottom: spacing.sm },
 });

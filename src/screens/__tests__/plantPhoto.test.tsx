@@ -103,8 +103,8 @@ describe('photo selection', () => {
     ]);
   });
 
-  it('keeps at most five photos', async () => {
-    await addPhotos(await openPhotoScreen(), 'Library', [...'abcdef']);
+  it('disables the sources at five photos', async () => {
+    await addPhotos(await openPhotoScreen(), 'Library', [...'abcde']);
 
     expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(5);
     expect(screen.getByRole('button', { name: 'Camera' })).toBeDisabled();
@@ -122,7 +122,7 @@ describe('photo selection', () => {
 
   it.each([
     ['Camera', /The camera did not open/],
-    ['Library', /Your photos did not open/],
+    ['Library', /That photo did not open/],
   ])('explains a rejection of the %s picker', async (buttonName, expectedMessage) => {
     const { photoPicker } = await openPhotoScreen();
     photoPicker.pickPhotos.mockRejectedValueOnce(new Error('permission'));

@@ -43,7 +43,10 @@ export function getStepPrompt(step: Step, category: Category | null): StepPrompt
     case 'habitats':
       return { question: 'Where was it?', hint: 'Choose all that fit.' };
     case 'activity':
-      return { question: 'When did you see it?', hint: 'At dawn or dusk, leave this open.' };
+      return {
+        question: 'When did you see it?',
+        hint: 'Dawn or dusk? Go straight to the matches.',
+      };
   }
 }
 

@@ -5,7 +5,7 @@ import { Banner } from '../../common/Banner';
 
 const PICKER_MESSAGES: Record<PhotoSource, string> = {
   camera: 'The camera did not open. Allow it in your phone’s settings, or use your library.',
-  library: 'Your photos did not open. Allow access in your phone’s settings, or use the camera.',
+  library: 'That photo did not open. Try another, or check photo access in your phone’s settings.',
 };
 
 const UPLOAD_MESSAGES: Record<UploadFailure, string> = {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { CATEGORY_LABELS } from '../../../services/content/speciesLabels';
 import { colors, spacing } from '../../../theme';
 import { CATEGORIES } from '../../../types/species';
@@ -9,16 +10,17 @@ import type { WizardProps } from '../WizardProps';
 import { OptionCard } from './OptionCard';
 
 export function CategoryOptions({ wizard }: WizardProps): ReactElement[] {
+  const isCompactHeight = useIsCompactHeight();
   return CATEGORIES.map(category => (
     <OptionCard
       key={category}
       wizard={wizard}
       filter={{ step: 'category', value: category }}
-      style={styles.option}
+      style={[styles.option, isCompactHeight && styles.compactOption]}
     >
       <Silhouette
         name={category}
-        size={64}
+        size={isCompactHeight ? 48 : 64}
         color={wizard.answers.category === category ? colors.accent : colors.textSubtle}
       />
       <AppText variant="bodyStrong">{CATEGORY_LABELS[category]}</AppText>
@@ -27,5 +29,6 @@ export function CategoryOptions({ wizard }: WizardProps): ReactElement[] {
 }
 
 const styles = StyleSheet.create({
-  option: { flexBasis: '45%', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+  option: { minWidth: '45%', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
+  compactOption: { minWidth: '30%', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { TIMES_OF_DAY } from '../../../services/identify/answers';
 import { HABITATS } from '../../../types/species';
 import type { WizardProps } from '../WizardProps';
@@ -9,6 +10,7 @@ import { SizeOptions } from './SizeOptions';
 
 export function StepOptions({ wizard }: WizardProps): ReactNode {
   const { step } = wizard;
+  const isCompactHeight = useIsCompactHeight();
   switch (step) {
     case 'category':
       return <CategoryOptions wizard={wizard} />;
@@ -22,7 +24,12 @@ export function StepOptions({ wizard }: WizardProps): ReactNode {
       ));
     case 'activity':
       return TIMES_OF_DAY.map(value => (
-        <SceneOption key={value} wizard={wizard} filter={{ step, value }} isFullWidth />
+        <SceneOption
+          key={value}
+          wizard={wizard}
+          filter={{ step, value }}
+          isFullWidth={!isCompactHeight}
+        />
       ));
   }
 }

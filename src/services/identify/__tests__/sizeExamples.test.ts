@@ -11,7 +11,7 @@ const allSpecies: Species[] = readdirSync(SPECIES_DIRECTORY, { recursive: true, 
   .filter(fileName => fileName.endsWith('.yaml'))
   .flatMap(fileName => parse(readFileSync(path.join(SPECIES_DIRECTORY, fileName), 'utf8')));
 
-it.each(CATEGORIES)('has a %s example of each size class in the content', category => {
+it.each(CATEGORIES)('agrees with the content on the size class of each %s example', category => {
   for (const sizeClass of SIZE_CLASSES) {
     const id = SIZE_EXAMPLES[category][sizeClass].speciesId;
 
