@@ -44,7 +44,7 @@ test('a record imported on the server is added to the map', async ({ app }, test
 test('a drag on the preview scrolls the page and leaves the camera unchanged', async ({ app }) => {
   await simulateDevice(app, { isAirplaneMode: true });
   await openObservations(app, 'Lion');
-  const preview = getButton(app, 'Expand the map');
+  const preview = getButton(app, 'See all records');
   const initialCamera = await getCamera(app);
   const { y: initialTop } = (await preview.boundingBox())!;
 
@@ -64,6 +64,6 @@ test('a location-sensitive species has an explanation, no map and no request', a
   await openObservations(app, 'White Rhinoceros');
 
   await expect(getVisibleText(app, 'Locations withheld')).toBeVisible();
-  await expect(getButton(app, 'Expand the map')).toHaveCount(0);
+  await expect(getButton(app, 'See all records')).toHaveCount(0);
   expect(requestUrls.filter(url => url.includes('/observations'))).toEqual([]);
 });

@@ -8,7 +8,7 @@ import { expandObservations, openObservations } from '../support/observations';
 const OFFLINE_SPECIES_BY_STATE = {
   bundled: 'Leopard',
   'medium-density': 'Klipspringer',
-  sparse: 'Aardvark',
+  sparse: 'Banded Mongoose',
   none: 'Leopard Orchid',
   withheld: 'White Rhinoceros',
 };

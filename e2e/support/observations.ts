@@ -11,6 +11,6 @@ export async function openObservations(page: Page, commonName: string) {
 }
 
 export async function expandObservations(page: Page) {
-  await getButton(page, 'Expand the map').click();
+  await getButton(page, 'See all records').click();
   await getButton(page, 'Zoom in').waitFor();
 }

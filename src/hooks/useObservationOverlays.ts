@@ -10,21 +10,21 @@ import { useMapPalette } from './useMapAppearance';
 import { useRestCamps } from './useRestCamps';
 
 /**
- * Returns the records and the rest camps, lowest first. Sparse records lie above the camps, whose
- * icons would hide them; dense records lie below, so that the camps' names stay legible.
+ * Returns the rest camps and the records. Sparse records are drawn above the camps, whose icons
+ * would hide them; dense records are drawn below all labels, which they would make illegible.
  */
 export function useObservationOverlays(records: readonly Observation[]): MapOverlay[] {
   const restCamps = useRestCamps();
   const palette = useMapPalette();
-  // The order of overlays is fixed while a map is mounted.
-  const [isSparse] = useState(records.length <= MAX_SPARSE_RECORD_COUNT);
+  // The order of layers is fixed while a map is mounted.
+  const [isDense] = useState(records.length > MAX_SPARSE_RECORD_COUNT);
   const campOverlay = useMemo(
     () => buildPlacesOverlay(restCamps, [], palette),
     [restCamps, palette],
   );
   const recordOverlay = useMemo(
-    () => buildObservationsOverlay(records, palette),
-    [records, palette],
+    () => buildObservationsOverlay(records, isDense, palette),
+    [records, isDense, palette],
   );
-  return isSparse ? [campOverlay, recordOverlay] : [recordOverlay, campOverlay];
+  return [campOverlay, recordOverlay];
 }

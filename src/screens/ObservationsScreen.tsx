@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
+import { RemovedContent } from '../components/guide/RemovedContent';
 import { ExpandedObservations } from '../components/observations/ExpandedObservations';
 import { useContent } from '../context/ContentContext';
 import type { RootScreenProps } from '../navigation/routes';
@@ -10,17 +10,12 @@ export function ObservationsScreen({
   route,
 }: RootScreenProps<'Observations'>): ReactElement {
   const species = useContent().speciesById.get(route.params.speciesId);
+  if (!species) {
+    return <RemovedContent subject="species" onBack={navigation.goBack} />;
+  }
   return (
-    <Screen
-      title={species?.commonName ?? 'Species'}
-      subtitle="Where it has been seen"
-      onBack={navigation.goBack}
-    >
-      {species ? (
-        <ExpandedObservations species={species} />
-      ) : (
-        <EmptyState icon="book-remove-outline" title="No longer in the guide" />
-      )}
+    <Screen title={species.commonName} subtitle="Where it has been seen" onBack={navigation.goBack}>
+      <ExpandedObservations species={species} />
     </Screen>
   );
 }

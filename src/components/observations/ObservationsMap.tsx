@@ -15,7 +15,7 @@ import { ParkMap } from '../map/ParkMap';
 import { ZoomButtons } from '../map/ZoomButtons';
 
 /** Keeps the records clear of the zoom buttons and the attribution. */
-const MAP_PADDING = { ...buildUniformPadding(72), top: spacing.xl, bottom: 56 };
+const MAP_PADDING = { ...buildUniformPadding(72), top: spacing.xl };
 
 /** An interactive map that starts with every record in view. */
 export function ObservationsMap({ records }: { records: readonly Observation[] }): ReactElement {

@@ -11,13 +11,14 @@ import {
 } from '../../services/observations/observationBounds';
 import { colors, floatingSurface, radii, spacing } from '../../theme';
 import type { Observation } from '../../types/api';
+import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
 import { MapAttribution } from '../map/MapAttribution';
 import { ParkMap } from '../map/ParkMap';
 
 /** Keeps the records clear of the expand badge and the attribution. */
-const MAP_PADDING = { ...buildUniformPadding(56), top: spacing.xl };
+const MAP_PADDING = { ...buildUniformPadding(52), bottom: 72 };
 
 interface ObservationsPreviewProps {
   records: readonly Observation[];
@@ -42,11 +43,14 @@ export function ObservationsPreview({ records, onPress }: ObservationsPreviewPro
   useEffect(() => camera.revealBounds(bounds, () => MAP_PADDING), [camera, bounds]);
 
   return (
-    <Touchable aria-label="Expand the map" onPress={() => onPress()} style={styles.frame}>
+    <Touchable aria-label="See all records" onPress={() => onPress()} style={styles.frame}>
       <View style={styles.content}>
         <ParkMap camera={camera} overlays={overlays} isInteractive={false} />
         <View style={styles.expandBadge}>
-          <Icon name="arrow-expand" size={20} />
+          <Icon name="arrow-expand" size={16} />
+          <AppText variant="smallStrong" maxFontSizeMultiplier={1.2}>
+            See all
+          </AppText>
         </View>
         <MapAttribution camera={camera} style={styles.attribution} />
       </View>
@@ -56,8 +60,7 @@ export function ObservationsPreview({ records, onPress }: ObservationsPreviewPro
 
 const styles = StyleSheet.create({
   frame: {
-    width: '100%',
-    aspectRatio: 0.9,
+    height: 390,
     marginVertical: spacing.xs,
     borderRadius: radii.card,
     borderWidth: 1,
@@ -70,7 +73,11 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.sm,
     right: spacing.sm,
-    padding: 9,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
     borderRadius: radii.full,
   },
   attribution: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },

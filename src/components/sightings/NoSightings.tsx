@@ -30,7 +30,7 @@ export function NoSightings({
       <EmptyState
         icon="clock-outline"
         title={`None in the last ${periodHours} hours`}
-        message={`${formatCount(earlierCount, 'sighting was', 'sightings were')} reported before that.`}
+        message={`${formatCount(earlierCount, 'sighting was', 'sightings were')} reported earlier.`}
         action={{
           label: `Show ${MAX_PERIOD_HOURS} hours`,
           onPress: () => onPeriodChange(MAX_PERIOD_HOURS),

@@ -83,7 +83,7 @@ describe('online additions', () => {
   it('are limited to one page, which the full screen reuses', async () => {
     const device = await openLionPage(PAGE_RESPONSE);
 
-    await pressButton('Expand the map');
+    await pressButton('See all records');
 
     expect(listRequests(device).map(request => String(request.query))).toEqual([
       `speciesId=lion&limit=${MAX_ONLINE_OBSERVATION_COUNT}`,
@@ -122,7 +122,7 @@ describe('without a map', () => {
     await openLionPage({ status: 200, body: { items: [], nextCursor: null } }, []);
 
     expect(screen.getByText('No records yet')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Expand the map' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'See all records' })).toBeNull();
   });
 
   it('explains a location-sensitive species and sends no request', async () => {
@@ -141,7 +141,7 @@ describe('full screen', () => {
   it('draws the same records on an interactive map', async () => {
     const { map } = await openLionPage(PAGE_RESPONSE);
 
-    await pressButton('Expand the map');
+    await pressButton('See all records');
 
     expect(map.props.isInteractive).toBe(true);
     expect(map.listFeatures('observations')).toHaveLength(2);
@@ -149,7 +149,7 @@ describe('full screen', () => {
 
   it('zooms with the buttons', async () => {
     const { map } = await openLionPage(PAGE_RESPONSE);
-    await pressButton('Expand the map');
+    await pressButton('See all records');
 
     await pressButton('Zoom in');
 
@@ -158,10 +158,10 @@ describe('full screen', () => {
 
   it('returns to the species page with Back', async () => {
     await openLionPage(PAGE_RESPONSE);
-    await pressButton('Expand the map');
+    await pressButton('See all records');
 
     await pressButton('Back');
 
-    expect(screen.getByRole('button', { name: 'Expand the map' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'See all records' })).toBeOnTheScreen();
   });
 });

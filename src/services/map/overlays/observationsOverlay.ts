@@ -1,6 +1,7 @@
 import type { MapPalette } from '../../../theme';
 import type { Observation } from '../../../types/api';
 import type { MapOverlay, OverlayLayer } from '../../../types/map';
+import { LOWEST_LABEL_LAYER_ID } from '../baseLayers/labelLayers';
 import { interpolateByZoom } from '../styleExpressions';
 import { buildFeatureCollection, buildPointFeature } from './features';
 
@@ -48,11 +49,13 @@ function buildCircleLayer(
 
 export function buildObservationsOverlay(
   records: readonly Observation[],
+  isBelowLabels: boolean,
   palette: MapPalette,
 ): MapOverlay {
   const { radius, casingWidth, opacity } = getDotStyle(records.length);
   return {
     id: SOURCE_ID,
+    beforeId: isBelowLabels ? LOWEST_LABEL_LAYER_ID : undefined,
     data: buildFeatureCollection(
       records.map(record => buildPointFeature(record, { id: record.id })),
     ),
