@@ -10,7 +10,7 @@ import { UpdateProgress } from './UpdateProgress';
 const UPDATE_LABELS = {
   running: 'Updating',
   paused: 'Update paused',
-  message: 'Your current map and guide stay in use.',
+  message: 'Your map and guide still work.',
 };
 
 const REPAIR_LABELS = {
