@@ -23,6 +23,9 @@ import type { MapTap } from '../types/map';
 /** Close enough to tell neighbouring roads apart. */
 const PICK_ZOOM = 11;
 
+/** The bottom padding clears the attribution. */
+const WHOLE_PARK_PADDING = { ...buildUniformPadding(spacing.lg), bottom: 56 };
+
 export function PositionPickerScreen({
   navigation,
   route,
@@ -34,9 +37,7 @@ export function PositionPickerScreen({
   const lastFix = useIsOutsidePark() ? null : positionTracker.store.getState().fix;
   const initialCenter = route.params.initialPosition ?? lastFix;
   const camera = useCameraController(
-    initialCenter
-      ? buildPointTarget(initialCenter, PICK_ZOOM)
-      : { padding: buildUniformPadding(spacing.lg) },
+    initialCenter ? buildPointTarget(initialCenter, PICK_ZOOM) : { padding: WHOLE_PARK_PADDING },
   );
   const overlays = [
     useMemo(() => buildPlacesOverlay(places, [], palette), [places, palette]),

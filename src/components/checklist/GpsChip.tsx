@@ -8,11 +8,12 @@ import type { PositionChoice } from '../../types/checklist';
 import { Chip } from '../common/Chip';
 
 interface GpsChipProps {
+  isStaleFixChosen: boolean;
   onChoose(choice: PositionChoice): void;
 }
 
 /** Offers what the GPS has: a current fix, a stale one with its age, or "Turn on location". */
-export function GpsChip({ onChoose }: GpsChipProps): ReactElement | null {
+export function GpsChip({ isStaleFixChosen, onChoose }: GpsChipProps): ReactElement | null {
   const { positionTracker } = useServices();
   const { status, fix } = usePosition(state => state);
   const isOutsidePark = useIsOutsidePark();
@@ -24,9 +25,10 @@ export function GpsChip({ onChoose }: GpsChipProps): ReactElement | null {
   if (!fix || isOutsidePark) {
     return null;
   }
-  return status === 'current' ? (
-    <Chip label="Use GPS now" onPress={() => onChoose({ source: 'currentFix', fix })} />
-  ) : (
+  if (status === 'current') {
+    return <Chip label="Use GPS now" onPress={() => onChoose({ source: 'currentFix', fix })} />;
+  }
+  return isStaleFixChosen ? null : (
     <Chip
       label={`Use position from ${formatFixAge(fix, now)}`}
       onPress={() => onChoose({ source: 'staleFix', fix })}

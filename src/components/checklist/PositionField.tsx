@@ -45,21 +45,23 @@ export function PositionField({ entry, pickedPosition }: PositionFieldProps): Re
             )
           }
         />
-        <View style={styles.chips}>
-          {entry && source === 'saved' && <ShowOnMapChip entry={entry} />}
-          <Chip
-            label="Pick on map"
-            onPress={() => navigation.navigate('PositionPicker', { initialPosition: position })}
-          />
-          {source !== 'saved' && <GpsChip onChoose={setChoice} />}
-        </View>
       </Card>
+      <View style={styles.chips}>
+        {entry && source === 'saved' && <ShowOnMapChip entry={entry} />}
+        <Chip
+          label="Pick on map"
+          onPress={() => navigation.navigate('PositionPicker', { initialPosition: position })}
+        />
+        {source !== 'saved' && (
+          <GpsChip isStaleFixChosen={source === 'staleFix'} onChoose={setChoice} />
+        )}
+      </View>
     </FormField>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  card: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   removeButton: { marginRight: -spacing.md },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
 });

@@ -39,7 +39,10 @@ export function getPositionHint(choice: PositionChoice, context: HintContext): P
       }
       return isFixNearTime(choice.fix, context.seenAt)
         ? CURRENT_FIX_HINT
-        : { text: 'GPS position left out: it is from a different time', isWarning: true };
+        : {
+            text: 'GPS position left out: you may have been elsewhere at that time',
+            isWarning: true,
+          };
     case 'currentFix':
       return isFixNearTime(choice.fix, context.seenAt)
         ? CURRENT_FIX_HINT
