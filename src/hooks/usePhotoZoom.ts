@@ -1,5 +1,6 @@
 import {
   type ComposedGesture,
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -65,5 +66,7 @@ export function usePhotoZoom(layout: PhotoLayout): PhotoZoom {
     },
   });
 
-  return { zoom, zoomGesture: useSimultaneousGestures(pinch, pan, doubleTap) };
+  // The centre of a pinch hardly moves, so two quick pinches would otherwise also be a double tap.
+  const scaleGesture = useCompetingGestures(pinch, doubleTap);
+  return { zoom, zoomGesture: useSimultaneousGestures(scaleGesture, pan) };
 }
