@@ -30,5 +30,5 @@ export function CategoryOptions({ wizard }: WizardProps): ReactElement[] {
 
 const styles = StyleSheet.create({
   option: { minWidth: '45%', alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.lg },
-  compactOption: { minWidth: '30%', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+  compactOption: { minWidth: '31%', paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
 });
