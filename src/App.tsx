@@ -8,7 +8,7 @@ import { useAsyncValue } from './hooks/useAsyncValue';
 import { PackGate } from './navigation/PackGate';
 import { LaunchScreen } from './screens/LaunchScreen';
 import type { HttpClient } from './services/api/httpClient';
-import { startAppServices } from './services/appServices';
+import { getAppServices } from './services/appServices';
 import { colors } from './theme';
 import type { DeviceAdapters } from './types/adapters';
 
@@ -26,7 +26,7 @@ function createQueryClient(): QueryClient {
 function AppContent({ adapters, httpClient }: AppProps): ReactElement {
   const [queryClient] = useState(createQueryClient);
   const services = useAsyncValue(
-    useCallback(() => startAppServices(adapters, httpClient), [adapters, httpClient]),
+    useCallback(() => getAppServices(adapters, httpClient), [adapters, httpClient]),
   );
   if (!services) {
     return <LaunchScreen />;

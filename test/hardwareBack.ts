@@ -1,7 +1,7 @@
 import { BackHandler } from 'react-native';
 import { actAndSettle } from './renderApp';
 
-const handlers = new Set<Parameters<typeof BackHandler.addEventListener>[1]>();
+const handlers = new Set<Function>();
 
 // Jest runs React Native's iOS files, whose BackHandler discards its listeners.
 beforeEach(() => {

@@ -31,7 +31,8 @@ export async function actAndSettle(action: () => unknown = () => {}) {
 export async function launchApp(device: FakeDevice) {
   // Compiling WebAssembly takes real time, which fake timers cannot skip.
   await initSqlJs();
-  render(<App adapters={device} httpClient={device.server.httpClient} />);
+  // A new process has a new adapters object, and so starts its own services.
+  render(<App adapters={{ ...device }} httpClient={device.server.httpClient} />);
   await actAndSettle();
 }
 

@@ -15,7 +15,7 @@ export interface SimulatorState {
 
 export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
   gpsMode: 'parked',
-  coordinate: { lat: -24.9858, lon: 31.6465 },
+  coordinate: { lat: -24.9805, lon: 31.6402 },
   permission: 'granted',
   isAirplaneMode: false,
   freeBytes: 8_000_000_000,

@@ -22,3 +22,9 @@ input,
 textarea {
   outline: none;
 }
+
+/* A covered screen keeps its layout on a phone. Without one, lists and maps measure zero heights. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

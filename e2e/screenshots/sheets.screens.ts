@@ -45,7 +45,7 @@ test('road and pride sheets', async ({ app }) => {
   await openSearchResult(app, 'S100');
   await captureState(app, 'sheet-road');
   await toggleLayer(app, 'Lion prides');
-  const nearCrocodileBridge = { lat: -25.335, lon: 31.885 };
+  const nearCrocodileBridge = { lat: -25.345, lon: 31.868 };
   await moveCamera(app, nearCrocodileBridge, 11);
   await tapMap(app, nearCrocodileBridge);
   await captureState(app, 'sheet-pride');

@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { CHECKLIST_QUERY_KEY, useChecklistRepository } from '../context/ChecklistContext';
+import { useShowToast } from '../context/ToastContext';
 import type { ChecklistDraft } from '../types/checklist';
 
 export type WriteKind = 'save' | 'delete';
@@ -11,7 +11,7 @@ interface WriteRequest {
   executeWrite(): Promise<void>;
 }
 
-const SUCCESS_ANNOUNCEMENTS: Record<WriteKind, string> = {
+const SUCCESS_MESSAGES: Record<WriteKind, string> = {
   save: 'Sighting saved',
   delete: 'Sighting deleted',
 };
@@ -30,12 +30,13 @@ interface EntryWrite {
 export function useEntryWrite(): EntryWrite {
   const repository = useChecklistRepository();
   const queryClient = useQueryClient();
+  const showToast = useShowToast();
   // A ref, because a second tap can arrive before the next render.
   const isLocked = useRef(false);
   const { mutate, isPending, isSuccess, isError, variables } = useMutation({
     mutationFn: (request: WriteRequest) => request.executeWrite(),
     onSuccess(_, { kind }) {
-      AccessibilityInfo.announceForAccessibility(SUCCESS_ANNOUNCEMENTS[kind]);
+      showToast(SUCCESS_MESSAGES[kind]);
     },
     onError() {
       isLocked.current = false;

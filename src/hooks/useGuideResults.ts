@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
+import { buildAlphabeticalRows } from '../services/content/alphabeticalRows';
 import { getSynonymsBySpeciesId } from '../services/content/speciesQueries';
 import {
-  buildAlphabeticalRows,
   type CategoryCounts,
   countByCategory,
   filterByCategory,
@@ -28,7 +28,9 @@ export function useGuideResults(query: string, category: Category | null): Guide
   const counts = useMemo(() => countByCategory(matches), [matches]);
   const rows = useMemo(() => {
     const speciesList = filterByCategory(matches, category);
-    return isSearching ? speciesList.map(toSpeciesRow) : buildAlphabeticalRows(speciesList);
+    return isSearching
+      ? speciesList.map(toSpeciesRow)
+      : buildAlphabeticalRows(speciesList, toSpeciesRow);
   }, [matches, category, isSearching]);
 
   function getMatchedOtherName(species: Species): string | undefined {

@@ -1,6 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type Dispatch, useCallback, useMemo, useReducer } from 'react';
-import { BackHandler } from 'react-native';
+import { type Dispatch, useMemo, useReducer } from 'react';
 import { useContent } from '../context/ContentContext';
 import { matchSpecies, type SpeciesMatch } from '../services/identify/matchSpecies';
 import {
@@ -10,6 +8,7 @@ import {
   type WizardAction,
   type WizardState,
 } from '../services/identify/wizard';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface IdentifyWizard extends WizardState {
   matches: SpeciesMatch[];
@@ -21,17 +20,7 @@ export function useIdentifyWizard(): IdentifyWizard {
   const { species } = useContent();
   const [state, dispatch] = useReducer(reduceWizard, INITIAL_WIZARD_STATE);
   const matches = useMemo(() => matchSpecies(species, state.answers), [species, state.answers]);
-  const isBackHandled = canGoBack(state);
-
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        dispatch({ type: 'goBack' });
-        return isBackHandled;
-      });
-      return () => subscription.remove();
-    }, [isBackHandled]),
-  );
+  useHardwareBack(canGoBack(state), () => dispatch({ type: 'goBack' }));
 
   return { ...state, matches, dispatch };
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useCallback } from 'react';
+import { ToastHost } from '../components/common/ToastHost';
 import { ChecklistProvider } from '../context/ChecklistContext';
 import { ContentContext } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
@@ -33,7 +34,9 @@ export function PackGate(): ReactElement {
     <ContentContext value={content}>
       <SightingsProvider>
         <ChecklistProvider>
-          <RootNavigator />
+          <ToastHost>
+            <RootNavigator />
+          </ToastHost>
         </ChecklistProvider>
       </SightingsProvider>
     </ContentContext>

@@ -64,6 +64,6 @@ export function TabNavigator(): ReactElement {
 
 const styles = StyleSheet.create({
   tabBar: { paddingTop: 3 },
-  // The negative margin lets "Sightings" fit a 320-point screen.
-  label: { ...typography.captionStrong, marginHorizontal: -4 },
+  // At 12 points, "Sightings" would not fit a 320-point screen.
+  label: { ...typography.captionStrong, fontSize: 11 },
 });

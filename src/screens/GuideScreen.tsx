@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchField } from '../components/common/SearchField';
 import { CategoryChips } from '../components/guide/CategoryChips';
@@ -7,24 +7,24 @@ import { GuideHeader } from '../components/guide/GuideHeader';
 import { GuideList } from '../components/guide/GuideList';
 import { NoSpeciesFound } from '../components/guide/NoSpeciesFound';
 import { useGuideResults } from '../hooks/useGuideResults';
+import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import type { TabScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
 import type { Category } from '../types/species';
 
-/** In a shorter window the chips scroll with the list, and are hidden while the keyboard is open. */
-const FIXED_CHIPS_MIN_WINDOW_HEIGHT = 700;
-
 export function GuideScreen({ navigation }: TabScreenProps<'Guide'>): ReactElement {
   const insets = useSafeAreaInsets();
-  const { height, fontScale } = useWindowDimensions();
+  // In a short window the chips scroll with the list, and are hidden while the keyboard is open.
+  const areChipsFixed = !useIsCompactHeight();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [query, setQuery] = useState('');
   const [category, setCategory] = useState<Category | null>(null);
   const results = useGuideResults(query, category);
   const { counts, rows, isSearching } = results;
 
-  const areChipsFixed = height >= FIXED_CHIPS_MIN_WINDOW_HEIGHT * fontScale;
+  const hasHeader = !isKeyboardVisible && !isSearching;
+  const paddingTop = insets.top + (hasHeader ? 0 : spacing.sm);
   const chips =
     areChipsFixed || !isKeyboardVisible ? (
       <CategoryChips counts={counts} selectedCategory={category} onSelect={setCategory} />
@@ -41,8 +41,8 @@ export function GuideScreen({ navigation }: TabScreenProps<'Guide'>): ReactEleme
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
-      {!isKeyboardVisible && !isSearching && (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop }]}>
+      {hasHeader && (
         <GuideHeader
           filteredCount={category && counts[category]}
           onOpenAbout={() => navigation.navigate('About')}
@@ -71,5 +71,5 @@ export function GuideScreen({ navigation }: TabScreenProps<'Guide'>): ReactEleme
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
-  search: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
 });

@@ -70,7 +70,12 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
             <PositionNotice onLocatePress={startFollowing} />
             <GateCountdownNotice onPress={() => sheets.showPanel('gateTimes')} />
             <FieldNoteNotice onSelect={openSelection} />
-            <MapControls camera={camera} isFollowing={isFollowing} onLocatePress={startFollowing} />
+            <MapControls
+              camera={camera}
+              isFollowing={isFollowing}
+              onLocatePress={startFollowing}
+              onSelect={openSelection}
+            />
           </>
         )}
       </View>

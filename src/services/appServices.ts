@@ -18,7 +18,7 @@ export interface AppServices {
 }
 
 /** Opens the stored state. It never waits for the network. */
-export async function startAppServices(
+async function startAppServices(
   adapters: DeviceAdapters,
   httpClient: HttpClient,
 ): Promise<AppServices> {
@@ -42,4 +42,24 @@ export async function startAppServices(
     packManager,
     positionTracker,
   };
+}
+
+const servicesByAdapters = new WeakMap<DeviceAdapters, Promise<AppServices>>();
+
+/**
+ * Starts the services once for each set of `adapters`. Android remounts the app after a change of
+ * font size or language, and a second pack manager would race the first one's download.
+ */
+export async function getAppServices(
+  adapters: DeviceAdapters,
+  httpClient: HttpClient,
+): Promise<AppServices> {
+  const services = servicesByAdapters.get(adapters) ?? startAppServices(adapters, httpClient);
+  servicesByAdapters.set(adapters, services);
+  try {
+    return await services;
+  } catch (error) {
+    servicesByAdapters.delete(adapters);
+    throw error;
+  }
 }

@@ -5,7 +5,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-/** Restart mounts the children again, which reopens the stored data. Nothing is deleted. */
+/** Restart mounts the children again, which retries whatever failed to open. Nothing is deleted. */
 export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
   state: ErrorBoundaryState = { hasError: false };
 

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useContent } from '../../context/ContentContext';
-import { colors, spacing } from '../../theme';
-import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
+import { ScreenHeader } from '../common/ScreenHeader';
 
 interface GuideHeaderProps {
   /** The size of the selected category, or null while all species are listed. */
@@ -14,27 +12,12 @@ interface GuideHeaderProps {
 export function GuideHeader({ filteredCount, onOpenAbout }: GuideHeaderProps): ReactElement {
   const totalLabel = `${useContent().species.length} species`;
   return (
-    <View style={styles.header}>
-      <View>
-        <AppText role="heading" variant="title">
-          Field guide
-        </AppText>
-        <AppText variant="small" color={colors.textSubtle}>
-          {filteredCount === null ? totalLabel : `${filteredCount} of ${totalLabel}`}
-        </AppText>
-      </View>
-      <IconButton icon="information-outline" label="About Veldmark" onPress={onOpenAbout} />
-    </View>
+    <ScreenHeader
+      title="Field guide"
+      subtitle={filteredCount === null ? totalLabel : `${filteredCount} of ${totalLabel}`}
+      action={
+        <IconButton icon="information-outline" label="About Veldmark" onPress={onOpenAbout} />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    padding: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingBottom: spacing.xs,
-  },
-});

@@ -3,8 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSpeciesDetail } from '../../hooks/useSpeciesDetail';
-import { colors, spacing } from '../../theme';
+import { colors } from '../../theme';
 import type { Species } from '../../types/species';
+import { BottomBar } from '../common/BottomBar';
 import { Button } from '../common/Button';
 import { PhotoCarousel } from './PhotoCarousel';
 import { PhotoPlaceholder } from './PhotoPlaceholder';
@@ -65,9 +66,9 @@ export function SpeciesPage({
         scrollOffset={scrollOffset}
         onBack={onBack}
       />
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <BottomBar>
         <Button label="Add to checklist" icon="plus" onPress={onAddToChecklist} />
-      </View>
+      </BottomBar>
     </View>
   );
 }
@@ -75,11 +76,4 @@ export function SpeciesPage({
 const styles = StyleSheet.create({
   page: { flex: 1 },
   photoFrame: { backgroundColor: colors.surface },
-  footer: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.surface,
-  },
 });

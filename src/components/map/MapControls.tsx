@@ -2,22 +2,26 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CameraController } from '../../services/map/CameraController';
 import { spacing } from '../../theme';
+import type { MapSelection } from '../../types/map';
 import { LocateButton } from './LocateButton';
 import { MapAttribution } from './MapAttribution';
 import { MapLegend } from './MapLegend';
+import { NearMeButton } from './NearMeButton';
 import { ZoomButtons } from './ZoomButtons';
 
 interface MapControlsProps {
   camera: CameraController;
   isFollowing: boolean;
   onLocatePress(): void;
+  onSelect(selection: MapSelection): void;
 }
 
-/** The legend, scale, zoom and locate controls along the bottom of the Map tab. */
+/** The legend, scale and buttons along the bottom of the Map tab. */
 export function MapControls({
   camera,
   isFollowing,
   onLocatePress,
+  onSelect,
 }: MapControlsProps): ReactElement {
   return (
     <View style={styles.controls}>
@@ -26,6 +30,7 @@ export function MapControls({
         <MapAttribution camera={camera} />
       </View>
       <View style={styles.buttons}>
+        <NearMeButton onSelect={onSelect} />
         <ZoomButtons camera={camera} />
         <LocateButton isFollowing={isFollowing} onPress={onLocatePress} />
       </View>

@@ -91,6 +91,15 @@ describe('Nearby sheet', () => {
     ]);
   });
 
+  it("opens at the visitor's position", async () => {
+    const device = await renderApp();
+    await locateAt(device, offsetNorth(SATARA, 3400));
+
+    await pressButton('What’s near me');
+
+    expect(screen.getByRole('button', { name: /Satara/ })).toHaveTextContent(/3\.4 km/);
+  });
+
   it('names the vegetation at the spot', async () => {
     const device = await renderApp();
 

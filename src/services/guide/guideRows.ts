@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category, type Species } from '../../types/species';
+import type { HeaderRow } from '../content/alphabeticalRows';
 
-export type GuideRow = { kind: 'header'; title: string } | { kind: 'species'; species: Species };
+export type GuideRow = HeaderRow | { kind: 'species'; species: Species };
 
 export type CategoryCounts = Record<Category, number>;
 
@@ -22,14 +23,4 @@ export function filterByCategory(
 
 export function toSpeciesRow(species: Species): GuideRow {
   return { kind: 'species', species };
-}
-
-/** Inserts a header before each initial. `speciesList` must be sorted by `sortKey`. */
-export function buildAlphabeticalRows(speciesList: readonly Species[]): GuideRow[] {
-  return speciesList.flatMap((species, index): GuideRow[] => {
-    const initial = species.sortKey[0];
-    return initial === speciesList[index - 1]?.sortKey[0]
-      ? [toSpeciesRow(species)]
-      : [{ kind: 'header', title: initial.toUpperCase() }, toSpeciesRow(species)];
-  });
 }

@@ -1,4 +1,5 @@
 import type { Place, Road } from '../../types/park';
+import { buildAlphabeticalRows, type HeaderRow } from '../content/alphabeticalRows';
 import { buildSearchIndex, searchItems, toSearchKey } from '../content/search';
 import { getPlaceLabel } from './placeLabels';
 
@@ -6,9 +7,7 @@ import { getPlaceLabel } from './placeLabels';
 const MIN_TEXT_QUERY_LENGTH = 3;
 
 export type MapSearchRow =
-  | { kind: 'header'; title: string }
-  | { kind: 'place'; place: Place }
-  | { kind: 'road'; road: Road };
+  HeaderRow | { kind: 'place'; place: Place } | { kind: 'road'; road: Road };
 
 function toPlaceRow(place: Place): MapSearchRow {
   return { kind: 'place', place };
@@ -20,17 +19,6 @@ function toRoadRow(road: Road): MapSearchRow {
 
 function buildSection(title: string, rows: MapSearchRow[]): MapSearchRow[] {
   return rows.length > 0 ? [{ kind: 'header', title }, ...rows] : [];
-}
-
-function buildBrowseRows(places: readonly Place[], roads: readonly Road[]): MapSearchRow[] {
-  const placeRows = places.flatMap((place, index) => {
-    const initial = place.sortKey[0];
-    const row = toPlaceRow(place);
-    return initial === places[index - 1]?.sortKey[0]
-      ? [row]
-      : buildSection(initial.toUpperCase(), [row]);
-  });
-  return [...placeRows, ...buildSection('Roads', roads.map(toRoadRow))];
 }
 
 /** Returns a search over names, road numbers, kinds of place and meanings. A blank query lists all. */
@@ -51,7 +39,10 @@ export function createMapSearch(
 
   return query => {
     if (query.trim() === '') {
-      return buildBrowseRows(places, roads);
+      return [
+        ...buildAlphabeticalRows(places, toPlaceRow),
+        ...buildSection('Roads', roads.map(toRoadRow)),
+      ];
     }
     const queryKey = toSearchKey(query);
     const wordPrefix = ` ${queryKey}`;

@@ -1,6 +1,6 @@
 import { silhouettePaths } from '../../../assets/silhouettes.generated';
 import type { TimeOfDay } from '../../../services/identify/answers';
-import type { sceneColors } from '../../../theme/identifyColors';
+import type { sceneColors } from '../../../theme';
 import type { Habitat } from '../../../types/species';
 
 export type SceneName = Habitat | TimeOfDay;

@@ -1,9 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
-import { BackHandler, StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import { useDragToClose } from '../../../hooks/useDragToClose';
+import { useHardwareBack } from '../../../hooks/useHardwareBack';
 import type { MapSheets } from '../../../hooks/useMapSheets';
 import { colors, radii, SHEET_MAX_HEIGHT_FRACTION } from '../../../theme';
 import { SheetBody } from './SheetBody';
@@ -32,18 +32,7 @@ export function MapSheet({ sheets }: MapSheetProps): ReactElement {
     setContentCount(contentCount + 1);
   }
 
-  // Registered on opening, so that it runs before the navigator's handler, and only on this screen.
-  useFocusEffect(
-    useCallback(() => {
-      if (isOpen) {
-        const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-          goBack();
-          return true;
-        });
-        return () => subscription.remove();
-      }
-    }, [isOpen, goBack]),
-  );
+  useHardwareBack(isOpen, goBack);
 
   return (
     <Modal

@@ -1,5 +1,6 @@
 import { buildSpecies } from '../../../../test/factories';
-import { buildAlphabeticalRows, countByCategory } from '../guideRows';
+import { buildAlphabeticalRows } from '../../content/alphabeticalRows';
+import { countByCategory, toSpeciesRow } from '../guideRows';
 
 const SPECIES = [
   buildSpecies({ commonName: 'Leadwood', category: 'plant' }),
@@ -19,7 +20,7 @@ it('counts every category, including empty ones', () => {
 });
 
 it('inserts one header before each initial', () => {
-  const labels = buildAlphabeticalRows(SPECIES).map(row =>
+  const labels = buildAlphabeticalRows(SPECIES, toSpeciesRow).map(row =>
     row.kind === 'header' ? row.title : row.species.id,
   );
 

@@ -18,21 +18,6 @@ export function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[
     },
     {
       ...symbol,
-      id: 'river-names',
-      'source-layer': 'waterway_names',
-      layout: {
-        'symbol-placement': 'line',
-        'symbol-spacing': 160,
-        'text-field': ['get', 'name'],
-        'text-font': MAP_FONTS.italic,
-        'text-size': interpolateByZoom([8, 11], [14, 14]),
-        'text-letter-spacing': 0.04,
-        'text-max-angle': 30,
-      },
-      paint: buildLabelPaint(palette.waterLabel, palette),
-    },
-    {
-      ...symbol,
       id: 'road-numbers',
       'source-layer': 'roads',
       minzoom: 8,
@@ -48,6 +33,21 @@ export function buildLabelLayers(palette: MapPalette): SymbolLayerSpecification[
         'text-padding': interpolateByZoom([8, 14], [11, 4]),
       },
       paint: { ...buildLabelPaint(palette.roadLabel, palette), 'text-halo-width': 2.2 },
+    },
+    {
+      ...symbol,
+      id: 'river-names',
+      'source-layer': 'waterway_names',
+      layout: {
+        'symbol-placement': 'line',
+        'symbol-spacing': 200,
+        'text-field': ['get', 'name'],
+        'text-font': MAP_FONTS.italic,
+        'text-size': interpolateByZoom([8, 11], [14, 14]),
+        'text-letter-spacing': 0.04,
+        'text-max-angle': 30,
+      },
+      paint: buildLabelPaint(palette.waterLabel, palette),
     },
   ];
 }

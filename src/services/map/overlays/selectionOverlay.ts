@@ -3,6 +3,7 @@ import { colors, type MapPalette } from '../../../theme';
 import type { Bounds } from '../../../types/geo';
 import type { MapOverlay, SheetContent } from '../../../types/map';
 import { buildCircle, getBounds } from '../../../utils/geo';
+import { LOWEST_LABEL_LAYER_ID } from '../baseLayers/labelLayers';
 import { NEARBY_RADIUS_M } from '../nearby';
 import { buildLabelPaint, interpolateByZoom, matchProperty } from '../styleExpressions';
 import { buildFeature, buildFeatureCollection, buildPointFeature } from './features';
@@ -57,7 +58,7 @@ export function getHighlightBounds(content: SheetContent): Bounds | null {
   return positions.length > 0 ? getBounds(positions) : null;
 }
 
-/** The part of the highlight that lies under the markers. */
+/** The part of the highlight that lies under the labels and markers. */
 export function buildSelectedShapeOverlay(
   content: SheetContent | undefined,
   palette: MapPalette,
@@ -75,6 +76,7 @@ export function buildSelectedShapeOverlay(
     data: buildFeatureCollection(
       buildHighlightFeatures(content).filter(feature => feature.properties?.shape),
     ),
+    beforeId: LOWEST_LABEL_LAYER_ID,
     layers: [
       {
         ...area,

@@ -1,0 +1,19 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler } from 'react-native';
+
+/** While `isEnabled` and the screen is focused, Android's Back calls `onBack` and does not navigate. */
+export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(() => {
+    onBack();
+    return true;
+  });
+
+  useEffect(() => {
+    if (isEnabled && isFocused) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBack());
+      return () => subscription.remove();
+    }
+  }, [isEnabled, isFocused]);
+}
