@@ -1,7 +1,10 @@
 import type { SqlDatabase } from '../../types/adapters';
 import type { MediaFile } from '../../types/species';
 
-export interface MediaCredit extends Pick<MediaFile, 'speciesId' | 'author' | 'license' | 'sourceUrl'> {
+export interface MediaCredit extends Pick<
+  MediaFile,
+  'speciesId' | 'author' | 'license' | 'sourceUrl'
+> {
   kind: 'photo' | 'call';
 }
 

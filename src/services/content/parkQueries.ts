@@ -1,7 +1,14 @@
 import type { Polygon } from 'geojson';
 import type { SqlDatabase } from '../../types/adapters';
 import type { Coordinate } from '../../types/geo';
-import type { FieldNote, GateTimes, LionPride, ParkExtent, Place, SourceCredit } from '../../types/park';
+import type {
+  FieldNote,
+  GateTimes,
+  LionPride,
+  ParkExtent,
+  Place,
+  SourceCredit,
+} from '../../types/park';
 import { isInsidePolygon } from '../../utils/planarGeometry';
 import { queryObjects } from './queryObjects';
 
@@ -66,12 +73,17 @@ export async function getParkExtent(database: SqlDatabase): Promise<ParkExtent> 
   return extent;
 }
 
-export async function findVegetationName(database: SqlDatabase, coordinate: Coordinate): Promise<string | null> {
+export async function findVegetationName(
+  database: SqlDatabase,
+  coordinate: Coordinate,
+): Promise<string | null> {
   const candidates = await database.query<{ name: string; geometry: string }>(
     `SELECT name, geometry FROM vegetation_polygons
      WHERE ? BETWEEN west AND east AND ? BETWEEN south AND north`,
     [coordinate.lon, coordinate.lat],
   );
-  const match = candidates.find(({ geometry }) => isInsidePolygon(coordinate, JSON.parse(geometry) as Polygon));
+  const match = candidates.find(({ geometry }) =>
+    isInsidePolygon(coordinate, JSON.parse(geometry) as Polygon),
+  );
   return match?.name ?? null;
 }

@@ -23,10 +23,19 @@ export function listRoads(database: SqlDatabase): Promise<Road[]> {
 }
 
 export function listRoadSegments(database: SqlDatabase, roadRef: string): Promise<RoadSegment[]> {
-  return queryObjects(database, `${SELECT_SEGMENTS_SQL} WHERE road_name = ? ORDER BY km_index`, [roadRef]);
+  return queryObjects(database, `${SELECT_SEGMENTS_SQL} WHERE road_name = ? ORDER BY km_index`, [
+    roadRef,
+  ]);
 }
 
-export async function findRoadSegment(database: SqlDatabase, segmentId: number): Promise<RoadSegment | undefined> {
-  const segments = await queryObjects<RoadSegment>(database, `${SELECT_SEGMENTS_SQL} WHERE id = ?`, [segmentId]);
+export async function findRoadSegment(
+  database: SqlDatabase,
+  segmentId: number,
+): Promise<RoadSegment | undefined> {
+  const segments = await queryObjects<RoadSegment>(
+    database,
+    `${SELECT_SEGMENTS_SQL} WHERE id = ?`,
+    [segmentId],
+  );
   return segments[0];
 }

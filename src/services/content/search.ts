@@ -30,7 +30,10 @@ const RANKS = {
   substring: 8,
 };
 
-const WHOLE_WORD_RANKS = [RANKS.displayedName, RANKS.allNames].flatMap(ranks => [ranks.exact, ranks.lastWords]);
+const WHOLE_WORD_RANKS = [RANKS.displayedName, RANKS.allNames].flatMap(ranks => [
+  ranks.exact,
+  ranks.lastWords,
+]);
 
 type MatchKind = keyof typeof RANKS.displayedName;
 
@@ -38,7 +41,9 @@ function joinKeys(keys: string[]): JoinedKeys {
   return { compact: `|${keys.join('|').replaceAll(' ', '')}|`, spaced: ` ${keys.join(' | ')} |` };
 }
 
-export function buildSearchIndex<Item extends Searchable>(items: readonly Item[]): SearchIndex<Item> {
+export function buildSearchIndex<Item extends Searchable>(
+  items: readonly Item[],
+): SearchIndex<Item> {
   return items.map(item => ({
     item,
     displayedName: joinKeys(item.searchKeys.slice(0, 1)),

@@ -22,7 +22,9 @@ export function listSpecies(database: SqlDatabase): Promise<Species[]> {
 }
 
 /** Returns the older common and scientific names by species id. */
-export async function getSynonymsBySpeciesId(database: SqlDatabase): Promise<ReadonlyMap<string, string[]>> {
+export async function getSynonymsBySpeciesId(
+  database: SqlDatabase,
+): Promise<ReadonlyMap<string, string[]>> {
   const rows = await queryObjects<{ speciesId: string; names: string[] }>(
     database,
     `SELECT json_object('speciesId', species_id, 'names', json_group_array(name)) AS value
@@ -31,7 +33,10 @@ export async function getSynonymsBySpeciesId(database: SqlDatabase): Promise<Rea
   return new Map(rows.map(row => [row.speciesId, row.names]));
 }
 
-export async function getSpeciesDetail(database: SqlDatabase, speciesId: string): Promise<SpeciesDetail> {
+export async function getSpeciesDetail(
+  database: SqlDatabase,
+  speciesId: string,
+): Promise<SpeciesDetail> {
   const [[text], synonyms, photos, [sound]] = await Promise.all([
     queryObjects<Omit<SpeciesDetail, 'otherNames' | 'photos' | 'sound'>>(
       database,
