@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ListHeading } from '../components/checklist/ListHeading';
+import { ListHeading } from '../components/common/ListHeading';
 import { EmptyState } from '../components/common/EmptyState';
 import { ListRow } from '../components/common/ListRow';
 import { Screen } from '../components/common/Screen';

@@ -40,11 +40,15 @@ export function formatParkDate(timestamp: number): string {
   return dateFormat.format(timestamp);
 }
 
-/** Minutes under an hour, hours under a day, then park calendar days. */
-export function formatAge(timestamp: number, now: number): string {
+function countParkDays(timestamp: number, now: number): number {
+  return getParkDayIndex(now) - getParkDayIndex(timestamp);
+}
+
+/** Minutes under an hour, hours under a day, then park calendar days. Always ends in "ago". */
+export function formatElapsedTime(timestamp: number, now: number): string {
   const ageMs = now - timestamp;
   if (ageMs < MINUTE_MS) {
-    return 'Just now';
+    return 'under 1 min ago';
   }
   if (ageMs < HOUR_MS) {
     return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
@@ -52,8 +56,20 @@ export function formatAge(timestamp: number, now: number): string {
   if (ageMs < DAY_MS) {
     return `${Math.floor(ageMs / HOUR_MS)} h ago`;
   }
-  const dayCount = getParkDayIndex(now) - getParkDayIndex(timestamp);
-  return dayCount === 1 ? 'Yesterday' : `${dayCount} days ago`;
+  const dayCount = countParkDays(timestamp, now);
+  return dayCount === 1 ? '1 day ago' : `${dayCount} days ago`;
+}
+
+/** Returns "Just now" or "Yesterday" where they apply, otherwise `formatElapsedTime`. */
+export function formatAge(timestamp: number, now: number): string {
+  const ageMs = now - timestamp;
+  if (ageMs < MINUTE_MS) {
+    return 'Just now';
+  }
+  if (ageMs >= DAY_MS && countParkDays(timestamp, now) === 1) {
+    return 'Yesterday';
+  }
+  return formatElapsedTime(timestamp, now);
 }
 
 /** Rounds up to whole minutes: "45 min", "2 h", "1 h 20 min". */

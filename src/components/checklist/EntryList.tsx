@@ -4,8 +4,8 @@ import { type ReactElement, useEffect, useRef } from 'react';
 import { useNow } from '../../hooks/useNow';
 import type { ChecklistRow } from '../../services/checklist/dayGroups';
 import { formatDay } from '../../services/checklist/entryLabels';
+import { ListHeading } from '../common/ListHeading';
 import { EntryRow } from './EntryRow';
-import { ListHeading } from './ListHeading';
 
 interface EntryListProps {
   rows: readonly ChecklistRow[];

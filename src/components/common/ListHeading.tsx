@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
-import { SectionLabel } from '../common/SectionLabel';
+import { SectionLabel } from './SectionLabel';
 
 export function ListHeading({ title }: { title: string }): ReactElement {
   return <SectionLabel style={styles.heading}>{title}</SectionLabel>;
