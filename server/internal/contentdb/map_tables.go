@@ -8,6 +8,7 @@ import (
 	"github.com/paulmach/orb/simplify"
 
 	"veldmark/server/internal/geo"
+	"veldmark/server/internal/observation"
 	"veldmark/server/internal/parkdata"
 	"veldmark/server/internal/roadstats"
 	"veldmark/server/internal/sqlitefile"
@@ -92,5 +93,15 @@ func buildSourceRow(source parkdata.Source) sqlitefile.Row {
 		"attribution":    source.Attribution,
 		"license":        encodeOptional(source.License),
 		"is_road_source": source.IsRoadSource(),
+		"record_sources": encodeList(listRecordSources(source)),
 	}
+}
+
+// listRecordSources returns the observations.source value of each record file of source.
+func listRecordSources(source parkdata.Source) []string {
+	var recordSources []string
+	for _, file := range source.ListRecordFiles() {
+		recordSources = append(recordSources, observation.DeriveSource(file))
+	}
+	return recordSources
 }

@@ -179,5 +179,6 @@ CREATE TABLE source_credits (
   title TEXT NOT NULL,
   attribution TEXT NOT NULL,
   license TEXT,
-  is_road_source INTEGER NOT NULL -- the map shows this source's attribution
+  is_road_source INTEGER NOT NULL, -- the map shows this source's attribution
+  record_sources TEXT NOT NULL -- JSON array of the observations.source values that this source covers
 );

@@ -53,6 +53,7 @@ func TestContentDatabaseRows(t *testing.T) {
 		{"vegetation", "vegetation_group, geometry ->> 'type', west, north", "vegetation_polygons", `[["mopane", "Polygon", 31.5, -24.95]]`},
 		{"gate times", "entrance_opens, camp_opens, closes", "gate_times WHERE month = 12", `[["05:30", "04:30", "18:30"]]`},
 		{"source credits", "title, license, is_road_source", "source_credits", `[["Survey", "ODbL-1.0", 1], ["Reports", "CC0-1.0", 0]]`},
+		{"record sources", "title, json(record_sources)", "source_credits", `[["Survey", []], ["Reports", ["reports"]]]`},
 	}
 	for _, testCase := range testCases {
 		query := fmt.Sprintf("SELECT json_group_array(json_array(%s)) FROM %s", testCase.columns, testCase.source)

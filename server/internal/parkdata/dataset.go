@@ -5,11 +5,15 @@ import (
 	"encoding/json"
 	"fmt"
 	"os"
+	"path"
 	"slices"
 	"strings"
 )
 
-const datasetFile = "dataset.json"
+const (
+	datasetFile      = "dataset.json"
+	recordsDirectory = "records"
+)
 
 // Dataset is the content of dataset.json.
 type Dataset struct {
@@ -29,6 +33,11 @@ type Source struct {
 // IsRoadSource reports whether the source provides the roads.
 func (s Source) IsRoadSource() bool {
 	return slices.Contains(s.Paths, roadsFile)
+}
+
+// ListRecordFiles returns the elements of Paths that are in the records directory.
+func (s Source) ListRecordFiles() []string {
+	return slices.DeleteFunc(slices.Clone(s.Paths), func(file string) bool { return path.Dir(file) != recordsDirectory })
 }
 
 func (s Source) isUnlicensed() bool {
@@ -66,8 +75,8 @@ func (l loader) loadDataset(dataFiles []string) Dataset {
 	return dataset
 }
 
-func readDataset(path string) (Dataset, error) {
-	data, err := os.ReadFile(path)
+func readDataset(filePath string) (Dataset, error) {
+	data, err := os.ReadFile(filePath)
 	if err != nil {
 		return Dataset{}, err
 	}

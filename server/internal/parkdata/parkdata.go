@@ -36,15 +36,15 @@ type Options struct {
 // Load reads directory and adds every error to report. The result is valid only if report stays
 // empty.
 func Load(directory string, options Options, report *validation.Report) *Data {
-	source := loader{directory, options, report}
-	recordFiles := source.listFiles("records")
+	dataLoader := loader{directory, options, report}
+	recordFiles := dataLoader.listFiles(recordsDirectory)
 	data := &Data{
-		Dataset: source.loadDataset(slices.Concat(source.listFiles("map"), recordFiles)),
-		Map:     source.loadMap(),
+		Dataset: dataLoader.loadDataset(slices.Concat(dataLoader.listFiles("map"), recordFiles)),
+		Map:     dataLoader.loadMap(),
 	}
-	data.Photos, data.Sounds = source.loadMedia()
+	data.Photos, data.Sounds = dataLoader.loadMedia()
 	for _, file := range recordFiles {
-		data.RecordPaths = append(data.RecordPaths, source.resolvePath(file))
+		data.RecordPaths = append(data.RecordPaths, dataLoader.resolvePath(file))
 	}
 	return data
 }
