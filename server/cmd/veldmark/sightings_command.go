@@ -105,15 +105,23 @@ func storeBatch(command *cobra.Command, batch sighting.Batch, deps dependencies)
 	}
 	fmt.Fprintf(command.OutOrStdout(), "%d added, %d already present, %d withheld as location-sensitive, %d older than %.0f hours\n",
 		addedCount, len(batch.Sightings)-addedCount, batch.WithheldCount, batch.ExpiredCount, sighting.MaxAge.Hours())
+	if batch.RedactedCount > 0 {
+		fmt.Fprintf(command.OutOrStdout(), "%d with a place name or id replaced, because it mentioned a location-sensitive species\n",
+			batch.RedactedCount)
+	}
 	return nil
 }
 
 func listSightings(command *cobra.Command, _ []string, deps dependencies) error {
+	pack, err := catalog.Load(command.Context(), deps.settings.PackDirectory)
+	if err != nil {
+		return err
+	}
 	sightings, err := sighting.NewStore(deps.database).ListRecent(command.Context(), deps.now())
 	if err != nil {
 		return err
 	}
-	return printSightings(command, sightings)
+	return printSightings(command, sighting.RedactSightings(sightings, pack))
 }
 
 func printSightings(command *cobra.Command, sightings []sighting.Sighting) error {

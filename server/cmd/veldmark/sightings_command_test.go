@@ -83,6 +83,33 @@ func TestSightingsAddWithholdsRhinos(t *testing.T) {
 	assert.Empty(t, cli.listSpeciesIDs("sightings"))
 }
 
+func TestSightingsAddReportsReplacedPlaceName(t *testing.T) {
+	t.Parallel()
+	output := newTestCLI(t).mustRun("sightings", "add", "--species", "lion", "--lat", "-24.41", "--lon", "31.8", "--place-name", "beside a rhino")
+
+	assert.Contains(t, output, "1 with a place name or id replaced")
+}
+
+func TestSightingsListOmitsSpeciesThatBecameSensitive(t *testing.T) {
+	t.Parallel()
+	cli := newTestCLI(t)
+	cli.mustRun("sightings", "add", "--species", "lion", "--lat", "-24.41", "--lon", "31.8")
+
+	catalogtest.Publish(t, cli.packDirectory, "v2", catalogtest.MakeLionSensitive)
+
+	assert.NotContains(t, cli.mustRun("sightings", "list"), "-24.41")
+}
+
+func TestSightingsListReplacesPlaceNameThatBecameSensitive(t *testing.T) {
+	t.Parallel()
+	cli := newTestCLI(t)
+	cli.mustRun("sightings", "add", "--species", "leopard", "--lat", "-24.41", "--lon", "31.8", "--place-name", "above two lions")
+
+	catalogtest.Publish(t, cli.packDirectory, "v2", catalogtest.MakeLionSensitive)
+
+	assert.Contains(t, cli.mustRun("sightings", "list"), "S100 near Satara")
+}
+
 func TestSightingsImportNeedsPack(t *testing.T) {
 	t.Parallel()
 	cli := newTestCLI(t)

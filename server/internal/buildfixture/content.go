@@ -46,6 +46,7 @@ var contentFiles = map[string]string{
   habitat: Short grass.
   conservation: Near threatened.
   fieldNotes: Has a square lip.
+  afrikaansName: Witrenoster
 `,
 	"families/mammals.yaml": `- { name: Felidae, commonName: Cats, notes: Hunters. }
 - { name: Rhinocerotidae, commonName: Rhinos, notes: Horned. }

@@ -75,15 +75,13 @@ func queryAll[T any](ctx context.Context, content *sql.DB, query string, scanRow
 
 func scanSpecies(rows *sql.Rows) (taxonomy.Species, error) {
 	var species taxonomy.Species
-	var afrikaansName string
 	var otherNamesJSON, synonymsJSON []byte
-	err := rows.Scan(&species.ID, &species.CommonName, &species.ScientificName, &afrikaansName,
+	err := rows.Scan(&species.ID, &species.CommonName, &species.ScientificName, &species.AfrikaansName,
 		&species.IsLocationSensitive, &otherNamesJSON, &synonymsJSON)
 	if err != nil {
 		return taxonomy.Species{}, err
 	}
 	err = errors.Join(json.Unmarshal(otherNamesJSON, &species.OtherNames), json.Unmarshal(synonymsJSON, &species.ScientificSynonyms))
-	species.OtherNames = append(species.OtherNames, afrikaansName)
 	return species, err
 }
 

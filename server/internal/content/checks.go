@@ -111,19 +111,12 @@ func (c *Content) checkReferences(report *validation.Report) {
 }
 
 func (c *Content) checkFieldNotes(speciesIDs, placeIDs keySet[string], report *validation.Report) {
-	isLocationSensitive := map[string]bool{}
-	for _, species := range c.Species {
-		isLocationSensitive[species.ID] = species.IsLocationSensitive
-	}
 	noteIDs := newKeySet[string]("field note id", report)
 	for _, note := range c.FieldNotes {
 		noteIDs.addKey(note.ID, note.LocateKey("id"))
 		placeIDs.checkReference(note.PlaceID, note.LocateKey("placeId"))
 		for _, id := range note.SpeciesIDs {
 			speciesIDs.checkReference(id, note.LocateKey("speciesIds"))
-			if isLocationSensitive[id] {
-				report.Addf(note.LocateKey("speciesIds"), "speciesIds has the location-sensitive species %q", id)
-			}
 		}
 	}
 }

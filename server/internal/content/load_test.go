@@ -44,6 +44,26 @@ func TestLoadAcceptsPlantWithoutActivity(t *testing.T) {
 	require.NoError(t, err)
 }
 
+func TestLoadAcceptsSensitiveNameInsideLongerWord(t *testing.T) {
+	directory := buildfixture.WriteContent(t)
+	directory.ReplaceText(placesFile, "N’wanetsi Camp", "Renosterpan")
+
+	_, err := loadContent(directory.Path)
+
+	require.NoError(t, err)
+}
+
+func TestLoadRecognisesProtectedSpeciesByScientificName(t *testing.T) {
+	for _, name := range []string{"Ceratotherium simum", "Diceros bicornis", "Smutsia temminckii", "Warburgia salutaris", "Adenium swazicum"} {
+		directory := buildfixture.WriteContent(t)
+		directory.ReplaceText(catsFile, "Panthera leo", name)
+
+		_, err := loadContent(directory.Path)
+
+		assert.ErrorContains(t, err, catsFile+":1: isLocationSensitive must be true", name)
+	}
+}
+
 func TestLoadReportsErrorWithFileAndLine(t *testing.T) {
 	testCases := []struct{ name, file, oldText, newText, expected string }{
 		{"syntax error", catsFile, "Lives in prides.", "Social: lives in prides.", ":16: mapping values are not allowed"},
@@ -74,6 +94,13 @@ func TestLoadReportsErrorWithFileAndLine(t *testing.T) {
 		{"broken place link", notesFile, "placeId: nwanetsi", "placeId: nowhere", `:7: place id "nowhere" is not defined`},
 		{"note on unknown species", notesFile, "[lion]", "[tiger]", `:8: species id "tiger" is not defined`},
 		{"note on sensitive species", notesFile, "[lion]", "[white-rhinoceros]", ":8: speciesIds has the location-sensitive species"},
+		{"protected species without flag", rhinosFile, "  isLocationSensitive: true\n", "", ":1: isLocationSensitive must be true"},
+		{"protected species with false flag", rhinosFile, "Sensitive: true", "Sensitive: false", ":12: isLocationSensitive must be true"},
+		{"sensitive note title", notesFile, "Lions on", "Rhinos on", `:2: title mentions a location-sensitive species: "rhinos"`},
+		{"sensitive note body", notesFile, "under trees", "for a pangolin", ":3: body mentions a location-sensitive species"},
+		{"sensitive place name", placesFile, "N’wanetsi Camp", "Rhino Camp", ":2: name mentions a location-sensitive species"},
+		{"sensitive name meaning", placesFile, "Shining water", "Rhino wallow", ":8: nameMeaning.text mentions a location-sensitive species"},
+		{"sensitive pride notes", pridesFile, "Twelve lions", "Hunts rhino calves", ":3: notes mentions a location-sensitive species"},
 		{"negative radius", notesFile, "radiusM: 800", "radiusM: -1", ":6: radiusM -1 must be greater than 0"},
 		{"pride without anchors", pridesFile, "\n    - { name: Bridge, lat: -24.97, lon: 31.53 }", " []", ":6: anchors is required"},
 		{"malformed date", pridesFile, "2023-05-01", "May 2023", `:5: updatedAt "May 2023" is not a date`},

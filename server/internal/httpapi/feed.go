@@ -89,14 +89,11 @@ func (cache *feedCache) loadBody(ctx context.Context) ([]byte, error) {
 		return nil, err
 	}
 	items := make([]api.DailySighting, 0, len(sightings))
-	for _, stored := range sightings {
-		// A species can become location-sensitive after its sightings were stored.
-		if !pack.Species.IsLocationSensitive(stored.SpeciesID) {
-			items = append(items, api.DailySighting{
-				ID: stored.ID, SpeciesID: stored.SpeciesID, Lat: stored.Lat, Lon: stored.Lon,
-				PlaceName: stored.PlaceName, ReportedAt: stored.ReportedAt.UTC(),
-			})
-		}
+	for _, entry := range sighting.RedactSightings(sightings, pack) {
+		items = append(items, api.DailySighting{
+			ID: entry.ID, SpeciesID: entry.SpeciesID, Lat: entry.Lat, Lon: entry.Lon,
+			PlaceName: entry.PlaceName, ReportedAt: entry.ReportedAt.UTC(),
+		})
 	}
 	return json.Marshal(api.DailyFeed{Items: items})
 }

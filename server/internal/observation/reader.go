@@ -75,7 +75,8 @@ func ReadRecords(reader io.Reader, options ReadOptions, yield func(Observation) 
 
 type recordParser struct {
 	options ReadOptions
-	// speciesByName caches resolved names. The species of an unknown name has an empty ID.
+	// speciesByName caches resolved names. The species of an unknown name has an empty ID, and
+	// can still be location-sensitive.
 	speciesByName map[string]taxonomy.Species
 }
 
@@ -112,7 +113,11 @@ func (parser recordParser) parseRow(row tabular.Row) (Observation, SkipReason, e
 func (parser recordParser) findSpecies(row tabular.Row) taxonomy.Species {
 	var found taxonomy.Species
 	for _, columnIndex := range []int{columnScientificName, columnAcceptedName, columnVerbatimName} {
-		if species := parser.resolveName(row.Value(columnIndex)); found.ID == "" || species.IsLocationSensitive {
+		species := parser.resolveName(row.Value(columnIndex))
+		if species.IsLocationSensitive {
+			return species
+		}
+		if found.ID == "" {
 			found = species
 		}
 	}
@@ -123,6 +128,7 @@ func (parser recordParser) resolveName(name string) taxonomy.Species {
 	species, isCached := parser.speciesByName[name]
 	if !isCached {
 		species, _ = parser.options.Species.Resolve(name)
+		species.IsLocationSensitive = parser.options.Species.IsSensitiveName(name)
 		if len(parser.speciesByName) < maxCachedNameCount {
 			parser.speciesByName[strings.Clone(name)] = species
 		}

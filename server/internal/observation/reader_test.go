@@ -88,10 +88,11 @@ func TestReadRecordsCountsEachSkipReason(t *testing.T) {
 func TestReadRecordsWithholdsSensitiveSpeciesInAnyNameColumn(t *testing.T) {
 	_, skipCounts, err := readRecords(t, darwinCoreHeader+",verbatimScientificName",
 		"1,Panthera leo,-24.5,31.5,2024-11-26,Diceros bicornis",
-		"2,Diceros bicornis,-24.5,31.5,2024-11-26,Panthera leo")
+		"2,Diceros bicornis,-24.5,31.5,2024-11-26,Panthera leo",
+		"3,Diceros sp.,-24.5,31.5,2024-11-26,Panthera leo")
 
 	require.NoError(t, err)
-	assert.Equal(t, observation.SkipCounts{observation.SkipLocationSensitive: 2}, skipCounts)
+	assert.Equal(t, observation.SkipCounts{observation.SkipLocationSensitive: 3}, skipCounts)
 }
 
 func TestReadRecordsDerivesIDsThatIgnoreRowOrder(t *testing.T) {

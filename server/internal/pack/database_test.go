@@ -63,7 +63,10 @@ func TestContentDatabaseRows(t *testing.T) {
 
 func TestLocationSensitiveRecordsReachNoFile(t *testing.T) {
 	f := newFixture(t)
-	names := []string{"White Rhinoceros", "white rhino", "Ceratotherium simum", "Ceratotherium simum simum", "Rhinoceros simus"}
+	names := []string{
+		"White Rhinoceros", "white rhino", "Ceratotherium simum", "Ceratotherium simum simum", "Rhinoceros simus",
+		"Witrenoster", "rhino", "Ceratotherium sp.",
+	}
 	for index, name := range names {
 		f.data.AppendText("records/reports.csv", fmt.Sprintf("s%d,%s,-24.985,31.51,2021-01-01\n", index, name))
 	}

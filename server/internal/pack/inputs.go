@@ -8,7 +8,6 @@ import (
 	"veldmark/server/internal/mapasset"
 	"veldmark/server/internal/observation"
 	"veldmark/server/internal/parkdata"
-	"veldmark/server/internal/taxonomy"
 	"veldmark/server/internal/validation"
 )
 
@@ -26,7 +25,7 @@ func loadInputs(options Options, report *validation.Report) inputs {
 		content:   content.Load(options.ContentDirectory, report),
 		mapAssets: mapasset.Load(filepath.Join(options.ContentDirectory, "map-assets"), report),
 	}
-	speciesIndex := indexSpecies(loaded.content.Species)
+	speciesIndex := loaded.content.IndexSpecies()
 	loaded.data = parkdata.Load(options.DataDirectory, parkdata.Options{
 		AllowUnlicensed: options.AllowUnlicensed,
 		CheckLabel:      loaded.mapAssets.CheckLabel,
@@ -45,21 +44,6 @@ func loadInputs(options Options, report *validation.Report) inputs {
 
 func (i inputs) countEntries() manifest.Counts {
 	return manifest.Counts{Species: len(i.content.Species), Photos: len(i.data.Photos), Sounds: len(i.data.Sounds)}
-}
-
-func indexSpecies(speciesList []content.Species) *taxonomy.Index {
-	entries := make([]taxonomy.Species, len(speciesList))
-	for index, species := range speciesList {
-		entries[index] = taxonomy.Species{
-			ID:                  species.ID,
-			CommonName:          species.CommonName,
-			ScientificName:      species.ScientificName,
-			OtherNames:          species.OtherNames,
-			ScientificSynonyms:  species.ScientificSynonyms,
-			IsLocationSensitive: species.IsLocationSensitive,
-		}
-	}
-	return taxonomy.NewIndex(entries)
 }
 
 func checkCounts(actual manifest.Counts, options Options, report *validation.Report) {

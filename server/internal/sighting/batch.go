@@ -38,6 +38,9 @@ type Batch struct {
 	WithheldCount int
 	// ExpiredCount is the number of reports older than MaxAge.
 	ExpiredCount int
+	// RedactedCount is the number of Sightings whose place name or id is derived because the
+	// reported one mentions a location-sensitive species.
+	RedactedCount int
 
 	// rowNumbers holds the file row of each sighting, or 0 for one that is not from a file.
 	rowNumbers []int
@@ -50,7 +53,7 @@ func NewBatch(report Report, pack *catalog.Pack, now time.Time) (Batch, error) {
 	return batch, err
 }
 
-// ReadBatch validates every row of a file. Its error names the row and cause of every refusal.
+// ReadBatch validates every row of a file. Its error names the row and cause of every invalid value.
 func ReadBatch(reader io.Reader, pack *catalog.Pack, now time.Time) (Batch, error) {
 	table, err := tabular.NewReader(reader, reportColumns)
 	if err != nil {
@@ -92,17 +95,21 @@ func makeReport(row tabular.Row) Report {
 
 func (batch *Batch) addReport(report Report, rowNumber int, pack *catalog.Pack, now time.Time) error {
 	// This check comes first, so that no error message repeats a withheld position.
-	if species, _ := pack.Species.Resolve(report.Species); species.IsLocationSensitive {
+	if pack.Species.IsSensitiveName(report.Species) {
 		batch.WithheldCount++
 		return nil
 	}
-	sighting, err := parseReport(report, pack, now)
+	redacted := redactReport(report, pack)
+	sighting, err := parseReport(redacted, pack, now)
 	if err != nil {
 		return addRowNumber(err, rowNumber)
 	}
 	if now.Sub(sighting.ReportedAt) > MaxAge {
 		batch.ExpiredCount++
 		return nil
+	}
+	if redacted != report {
+		batch.RedactedCount++
 	}
 	batch.Sightings = append(batch.Sightings, sighting)
 	batch.rowNumbers = append(batch.rowNumbers, rowNumber)

@@ -43,6 +43,31 @@ func TestReadBatchDerivesPlaceName(t *testing.T) {
 	assert.Equal(t, "S100 near Satara", batch.Sightings[0].PlaceName)
 }
 
+func TestReadBatchReplacesPlaceNameThatMentionsSensitiveSpecies(t *testing.T) {
+	batch := mustReadBatch(t, "lion,-24.41,31.8,2026-04-23 06:10,,with two rhinos at Transport Dam")
+
+	assert.Equal(t, "S100 near Satara", batch.Sightings[0].PlaceName)
+	assert.Equal(t, 1, batch.RedactedCount)
+}
+
+func TestReadBatchReplacesIDThatMentionsSensitiveSpecies(t *testing.T) {
+	batch := mustReadBatch(t, "lion,-24.41,31.8,2026-04-23 06:10,lion-and-rhino", "lion,-24.41,31.8,2026-04-23 06:10")
+
+	assert.Equal(t, batch.Sightings[1].ID, batch.Sightings[0].ID)
+}
+
+func TestReadBatchKeepsSensitiveNameInsideLongerWord(t *testing.T) {
+	batch := mustReadBatch(t, "lion,-24.41,31.8,2026-04-23 06:10,,Renosterpan")
+
+	assert.Equal(t, "Renosterpan", batch.Sightings[0].PlaceName)
+}
+
+func TestReadBatchWithholdsInformalNameOfProtectedSpecies(t *testing.T) {
+	batch := mustReadBatch(t, "pangolin,-24.41,31.8,2026-04-23 06:10")
+
+	assert.Equal(t, sighting.Batch{WithheldCount: 1}, batch)
+}
+
 func TestReadBatchDerivesOneIDForEverySpellingOfReport(t *testing.T) {
 	batch := mustReadBatch(t,
 		"lion,-24.41,31.8,2026-04-23 06:10",

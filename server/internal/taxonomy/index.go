@@ -14,9 +14,29 @@ type Species struct {
 	ID                  string
 	CommonName          string
 	ScientificName      string
+	AfrikaansName       string
 	OtherNames          []string
 	ScientificSynonyms  []string
 	IsLocationSensitive bool
+}
+
+func (species Species) listPrimaryNames() []string {
+	return []string{species.ID, species.CommonName, species.ScientificName}
+}
+
+func (species Species) listSecondaryNames() []string {
+	return append([]string{species.AfrikaansName}, species.OtherNames...)
+}
+
+// listGenera returns the search key of the genus in the scientific name and in each synonym.
+func (species Species) listGenera() []string {
+	var genera []string
+	for _, name := range append([]string{species.ScientificName}, species.ScientificSynonyms...) {
+		if words := splitTaxonName(name); len(words) > 0 {
+			genera = append(genera, words[0])
+		}
+	}
+	return genera
 }
 
 // Index finds species by name. It is safe for concurrent use.
@@ -26,6 +46,8 @@ type Index struct {
 	acceptedTaxa   nameTable
 	synonymTaxa    nameTable
 	sensitiveIDs   []string
+	protectedIDs   []string
+	mentionPattern *regexp.Regexp
 }
 
 // nameTable maps a search key to the species that have it.
@@ -47,12 +69,13 @@ func NewIndex(speciesList []Species) *Index {
 		secondaryNames: nameTable{},
 		acceptedTaxa:   nameTable{},
 		synonymTaxa:    nameTable{},
+		mentionPattern: compileMentionPattern(listSensitiveNames(speciesList)),
 	}
 	for _, species := range speciesList {
-		for _, name := range []string{species.ID, species.CommonName, species.ScientificName} {
+		for _, name := range species.listPrimaryNames() {
 			index.primaryNames.add(searchkey.Normalize(name), species)
 		}
-		for _, name := range species.OtherNames {
+		for _, name := range species.listSecondaryNames() {
 			index.secondaryNames.add(searchkey.Normalize(name), species)
 		}
 		index.acceptedTaxa.add(strings.Join(splitTaxonName(species.ScientificName), " "), species)
@@ -63,6 +86,7 @@ func NewIndex(speciesList []Species) *Index {
 			index.sensitiveIDs = append(index.sensitiveIDs, species.ID)
 		}
 	}
+	index.protectedIDs = index.findProtectedIDs()
 	return index
 }
 
@@ -99,16 +123,6 @@ func (index *Index) FindCandidates(name string) []Species {
 		}
 	}
 	return nil
-}
-
-// IsLocationSensitive reports whether the locations of speciesID are withheld.
-func (index *Index) IsLocationSensitive(speciesID string) bool {
-	return slices.Contains(index.sensitiveIDs, speciesID)
-}
-
-// SensitiveIDs returns the ids of the location-sensitive species.
-func (index *Index) SensitiveIDs() []string {
-	return slices.Clone(index.sensitiveIDs)
 }
 
 func (table nameTable) add(key string, species Species) {

@@ -9,7 +9,7 @@ import (
 )
 
 var index = taxonomy.NewIndex([]taxonomy.Species{
-	{ID: "lion", CommonName: "Lion", ScientificName: "Panthera leo", OtherNames: []string{"Big Cat", "Big Game"}},
+	{ID: "lion", CommonName: "Lion", ScientificName: "Panthera leo", AfrikaansName: "Leeu", OtherNames: []string{"Big Cat", "Big Game"}},
 	{
 		ID: "leopard", CommonName: "Leopard", ScientificName: "Panthera pardus",
 		OtherNames: []string{"Panther", "Big Cat", "Lion"}, ScientificSynonyms: []string{"Felis pardus"},
@@ -31,6 +31,7 @@ func TestResolveFindsSpecies(t *testing.T) {
 		" YELLOW BILLED  kite ":                "yellow-billed-kite",
 		"Panther":                              "leopard",
 		"Lion":                                 "lion",
+		"Leeu":                                 "lion",
 		"panthera leo":                         "lion",
 		"Panthera leo melanochaita":            "lion",
 		"Panthera leo (Linnaeus, 1758)":        "lion",

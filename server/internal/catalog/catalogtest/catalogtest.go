@@ -36,6 +36,7 @@ var Tiles = bytes.Repeat([]byte("0123456789"), 5000)
 var RhinoNames = []string{
 	"white-rhinoceros", "White Rhinoceros", "white rhino", "Witrenoster",
 	"Ceratotherium simum", "Ceratotherium simum simum", "Diceros bicornis minor (Drummond 1876)",
+	"rhino", "Rhinoceros", "Ceratotherium sp.",
 }
 
 // TilesPath returns the manifest path of the tiles in version.
