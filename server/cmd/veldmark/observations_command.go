@@ -26,7 +26,7 @@ func newObservationsCommand(env environment) *cobra.Command {
 				options := observation.ReadOptions{
 					Source:  cmp.Or(source, observation.DeriveSource(filePath)),
 					Species: pack.Species,
-					Bounds:  pack.Bounds,
+					MapArea: pack.MapArea,
 				}
 				if err := importObservations(command, filePath, options, deps); err != nil {
 					return err

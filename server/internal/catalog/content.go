@@ -12,6 +12,7 @@ import (
 	"github.com/paulmach/orb/geojson"
 	_ "modernc.org/sqlite" // Registers the sqlite driver.
 
+	"veldmark/server/internal/geo"
 	"veldmark/server/internal/plantmatch"
 	"veldmark/server/internal/taxonomy"
 )
@@ -25,9 +26,9 @@ const (
 	photosQuery = `
 		SELECT species_id, file_path, category = 'plant'
 		FROM photos JOIN species ON species.id = species_id ORDER BY species_id, sort_order`
-	placesQuery = `SELECT name, type, lon, lat FROM places ORDER BY id`
-	roadsQuery  = `SELECT ref, geometry FROM roads ORDER BY sort_key`
-	boundsQuery = `SELECT west, south, east, north FROM park`
+	placesQuery   = `SELECT name, type, lon, lat FROM places ORDER BY id`
+	roadsQuery    = `SELECT ref, geometry FROM roads ORDER BY sort_key`
+	boundaryQuery = `SELECT boundary FROM park`
 )
 
 func (pack *Pack) readContentDatabase(ctx context.Context, databasePath string) error {
@@ -38,22 +39,29 @@ func (pack *Pack) readContentDatabase(ctx context.Context, databasePath string) 
 	}
 	defer content.Close()
 
-	bounds := &pack.Bounds
-	err = content.QueryRowContext(ctx, boundsQuery).Scan(&bounds.Min[0], &bounds.Min[1], &bounds.Max[0], &bounds.Max[1])
-	if err != nil {
-		return err
-	}
+	boundary, boundaryErr := queryBoundary(ctx, content)
 	speciesList, speciesErr := queryAll(ctx, content, speciesQuery, scanSpecies)
 	places, placesErr := queryAll(ctx, content, placesQuery, scanPlace)
 	roads, roadsErr := queryAll(ctx, content, roadsQuery, scanRoad)
 	photos, photosErr := queryAll(ctx, content, photosQuery, pack.scanPhoto)
-	if err := errors.Join(speciesErr, placesErr, roadsErr, photosErr); err != nil {
+	if err := errors.Join(boundaryErr, speciesErr, placesErr, roadsErr, photosErr); err != nil {
 		return err
 	}
 	pack.Species = taxonomy.NewIndex(speciesList)
+	pack.MapArea = geo.NewMapArea(boundary)
 	pack.Gazetteer = newGazetteer(places, roads)
 	pack.Photos = photos
 	return nil
+}
+
+func queryBoundary(ctx context.Context, content *sql.DB) (orb.Polygon, error) {
+	var boundaryJSON []byte
+	if err := content.QueryRowContext(ctx, boundaryQuery).Scan(&boundaryJSON); err != nil {
+		return nil, err
+	}
+	var boundary geojson.Polygon
+	err := json.Unmarshal(boundaryJSON, &boundary)
+	return orb.Polygon(boundary), err
 }
 
 func queryAll[T any](ctx context.Context, content *sql.DB, query string, scanRow func(*sql.Rows) (T, error)) ([]T, error) {

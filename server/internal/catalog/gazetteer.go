@@ -12,13 +12,13 @@ import (
 )
 
 const (
-	roadRadiusM       = 1_000
-	majorPlaceRadiusM = 5_000
-	nearRadiusM       = 10_000
+	roadRadiusM           = 1_000
+	preferredPlaceRadiusM = 5_000
+	nearRadiusM           = 10_000
 )
 
-// majorPlaceTypes are the places that visitors navigate by.
-var majorPlaceTypes = []string{"camp", "gate", "picnic"}
+// preferredPlaceTypes groups the types of places that visitors navigate by, in order of preference.
+var preferredPlaceTypes = [][]string{{"camp"}, {"gate", "picnic"}}
 
 type place struct {
 	name      string
@@ -33,19 +33,19 @@ type road struct {
 
 // Gazetteer names positions after the pack's roads and places.
 type Gazetteer struct {
-	places      []place
-	majorPlaces []place
-	roadIndex   *geo.LineIndex
+	places []place
+	// preferredPlaces holds the places of each group in preferredPlaceTypes.
+	preferredPlaces [][]place
+	roadIndex       *geo.LineIndex
 	// roadRefs holds the road number of each line in roadIndex.
 	roadRefs []string
 }
 
 func newGazetteer(places []place, roads []road) *Gazetteer {
 	gazetteer := &Gazetteer{places: places}
-	for _, candidate := range places {
-		if slices.Contains(majorPlaceTypes, candidate.placeType) {
-			gazetteer.majorPlaces = append(gazetteer.majorPlaces, candidate)
-		}
+	for _, placeTypes := range preferredPlaceTypes {
+		hasOtherType := func(candidate place) bool { return !slices.Contains(placeTypes, candidate.placeType) }
+		gazetteer.preferredPlaces = append(gazetteer.preferredPlaces, slices.DeleteFunc(slices.Clone(places), hasOtherType))
 	}
 	var lines []orb.LineString
 	for _, road := range roads {
@@ -64,10 +64,7 @@ func (gazetteer *Gazetteer) DescribePosition(position orb.Point) string {
 	if match, isFound := gazetteer.roadIndex.FindNearest(position, roadRadiusM); isFound {
 		roadRef = gazetteer.roadRefs[match.Index]
 	}
-	placeName, distanceM := findNearestPlace(gazetteer.majorPlaces, position)
-	if distanceM > majorPlaceRadiusM {
-		placeName, distanceM = findNearestPlace(gazetteer.places, position)
-	}
+	placeName, distanceM := gazetteer.selectPlace(position)
 	switch isNear := distanceM <= nearRadiusM; {
 	case placeName == "":
 		return cmp.Or(roadRef, fmt.Sprintf("%.3f, %.3f", position.Lat(), position.Lon()))
@@ -80,6 +77,15 @@ func (gazetteer *Gazetteer) DescribePosition(position orb.Point) string {
 	default:
 		return fmt.Sprintf("%.0f km from %s", distanceM/1000, placeName)
 	}
+}
+
+func (gazetteer *Gazetteer) selectPlace(position orb.Point) (name string, distanceM float64) {
+	for _, places := range gazetteer.preferredPlaces {
+		if name, distanceM = findNearestPlace(places, position); distanceM <= preferredPlaceRadiusM {
+			return name, distanceM
+		}
+	}
+	return findNearestPlace(gazetteer.places, position)
 }
 
 func findNearestPlace(places []place, position orb.Point) (name string, distanceM float64) {

@@ -10,8 +10,7 @@ import (
 	"path"
 	"path/filepath"
 
-	"github.com/paulmach/orb"
-
+	"veldmark/server/internal/geo"
 	"veldmark/server/internal/manifest"
 	"veldmark/server/internal/plantmatch"
 	"veldmark/server/internal/taxonomy"
@@ -26,10 +25,9 @@ type Pack struct {
 	// ManifestJSON is Manifest, encoded once for all responses.
 	ManifestJSON []byte
 	Species      *taxonomy.Index
-	// Bounds is the area that the map covers.
-	Bounds    orb.Bound
-	Gazetteer *Gazetteer
-	Photos    []plantmatch.Reference
+	MapArea      *geo.MapArea
+	Gazetteer    *Gazetteer
+	Photos       []plantmatch.Reference
 
 	// filePaths maps each manifest path to its absolute file path.
 	filePaths map[string]string

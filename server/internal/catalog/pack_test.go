@@ -39,3 +39,10 @@ func TestDescribePosition(t *testing.T) {
 		assert.Equal(t, expected, gazetteer.DescribePosition(position))
 	}
 }
+
+func TestDescribePositionPrefersCampWithin5KmToNearerPicnicSite(t *testing.T) {
+	gazetteer := catalogtest.Load(t).Gazetteer
+
+	assert.Equal(t, "Near Satara", gazetteer.DescribePosition(orb.Point{31.75, -24.39}), "3 km from the camp")
+	assert.Equal(t, "Near Satara Day Visitors’ Area", gazetteer.DescribePosition(orb.Point{31.72, -24.39}), "6 km from the camp")
+}

@@ -26,22 +26,6 @@ func LengthM(lines orb.Geometry) float64 {
 	return orbgeo.LengthHaversine(lines) * meanEarthRadiusM / orb.EarthRadius
 }
 
-// DistanceToPolygonM returns 0 if polygon contains point, and otherwise the distance from point to
-// the nearest edge.
-func DistanceToPolygonM(point orb.Point, polygon orb.Polygon) float64 {
-	if planar.PolygonContains(polygon, point) {
-		return 0
-	}
-	projection := newLocalProjection(point)
-	nearestM := math.Inf(1)
-	for _, ring := range polygon {
-		for index := 1; index < len(ring); index++ {
-			nearestM = min(nearestM, projection.distanceToEdgeM(ring[index-1], ring[index]))
-		}
-	}
-	return nearestM
-}
-
 // PadBound extends every side of bound by at least marginM.
 func PadBound(bound orb.Bound, marginM float64) orb.Bound {
 	padded := bound
@@ -77,6 +61,11 @@ func (p localProjection) toDegrees(point orb.Point) orb.Point {
 		p.origin.Lon() + point.X()/p.metresPerDegreeLon,
 		p.origin.Lat() + point.Y()/metresPerDegree,
 	}
+}
+
+// boundCircle returns the bounding box of the circle of radiusM around origin.
+func (p localProjection) boundCircle(radiusM float64) orb.Bound {
+	return orb.Bound{Min: p.toDegrees(orb.Point{-radiusM, -radiusM}), Max: p.toDegrees(orb.Point{radiusM, radiusM})}
 }
 
 // distanceToEdgeM returns the distance from origin to the edge between start and end.

@@ -41,11 +41,10 @@ func NewLineIndex(lines []orb.LineString) *LineIndex {
 // near lines, it returns the one with the lowest index.
 func (i *LineIndex) FindNearest(point orb.Point, radiusM float64) (LineMatch, bool) {
 	projection := newLocalProjection(point)
-	southWest := projection.toDegrees(orb.Point{-radiusM, -radiusM})
-	northEast := projection.toDegrees(orb.Point{radiusM, radiusM})
+	searchBound := projection.boundCircle(radiusM)
 
 	nearest := LineMatch{DistanceM: math.Inf(1)}
-	i.edges.Search(southWest, northEast, func(_, _ [2]float64, candidate edge) bool {
+	i.edges.Search(searchBound.Min, searchBound.Max, func(_, _ [2]float64, candidate edge) bool {
 		distanceM := projection.distanceToEdgeM(candidate.start, candidate.end)
 		if distanceM < nearest.DistanceM ||
 			distanceM == nearest.DistanceM && candidate.lineIndex < nearest.Index {
@@ -57,4 +56,17 @@ func (i *LineIndex) FindNearest(point orb.Point, radiusM float64) (LineMatch, bo
 		return LineMatch{}, false
 	}
 	return nearest, true
+}
+
+// hasLineWithin reports whether a line is within radiusM of point. It stops at the first such edge.
+func (i *LineIndex) hasLineWithin(point orb.Point, radiusM float64) bool {
+	projection := newLocalProjection(point)
+	searchBound := projection.boundCircle(radiusM)
+
+	isFound := false
+	i.edges.Search(searchBound.Min, searchBound.Max, func(_, _ [2]float64, candidate edge) bool {
+		isFound = projection.distanceToEdgeM(candidate.start, candidate.end) <= radiusM
+		return !isFound
+	})
+	return isFound
 }

@@ -10,8 +10,7 @@ import (
 	"strings"
 	"time"
 
-	"github.com/paulmach/orb"
-
+	"veldmark/server/internal/geo"
 	"veldmark/server/internal/tabular"
 	"veldmark/server/internal/taxonomy"
 )
@@ -36,8 +35,7 @@ type ReadOptions struct {
 	// Source names the data set and prefixes each id. See DeriveSource.
 	Source  string
 	Species *taxonomy.Index
-	// Bounds is the area that the map covers.
-	Bounds orb.Bound
+	MapArea *geo.MapArea
 }
 
 // ReadRecords streams a Darwin Core file, a GBIF download or an iNaturalist export, and calls yield
@@ -95,7 +93,7 @@ func (parser recordParser) parseRow(row tabular.Row) (Observation, SkipReason, e
 	switch {
 	case err != nil:
 		return Observation{}, notSkipped, err
-	case !parser.options.Bounds.Contains(position):
+	case !parser.options.MapArea.Contains(position):
 		return Observation{}, SkipOutsideMap, nil
 	case species.ID == "":
 		return Observation{}, SkipNotInGuide, nil

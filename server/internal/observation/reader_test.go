@@ -17,7 +17,7 @@ const darwinCoreHeader = "occurrenceID,scientificName,decimalLatitude,decimalLon
 func makeReadOptions(t *testing.T) observation.ReadOptions {
 	t.Helper()
 	pack := catalogtest.Load(t)
-	return observation.ReadOptions{Source: "survey", Species: pack.Species, Bounds: pack.Bounds}
+	return observation.ReadOptions{Source: "survey", Species: pack.Species, MapArea: pack.MapArea}
 }
 
 func readRecords(t *testing.T, lines ...string) ([]observation.Observation, observation.SkipCounts, error) {
@@ -74,6 +74,7 @@ func TestReadRecordsCountsEachSkipReason(t *testing.T) {
 		{"occurrenceStatus", lionRow + "ABSENT", observation.SkipAbsent},
 		{"individualCount", lionRow + "0", observation.SkipAbsent},
 		{"", "1,Panthera leo,-33.9,18.4,2024-11-26", observation.SkipOutsideMap},
+		{"", "1,Panthera leo,-24.35,30.95,2024-11-26", observation.SkipOutsideMap},
 		{"", "1,Panthera leo,,NA,2024-11-26", observation.SkipIncomplete},
 		{"", "1,Panthera leo,-24.5,31.5,2024-11", observation.SkipIncomplete},
 		{"", "1,Panthera,-24.5,31.5,2024-11-26", observation.SkipNotInGuide},

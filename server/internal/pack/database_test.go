@@ -78,6 +78,16 @@ func TestLocationSensitiveRecordsReachNoFile(t *testing.T) {
 	assert.Equal(t, newFixture(t).buildPack(), result.Manifest, "every hash equals that of a pack without the records")
 }
 
+func TestRecordInCornerOfBoundingBoxIsOutsideMap(t *testing.T) {
+	f := newFixture(t)
+	f.data.AppendText("records/reports.csv", "r2,Panthera leo,-25.17,31.32,2020-03-02\n")
+
+	result, err := Build(t.Context(), f.options)
+
+	require.NoError(t, err)
+	assert.Equal(t, observation.SkipCounts{observation.SkipOutsideMap: 1}, result.RecordFiles[0].SkipCounts)
+}
+
 func TestRepeatedRecordCountsOnce(t *testing.T) {
 	f := newFixture(t)
 	f.data.AppendText("records/reports.csv", "r1,Panthera leo,-24.986,31.511,2020-03-02\n")

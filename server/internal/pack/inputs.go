@@ -4,6 +4,7 @@ import (
 	"path/filepath"
 
 	"veldmark/server/internal/content"
+	"veldmark/server/internal/geo"
 	"veldmark/server/internal/manifest"
 	"veldmark/server/internal/mapasset"
 	"veldmark/server/internal/observation"
@@ -32,9 +33,10 @@ func loadInputs(options Options, report *validation.Report) inputs {
 		Species:         speciesIndex,
 	}, report)
 
-	if parkMap := loaded.data.Map; parkMap.Boundary != nil {
-		loaded.content.CheckPositions(parkMap.Contains, report)
-		readOptions := observation.ReadOptions{Species: speciesIndex, Bounds: parkMap.Bounds()}
+	if boundary := loaded.data.Map.Boundary; boundary != nil {
+		mapArea := geo.NewMapArea(boundary)
+		loaded.content.CheckPositions(mapArea.Contains, report)
+		readOptions := observation.ReadOptions{Species: speciesIndex, MapArea: mapArea}
 		loaded.records, loaded.recordFiles = loadRecords(loaded.data.RecordPaths, readOptions, report)
 	}
 	loaded.content.CheckLabels(loaded.mapAssets.CheckLabel, report)

@@ -12,9 +12,6 @@ import (
 	"veldmark/server/internal/geo"
 )
 
-// mapMarginM is how far the park map extends beyond the boundary.
-const mapMarginM = 20_000
-
 const (
 	boundaryFile   = "map/boundary.geojson"
 	roadsFile      = "map/roads.geojson"
@@ -92,12 +89,7 @@ type Town struct {
 
 // Bounds returns the area that the tiles cover: the boundary's bounding box plus 20 km.
 func (m Map) Bounds() orb.Bound {
-	return geo.PadBound(m.Boundary.Bound(), mapMarginM)
-}
-
-// Contains reports whether point is at most 20 km outside the boundary.
-func (m Map) Contains(point orb.Point) bool {
-	return m.Bounds().Contains(point) && geo.DistanceToPolygonM(point, m.Boundary) <= mapMarginM
+	return geo.PadBound(m.Boundary.Bound(), geo.MapMarginM)
 }
 
 func (l loader) loadMap() Map {

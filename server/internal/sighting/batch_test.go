@@ -113,6 +113,12 @@ func TestReadBatchNamesRowAndCauseOfEveryError(t *testing.T) {
 	}
 }
 
+func TestReadBatchRejectsPositionFarFromBoundaryInsideBoundingBox(t *testing.T) {
+	_, err := readBatch(t, "lion,-24.35,30.95,2026-04-23 06:10")
+
+	assert.EqualError(t, err, "row 2: position -24.35, 30.95 is outside the map (more than 20 km outside the park boundary)")
+}
+
 func TestReadBatchRefusesTooManyRows(t *testing.T) {
 	_, err := readBatch(t, strings.Repeat("lion,-24.41,31.8,2026-04-23 06:10\n", sighting.MaxImportRowCount+1))
 

@@ -12,6 +12,7 @@ import (
 	"github.com/paulmach/orb"
 
 	"veldmark/server/internal/catalog"
+	"veldmark/server/internal/geo"
 	"veldmark/server/internal/tabular"
 	"veldmark/server/internal/taxonomy"
 )
@@ -38,7 +39,7 @@ type Report struct {
 // parseReport returns the sighting, or every cause for refusing report.
 func parseReport(report Report, pack *catalog.Pack, now time.Time) (Sighting, error) {
 	speciesID, speciesErr := resolveSpeciesID(report.Species, pack.Species)
-	position, positionErr := parsePosition(report, pack.Bounds)
+	position, positionErr := parsePosition(report, pack.MapArea)
 	reportedAt, timeErr := parseReportedAt(report.ReportedAt, now)
 	placeName, placeNameErr := parsePlaceName(report.PlaceName)
 	if err := errors.Join(speciesErr, positionErr, timeErr, placeNameErr, tabular.ValidateID(report.ID, MaxIDBytes)); err != nil {
@@ -72,11 +73,11 @@ func resolveSpeciesID(name string, index *taxonomy.Index) (string, error) {
 	}
 }
 
-func parsePosition(report Report, bounds orb.Bound) (orb.Point, error) {
+func parsePosition(report Report, mapArea *geo.MapArea) (orb.Point, error) {
 	position, err := tabular.ParsePosition(report.Lat, report.Lon)
-	if err == nil && !bounds.Contains(position) {
-		err = fmt.Errorf("position %g, %g is outside the map (latitude %.2f to %.2f, longitude %.2f to %.2f)",
-			position.Lat(), position.Lon(), bounds.Bottom(), bounds.Top(), bounds.Left(), bounds.Right())
+	if err == nil && !mapArea.Contains(position) {
+		err = fmt.Errorf("position %g, %g is outside the map (more than %d km outside the park boundary)",
+			position.Lat(), position.Lon(), geo.MapMarginM/1000)
 	}
 	return position, err
 }

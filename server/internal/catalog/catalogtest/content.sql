@@ -26,6 +26,7 @@ WHERE id IN ('baobab', 'lion', 'marula');
 INSERT INTO places (id, name, type, lat, lon, facilities, sort_key, search_keys, meaning_key)
 SELECT *, '[]', column1, '[]', '' FROM (VALUES
   ('satara', 'Satara', 'camp', -24.3922, 31.78047),
+  ('day-visitors', 'Satara Day Visitors’ Area', 'picnic', -24.395, 31.75),
   ('memorial', 'Memorial', 'historical', -24.41, 31.8),
   ('gudzani-dam', 'Gudzani Dam', 'waterhole', -24.39, 31.93)
 );
@@ -36,4 +37,8 @@ INSERT INTO roads VALUES (
   's100', '[]'
 );
 
-INSERT INTO park VALUES ('{}', 30.7, -25.7, 32.2, -22.1);
+-- Hoedspruit (-24.35, 30.95) is inside the bounding box, but over 20 km outside the boundary.
+INSERT INTO park VALUES (
+  '{"type":"Polygon","coordinates":[[[31.2,-25.5],[32,-25.5],[32,-24],[31.3,-22.3],[30.9,-22.7],[31.4,-24.5],[31.2,-25.5]]]}',
+  30.7, -25.7, 32.2, -22.1
+);
