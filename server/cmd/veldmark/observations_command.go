@@ -49,11 +49,7 @@ func importObservations(command *cobra.Command, filePath string, options observa
 	if err != nil {
 		return fmt.Errorf("nothing was imported from %s:\n%w", filePath, err)
 	}
-	summary := fmt.Sprintf("%s: %d added, %d already present, %d skipped",
-		filePath, result.AddedCount, result.DuplicateCount, result.SkipCounts.Total())
-	if result.SkipCounts.Total() > 0 {
-		summary += fmt.Sprintf(" (%s)", result.SkipCounts)
-	}
-	fmt.Fprintln(command.OutOrStdout(), summary)
+	fmt.Fprintf(command.OutOrStdout(), "%s: %d added, %d already present, %s\n",
+		filePath, result.AddedCount, result.DuplicateCount, result.SkipCounts)
 	return nil
 }

@@ -51,3 +51,14 @@ func TestObservationsImportWithholdsRhinos(t *testing.T) {
 	assert.Contains(t, output, fmt.Sprintf("(%d location-sensitive)", len(catalogtest.RhinoNames)))
 	assert.Equal(t, []string{"lion"}, cli.listSpeciesIDs("observations"))
 }
+
+func TestObservationsImportNamesEveryMalformedRow(t *testing.T) {
+	t.Parallel()
+	cli := newTestCLI(t)
+
+	_, err := cli.run("observations", "import", cli.writeFile("survey.csv", observationsHeader,
+		"r2,Panthera leo,-24,5,31,5,2024-11-26", lionObservationRow, "r3,Panthera leo,south,31.5,2024-11-26"))
+
+	require.ErrorContains(t, err, "row 2: has 7 values")
+	require.ErrorContains(t, err, `row 4: latitude "south"`)
+}

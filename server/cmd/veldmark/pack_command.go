@@ -56,12 +56,7 @@ func newPackBuildCommand(expectedCounts manifest.Counts) *cobra.Command {
 func formatPackSummary(result pack.Result, outputDirectory string) string {
 	var summary strings.Builder
 	for _, file := range result.RecordFiles {
-		fmt.Fprintf(&summary, "%s: %d records used, %d duplicate, %d skipped",
-			file.Path, file.UsedCount, file.DuplicateCount, file.SkipCounts.Total())
-		if file.SkipCounts.Total() > 0 {
-			fmt.Fprintf(&summary, " (%s)", file.SkipCounts)
-		}
-		summary.WriteString("\n")
+		fmt.Fprintf(&summary, "%s: %d records used, %d duplicate, %s\n", file.Path, file.UsedCount, file.DuplicateCount, file.SkipCounts)
 	}
 	megabytesByGroup := map[string]float64{}
 	for _, file := range result.Manifest.Files {

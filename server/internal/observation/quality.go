@@ -36,7 +36,7 @@ func checkQuality(row tabular.Row) (SkipReason, error) {
 }
 
 func isObscured(row tabular.Row) (bool, error) {
-	isFlagged, err := tabular.ParseBoolean(row.Value(columnIsObscured))
+	isFlagged, err := tabular.ParseBoolean(getOptionalValue(row, columnIsObscured))
 	if err != nil {
 		return false, fmt.Errorf("coordinates_obscured %w", err)
 	}
@@ -60,7 +60,7 @@ func isInaccurate(row tabular.Row) (bool, error) {
 }
 
 func isCaptive(row tabular.Row) (bool, error) {
-	isFlagged, err := tabular.ParseBoolean(row.Value(columnIsCaptive))
+	isFlagged, err := tabular.ParseBoolean(getOptionalValue(row, columnIsCaptive))
 	if err != nil {
 		return false, fmt.Errorf("captive_cultivated %w", err)
 	}
@@ -73,6 +73,14 @@ func isCaptive(row tabular.Row) (bool, error) {
 func isAbsent(row tabular.Row) (bool, error) {
 	return equalsAny(row.Value(columnOccurrenceStatus), "absent", "notDetected") ||
 		trimZeroFraction(row.Value(columnIndividualCount)) == "0", nil
+}
+
+// getOptionalValue returns the value at columnIndex, or "" if it is a marker for a missing value.
+func getOptionalValue(row tabular.Row, columnIndex int) string {
+	if value := row.Value(columnIndex); !isMissing(value) {
+		return value
+	}
+	return ""
 }
 
 // isMissing recognises an empty value and the markers that R and database exports write for one.

@@ -21,7 +21,10 @@ const (
 	MaxRecordIDBytes = 250
 )
 
-const maxCachedNameCount = 50_000
+const (
+	maxCachedNameCount = 50_000
+	maxRowErrorCount   = 100
+)
 
 var (
 	partialDatePattern  = regexp.MustCompile(`^\d{4}(-\d{2})?(/\d{4}(-\d{2})?|/\d{2})?$`)
@@ -39,8 +42,10 @@ type ReadOptions struct {
 }
 
 // ReadRecords streams a Darwin Core file, a GBIF download or an iNaturalist export, and calls yield
-// for each usable record. It stops at the first malformed row, with a *tabular.RowError, or at the
-// first error from yield. A record id that the file repeats is yielded each time.
+// for each usable record. A record id that the file repeats is yielded each time.
+//
+// After a malformed row it yields nothing more, and its error joins a *tabular.RowError for each
+// such row, up to maxRowErrorCount. An error from yield stops it at once.
 func ReadRecords(reader io.Reader, options ReadOptions, yield func(Observation) error) (SkipCounts, error) {
 	if options.Source == "" || len(options.Source) > MaxSourceBytes {
 		return nil, fmt.Errorf("source %s must have 1 to %d bytes", tabular.QuoteValue(options.Source), MaxSourceBytes)
@@ -51,24 +56,26 @@ func ReadRecords(reader io.Reader, options ReadOptions, yield func(Observation) 
 	}
 	parser := recordParser{options: options, speciesByName: map[string]taxonomy.Species{}}
 	skipCounts := SkipCounts{}
-	for {
-		row, err := table.Read()
-		if errors.Is(err, io.EOF) {
-			return skipCounts, nil
-		}
-		if err != nil {
-			return nil, err
-		}
-		record, skipReason, err := parser.parseRow(row)
-		if err != nil {
-			return nil, &tabular.RowError{RowNumber: row.Number, Cause: err}
-		}
-		if skipReason != notSkipped {
+	var rowErrors []error
+	for len(rowErrors) < maxRowErrorCount {
+		record, skipReason, err := parser.readRecord(table)
+		_, isRowError := errors.AsType[*tabular.RowError](err)
+		switch {
+		case errors.Is(err, io.EOF):
+			return skipCounts, errors.Join(rowErrors...)
+		case isRowError:
+			rowErrors = append(rowErrors, err)
+		case err != nil:
+			return nil, errors.Join(append(rowErrors, err)...)
+		case skipReason != notSkipped:
 			skipCounts[skipReason]++
-		} else if err := yield(record); err != nil {
-			return nil, err
+		case len(rowErrors) == 0:
+			if err := yield(record); err != nil {
+				return nil, err
+			}
 		}
 	}
+	return nil, errors.Join(append(rowErrors, fmt.Errorf("reading stopped after %d malformed rows", maxRowErrorCount))...)
 }
 
 type recordParser struct {
@@ -76,6 +83,19 @@ type recordParser struct {
 	// speciesByName caches resolved names. The species of an unknown name has an empty ID, and
 	// can still be location-sensitive.
 	speciesByName map[string]taxonomy.Species
+}
+
+// readRecord parses the next row of table, or returns io.EOF after the last one.
+func (parser recordParser) readRecord(table *tabular.Reader) (Observation, SkipReason, error) {
+	row, err := table.Read()
+	if err != nil {
+		return Observation{}, notSkipped, err
+	}
+	record, skipReason, err := parser.parseRow(row)
+	if err != nil {
+		return Observation{}, notSkipped, &tabular.RowError{RowNumber: row.Number, Cause: err}
+	}
+	return record, skipReason, nil
 }
 
 func (parser recordParser) parseRow(row tabular.Row) (Observation, SkipReason, error) {
@@ -150,11 +170,11 @@ func parseEventDate(text string) (time.Time, error) {
 // makeID derives the id from the record's values if the row has none, so that it stays the same
 // when rows are reordered.
 func makeID(row tabular.Row, record Observation) (string, error) {
-	recordID := cmp.Or(row.Value(columnGBIFID), row.Value(columnOccurrenceID), row.Value(columnID))
+	recordID := cmp.Or(getOptionalValue(row, columnGBIFID), getOptionalValue(row, columnOccurrenceID), getOptionalValue(row, columnID))
 	if err := tabular.ValidateID(recordID, MaxRecordIDBytes); err != nil {
 		return "", err
 	}
-	if isMissing(recordID) {
+	if recordID == "" {
 		digest := sha256.Sum256(fmt.Appendln(nil, record.SpeciesID, record.Lat, record.Lon, record.ObservedOn.Unix()))
 		recordID = fmt.Sprintf("%x", digest[:10])
 	}

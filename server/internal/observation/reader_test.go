@@ -116,3 +116,24 @@ func TestReadRecordsNamesMalformedRow(t *testing.T) {
 		assert.ErrorContains(t, err, expected)
 	}
 }
+
+func TestReadRecordsStopsAfter100MalformedRows(t *testing.T) {
+	_, _, err := readRecords(t, darwinCoreHeader, strings.Repeat("1,Panthera leo,south,31.5,2024-11-26\n", 150))
+
+	require.ErrorContains(t, err, "reading stopped after 100 malformed rows")
+	assert.Equal(t, 100, strings.Count(err.Error(), "is not a decimal number"))
+}
+
+func TestReadRecordsTreatsMissingBooleanAsFalse(t *testing.T) {
+	records, _, err := readRecords(t, darwinCoreHeader+",coordinates_obscured,captive_cultivated", "1,Panthera leo,-24.5,31.5,2024-11-26,NA,NA")
+
+	require.NoError(t, err)
+	assert.Len(t, records, 1)
+}
+
+func TestReadRecordsUsesOccurrenceIDIfGBIFIDIsMissing(t *testing.T) {
+	records, _, err := readRecords(t, "gbifID,"+darwinCoreHeader, "NA,r7,Panthera leo,-24.5,31.5,2024-11-26")
+
+	require.NoError(t, err)
+	assert.Equal(t, "survey:r7", records[0].ID)
+}

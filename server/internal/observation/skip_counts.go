@@ -27,20 +27,16 @@ const (
 // SkipCounts holds the number of skipped records for each reason.
 type SkipCounts map[SkipReason]int
 
-// Total returns the number of skipped records.
-func (counts SkipCounts) Total() int {
-	total := 0
-	for _, count := range counts {
-		total += count
-	}
-	return total
-}
-
-// String lists the counts, such as "2 captive, 354 obscured".
+// String summarises the counts, such as "356 skipped (2 captive, 354 obscured)".
 func (counts SkipCounts) String() string {
+	if len(counts) == 0 {
+		return "0 skipped"
+	}
+	totalCount := 0
 	var descriptions []string
 	for _, reason := range slices.Sorted(maps.Keys(counts)) {
+		totalCount += counts[reason]
 		descriptions = append(descriptions, fmt.Sprintf("%d %s", counts[reason], reason))
 	}
-	return strings.Join(descriptions, ", ")
+	return fmt.Sprintf("%d skipped (%s)", totalCount, strings.Join(descriptions, ", "))
 }

@@ -32,13 +32,14 @@ data/media/sounds/lion.mp3: media type is text/plain; charset=utf-8, expected au
 		strings.NewReplacer(f.content.Path, "content", f.data.Path, "data").Replace(err.Error()))
 }
 
-func TestBuildReportsRowOfMalformedRecord(t *testing.T) {
+func TestBuildReportsRowOfEveryMalformedRecord(t *testing.T) {
 	f := newFixture(t)
-	f.data.AppendText("records/reports.csv", "r2,Panthera leo,south,31.51,2020-03-02\n")
+	f.data.AppendText("records/reports.csv", "r2,Panthera leo,south,31.51,2020-03-02\nr3,Panthera leo,-24.98,east,2020-03-02\n")
 
 	_, err := Build(t.Context(), f.options)
 
-	require.ErrorContains(t, err, "records/reports.csv:3: ")
+	require.ErrorContains(t, err, "records/reports.csv:3: latitude")
+	require.ErrorContains(t, err, "records/reports.csv:4: longitude")
 }
 
 func TestBuildRejectsUnexpectedCounts(t *testing.T) {

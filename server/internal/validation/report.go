@@ -47,6 +47,12 @@ func (r *Report) Addf(location Location, format string, arguments ...any) {
 // AddFileError records that the file at path cannot be read or parsed. Joined errors become
 // separate entries.
 func (r *Report) AddFileError(path string, err error) {
+	if joined, ok := err.(interface{ Unwrap() []error }); ok {
+		for _, cause := range joined.Unwrap() {
+			r.AddFileError(path, cause)
+		}
+		return
+	}
 	if pathError, ok := errors.AsType[*fs.PathError](err); ok {
 		err = pathError.Err
 	}
