@@ -44,11 +44,11 @@ func (env environment) withDependencies(
 func addDatabaseHint(err error) error {
 	switch {
 	case database.IsNotCreated(err):
-		return fmt.Errorf("the database does not exist; run veldmark migrate --create-database: %w", err)
+		return fmt.Errorf("%s; run veldmark migrate --create-database", database.DescribeCause(err))
 	case database.IsNotMigrated(err):
 		return fmt.Errorf("the database is not migrated; run veldmark migrate: %w", err)
 	case database.IsUnavailable(err):
-		return fmt.Errorf("cannot connect to PostgreSQL at DATABASE_URL: %w", err)
+		return fmt.Errorf("cannot connect to PostgreSQL at DATABASE_URL: %s", database.DescribeCause(err))
 	default:
 		return err
 	}

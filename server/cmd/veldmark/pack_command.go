@@ -14,9 +14,7 @@ import (
 )
 
 func newPackCommand() *cobra.Command {
-	command := &cobra.Command{Use: "pack", Short: "Manage the offline pack"}
-	command.AddCommand(newPackBuildCommand(pack.CompleteCounts))
-	return command
+	return newCommandGroup("pack", "Manage the offline pack", newPackBuildCommand(pack.CompleteCounts))
 }
 
 func newPackBuildCommand(expectedCounts manifest.Counts) *cobra.Command {

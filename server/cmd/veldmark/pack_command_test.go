@@ -50,3 +50,10 @@ func TestPackBuildWarnsOfAllowedUnlicensedSource(t *testing.T) {
 	require.NoError(t, err)
 	assert.Contains(t, stderr, "Sources without a license: Reports")
 }
+
+func TestUnknownPackSubcommandFails(t *testing.T) {
+	t.Parallel()
+	_, err := newTestCLI(t).run("pack", "biuld")
+
+	assert.ErrorContains(t, err, `unknown command "biuld"`)
+}

@@ -6,6 +6,7 @@ import (
 	"errors"
 	"io"
 	"net"
+	"strings"
 
 	"github.com/jackc/pgerrcode"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -29,6 +30,18 @@ func IsNotCreated(err error) bool {
 // IsNotMigrated reports whether err means that a table is missing.
 func IsNotMigrated(err error) bool {
 	return getErrorCode(err) == pgerrcode.UndefinedTable
+}
+
+// DescribeCause returns the cause of a connection error in one line. The driver's own message has a
+// line for each address and TLS mode that it tried.
+func DescribeCause(err error) string {
+	if postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err); isPostgresError {
+		return postgresError.Message
+	}
+	if networkError, isNetworkError := errors.AsType[*net.OpError](err); isNetworkError {
+		return networkError.Error()
+	}
+	return strings.Join(strings.Fields(err.Error()), " ")
 }
 
 func getErrorCode(err error) string {
