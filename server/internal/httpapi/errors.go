@@ -18,10 +18,10 @@ const maxDiscardedBytes = 64 << 20
 
 // mapError returns the response for err. The message of an unexpected error is never sent.
 func mapError(err error) (status int, message string) {
-	refusal, isRefusal := errors.AsType[*fiber.Error](err)
+	httpError, isHTTPError := errors.AsType[*fiber.Error](err)
 	switch {
-	case isRefusal:
-		return refusal.Code, refusal.Message
+	case isHTTPError:
+		return httpError.Code, httpError.Message
 	case errors.Is(err, observation.ErrInvalidCursor):
 		return fiber.StatusBadRequest, err.Error()
 	case errors.Is(err, catalog.ErrNoPack), errors.Is(err, catalog.ErrNoPlantIndex):
@@ -48,13 +48,13 @@ func (h *handlers) handleError(c fiber.Ctx, err error) error {
 }
 
 // discardRequestBody reads the rest of a refused upload. Closing a connection with unread data
-// resets it, and the client then sees a network error instead of the refusal.
+// resets it, and the client then sees a network error instead of the error response.
 func discardRequestBody(c fiber.Ctx) {
 	if body := c.BodyStream(); body != nil {
 		_, _ = io.CopyN(io.Discard, body, maxDiscardedBytes)
 	}
 }
 
-func newRefusal(status int, format string, values ...any) error {
+func newHTTPError(status int, format string, values ...any) error {
 	return fiber.NewError(status, fmt.Sprintf(format, values...))
 }

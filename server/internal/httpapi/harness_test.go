@@ -145,7 +145,7 @@ func decodeBody[T any](t *testing.T, received response, expectedStatus int) T {
 	return decoded
 }
 
-func assertRefusal(t *testing.T, received response, expectedStatus int, expectedMessage string) {
+func assertErrorResponse(t *testing.T, received response, expectedStatus int, expectedMessage string) {
 	t.Helper()
 	assert.Contains(t, decodeBody[api.ErrorBody](t, received, expectedStatus).Message, expectedMessage)
 	assert.Equal(t, "no-store", received.header.Get("Cache-Control"))

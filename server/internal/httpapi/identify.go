@@ -36,7 +36,7 @@ func newUploadRateLimiter() fiber.Handler {
 		Expiration:   time.Minute,
 		KeyGenerator: getClientKey,
 		LimitReached: func(fiber.Ctx) error {
-			return newRefusal(fiber.StatusTooManyRequests, "a client may send %d requests per minute", maxUploadsPerMinute)
+			return newHTTPError(fiber.StatusTooManyRequests, "a client may send %d requests per minute", maxUploadsPerMinute)
 		},
 	})
 }
@@ -56,7 +56,7 @@ func (h *handlers) IdentifyPlant(c fiber.Ctx) error {
 	}
 	if !h.uploadSlots.TryAcquire(1) {
 		c.Set(fiber.HeaderRetryAfter, "5")
-		return newRefusal(fiber.StatusServiceUnavailable, "the server is already handling %d uploads", maxConcurrentUploads)
+		return newHTTPError(fiber.StatusServiceUnavailable, "the server is already handling %d uploads", maxConcurrentUploads)
 	}
 	defer h.uploadSlots.Release(1)
 	files, err := readPhotoFiles(c)
@@ -78,7 +78,7 @@ func (h *handlers) matchFiles(ctx context.Context, files []*multipart.FileHeader
 	ctx, cancel := context.WithTimeout(ctx, matchWaitTimeout)
 	defer cancel()
 	if err := h.matchSlots.Acquire(ctx, 1); err != nil {
-		return nil, newRefusal(fiber.StatusServiceUnavailable, "matching did not start within %s", matchWaitTimeout)
+		return nil, newHTTPError(fiber.StatusServiceUnavailable, "matching did not start within %s", matchWaitTimeout)
 	}
 	defer h.matchSlots.Release(1)
 	photos := make([]image.Image, len(files))

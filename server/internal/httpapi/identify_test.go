@@ -33,7 +33,7 @@ func TestIdentifyIsUnavailableWithoutIndex(t *testing.T) {
 	matcher.err = catalog.ErrNoPlantIndex
 	server := startServer(t, httpapi.Options{PlantMatcher: matcher})
 
-	assertRefusal(t, server.postPhotos([][]byte{encodeJPEG(t, 8, 8)}), http.StatusServiceUnavailable, "the plant index is not ready")
+	assertErrorResponse(t, server.postPhotos([][]byte{encodeJPEG(t, 8, 8)}), http.StatusServiceUnavailable, "the plant index is not ready")
 }
 
 func TestUnexpectedErrorIsNotDisclosed(t *testing.T) {
@@ -66,7 +66,7 @@ func TestRateLimitIgnoresForwardedAddressFromUntrustedPeer(t *testing.T) {
 	t.Parallel()
 	received := exhaustRateLimit(t, nil, "192.0.2.1").postPhotoFrom("192.0.2.2")
 
-	assertRefusal(t, received, http.StatusTooManyRequests, "20 requests per minute")
+	assertErrorResponse(t, received, http.StatusTooManyRequests, "20 requests per minute")
 	assert.NotEmpty(t, received.header.Get("Retry-After"))
 }
 
@@ -102,7 +102,7 @@ func TestUploadBeyondConcurrencyLimitIsRefused(t *testing.T) {
 	firstResponse := <-responses
 	close(matcher.release)
 
-	assertRefusal(t, firstResponse, http.StatusServiceUnavailable, "already handling 16 uploads")
+	assertErrorResponse(t, firstResponse, http.StatusServiceUnavailable, "already handling 16 uploads")
 	for range concurrentUploads {
 		assert.Equal(t, http.StatusOK, (<-responses).status)
 	}

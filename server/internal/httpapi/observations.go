@@ -66,13 +66,13 @@ func makePageQuery(params api.ListObservationsParams) (observation.PageQuery, er
 	}
 	switch {
 	case query.SpeciesID == "" || utf8.RuneCountInString(query.SpeciesID) > maxSpeciesIDLength:
-		return query, newRefusal(fiber.StatusBadRequest, "speciesId must have 1 to %d characters", maxSpeciesIDLength)
+		return query, newHTTPError(fiber.StatusBadRequest, "speciesId must have 1 to %d characters", maxSpeciesIDLength)
 	case !database.IsValidText(query.SpeciesID):
-		return query, newRefusal(fiber.StatusBadRequest, "speciesId must be UTF-8 text without NUL")
+		return query, newHTTPError(fiber.StatusBadRequest, "speciesId must be UTF-8 text without NUL")
 	case len(query.Cursor) > maxCursorLength:
-		return query, newRefusal(fiber.StatusBadRequest, "cursor must have at most %d characters", maxCursorLength)
+		return query, newHTTPError(fiber.StatusBadRequest, "cursor must have at most %d characters", maxCursorLength)
 	case query.Limit < 1 || query.Limit > maxPageLimit:
-		return query, newRefusal(fiber.StatusBadRequest, "limit must be from 1 to %d, not %d", maxPageLimit, query.Limit)
+		return query, newHTTPError(fiber.StatusBadRequest, "limit must be from 1 to %d, not %d", maxPageLimit, query.Limit)
 	default:
 		return query, nil
 	}

@@ -72,6 +72,6 @@ func TestObservationsRefuseInvalidParameters(t *testing.T) {
 		{"speciesId=lion&cursor=abc", "cursor must be the nextCursor of an earlier page"},
 		{"speciesId=lion&cursor=" + strings.Repeat("a", 501), "cursor must have at most 500 characters"},
 	} {
-		assertRefusal(t, server.get("/observations?"+testCase.query), http.StatusBadRequest, testCase.expected)
+		assertErrorResponse(t, server.get("/observations?"+testCase.query), http.StatusBadRequest, testCase.expected)
 	}
 }

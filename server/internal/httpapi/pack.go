@@ -27,7 +27,7 @@ func (h *handlers) getPackFile(c fiber.Ctx) error {
 		return errPackFileNotFound
 	}
 	err := c.SendFile(filePath, fiber.SendFile{ByteRange: true})
-	if refusal, isRefusal := errors.AsType[*fiber.Error](err); isRefusal && refusal.Code == fiber.StatusNotFound {
+	if httpError, isHTTPError := errors.AsType[*fiber.Error](err); isHTTPError && httpError.Code == fiber.StatusNotFound {
 		// Fiber's message contains filePath.
 		h.Logger.Warn("pack file is missing", "filePath", filePath)
 		return errPackFileNotFound

@@ -62,7 +62,7 @@ func TestRangeBeyondFileIsRefused(t *testing.T) {
 	t.Parallel()
 	received := startServer(t, httpapi.Options{}).get(tilesPath, "Range: bytes=50000-")
 
-	assertRefusal(t, received, http.StatusRequestedRangeNotSatisfiable, "Range")
+	assertErrorResponse(t, received, http.StatusRequestedRangeNotSatisfiable, "Range")
 	assert.Equal(t, "bytes */50000", received.header.Get("Content-Range"))
 }
 

@@ -34,11 +34,11 @@ func readPhotoFiles(c fiber.Ctx) ([]*multipart.FileHeader, error) {
 	}
 	form, err := c.MultipartForm()
 	if err != nil {
-		return nil, newRefusal(fiber.StatusBadRequest, "the request body must be complete multipart/form-data")
+		return nil, newHTTPError(fiber.StatusBadRequest, "the request body must be complete multipart/form-data")
 	}
 	files := form.File[photosFieldName]
 	if len(files) < 1 || len(files) > maxPhotoCount {
-		return nil, newRefusal(fiber.StatusBadRequest, "%s must have 1 to %d files, not %d", photosFieldName, maxPhotoCount, len(files))
+		return nil, newHTTPError(fiber.StatusBadRequest, "%s must have 1 to %d files, not %d", photosFieldName, maxPhotoCount, len(files))
 	}
 	return files, nil
 }
@@ -52,10 +52,10 @@ func bufferRequestBody(c fiber.Ctx) error {
 	}
 	body, err := io.ReadAll(io.LimitReader(stream, maxUploadBytes+1))
 	if err != nil {
-		return newRefusal(fiber.StatusBadRequest, "the request body was cut off or took longer than %s", readTimeout)
+		return newHTTPError(fiber.StatusBadRequest, "the request body was cut off or took longer than %s", readTimeout)
 	}
 	if len(body) > maxUploadBytes {
-		return newRefusal(fiber.StatusRequestEntityTooLarge, "the request body exceeds %d MiB", maxUploadBytes>>20)
+		return newHTTPError(fiber.StatusRequestEntityTooLarge, "the request body exceeds %d MiB", maxUploadBytes>>20)
 	}
 	c.Request().SetBodyRaw(body)
 	return nil
@@ -70,19 +70,19 @@ func decodePhoto(file *multipart.FileHeader, photoNumber int) (image.Image, erro
 	}
 	format, isSupported := photoFormats[http.DetectContentType(data)]
 	if !isSupported {
-		return nil, newRefusal(fiber.StatusUnsupportedMediaType, "photo %d is not a JPEG, PNG or WebP image", photoNumber)
+		return nil, newHTTPError(fiber.StatusUnsupportedMediaType, "photo %d is not a JPEG, PNG or WebP image", photoNumber)
 	}
 	header, _, err := image.DecodeConfig(bytes.NewReader(data))
 	if err != nil || header.Width == 0 || header.Height == 0 {
-		return nil, newRefusal(fiber.StatusBadRequest, "photo %d has a corrupt header", photoNumber)
+		return nil, newHTTPError(fiber.StatusBadRequest, "photo %d has a corrupt header", photoNumber)
 	}
 	if int64(header.Width)*int64(header.Height) > maxPhotoPixels {
-		return nil, newRefusal(fiber.StatusRequestEntityTooLarge, "photo %d has %d × %d pixels; the limit is %d megapixels",
+		return nil, newHTTPError(fiber.StatusRequestEntityTooLarge, "photo %d has %d × %d pixels; the limit is %d megapixels",
 			photoNumber, header.Width, header.Height, maxPhotoPixels/1_000_000)
 	}
 	photo, _, err := image.Decode(bytes.NewReader(data))
 	if err != nil {
-		return nil, newRefusal(fiber.StatusBadRequest, "photo %d is corrupt or truncated", photoNumber)
+		return nil, newHTTPError(fiber.StatusBadRequest, "photo %d is corrupt or truncated", photoNumber)
 	}
 	// Scaling comes first, because rotating copies the image at four bytes per pixel.
 	return applyOrientation(imaging.Fit(photo, maxDecodedSide, maxDecodedSide, imaging.Box), data, format), nil

@@ -69,7 +69,7 @@ func TestInvalidPhotosAreRefused(t *testing.T) {
 		{[][]byte{photo[:20]}, http.StatusBadRequest, "photo 1 has a corrupt header"},
 		{[][]byte{photo[:1000]}, http.StatusBadRequest, "photo 1 is corrupt or truncated"},
 	} {
-		assertRefusal(t, server.postPhotos(testCase.photos), testCase.expectedStatus, testCase.expectedMessage)
+		assertErrorResponse(t, server.postPhotos(testCase.photos), testCase.expectedStatus, testCase.expectedMessage)
 	}
 }
 
@@ -79,7 +79,7 @@ func TestPixelLimitAppliesBeforeDecoding(t *testing.T) {
 
 	received := startServer(t, httpapi.Options{}).postPhotos([][]byte{headerOnly})
 
-	assertRefusal(t, received, http.StatusRequestEntityTooLarge, "photo 1 has 4001 × 4000 pixels")
+	assertErrorResponse(t, received, http.StatusRequestEntityTooLarge, "photo 1 has 4001 × 4000 pixels")
 }
 
 func TestOversizedBodyIsRefused(t *testing.T) {
@@ -91,7 +91,7 @@ func TestOversizedBodyIsRefused(t *testing.T) {
 	} {
 		t.Run(name, func(t *testing.T) {
 			received := startServer(t, httpapi.Options{}).sendRequest(http.MethodPost, identifyPath, reader, contentTypeHeader)
-			assertRefusal(t, received, http.StatusRequestEntityTooLarge, "the request body exceeds 10 MiB")
+			assertErrorResponse(t, received, http.StatusRequestEntityTooLarge, "the request body exceeds 10 MiB")
 		})
 	}
 }
@@ -101,7 +101,7 @@ func TestBodyMustBeMultipart(t *testing.T) {
 	received := startServer(t, httpapi.Options{}).
 		sendRequest(http.MethodPost, identifyPath, strings.NewReader("{}"), "Content-Type: application/json")
 
-	assertRefusal(t, received, http.StatusBadRequest, "multipart/form-data")
+	assertErrorResponse(t, received, http.StatusBadRequest, "multipart/form-data")
 }
 
 func TestUploadNeedsNoTemporaryFile(t *testing.T) {

@@ -26,8 +26,8 @@ func TestServerRecoversFromDatabaseOutages(t *testing.T) {
 	for range 2 {
 		proxy.SetDown(true)
 		server.advanceClock(maxFeedDelay)
-		assertRefusal(t, server.get(feedPath), http.StatusServiceUnavailable, "the database is unavailable")
-		assertRefusal(t, server.get("/observations?speciesId=lion"), http.StatusServiceUnavailable, "the database is unavailable")
+		assertErrorResponse(t, server.get(feedPath), http.StatusServiceUnavailable, "the database is unavailable")
+		assertErrorResponse(t, server.get("/observations?speciesId=lion"), http.StatusServiceUnavailable, "the database is unavailable")
 		assert.JSONEq(t, `{"isDatabaseReachable": false, "packVersion": "v1"}`, string(server.get("/healthz").body))
 		assert.Equal(t, http.StatusOK, server.get(tilesPath).status)
 
@@ -43,7 +43,7 @@ func TestServerRunsWithoutPack(t *testing.T) {
 	server := startServer(t, httpapi.Options{Packs: catalog.NewWatcher(t.Context(), t.TempDir(), slog.New(slog.DiscardHandler))})
 
 	assert.JSONEq(t, `{"isDatabaseReachable": false, "packVersion": null}`, string(server.get("/healthz").body))
-	assertRefusal(t, server.get(manifestPath), http.StatusServiceUnavailable, "no pack is published")
+	assertErrorResponse(t, server.get(manifestPath), http.StatusServiceUnavailable, "no pack is published")
 }
 
 func TestShutdownWaitsForRequestInProgress(t *testing.T) {

@@ -4,13 +4,13 @@ import (
 	"bytes"
 	"context"
 	"image"
-	"image/jpeg"
 	"mime/multipart"
 	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 
+	"veldmark/server/internal/buildfixture"
 	"veldmark/server/internal/plantmatch"
 )
 
@@ -46,9 +46,7 @@ func (matcher *fakeMatcher) MatchPhotos(_ context.Context, photos []image.Image)
 
 func encodeJPEG(t *testing.T, width, height int) []byte {
 	t.Helper()
-	var encoded bytes.Buffer
-	require.NoError(t, jpeg.Encode(&encoded, image.NewGray(image.Rect(0, 0, width, height)), nil))
-	return encoded.Bytes()
+	return buildfixture.EncodeJPEG(t, image.NewGray(image.Rect(0, 0, width, height)))
 }
 
 // encodeForm names every file photo.heic, as Android does after converting a photo to JPEG.

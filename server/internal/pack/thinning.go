@@ -23,14 +23,14 @@ func thinRecords(records []observation.Observation, limit int) []observation.Obs
 		slices.SortFunc(speciesRecords, func(a, b *observation.Observation) int {
 			return cmp.Or(a.ObservedOn.Compare(b.ObservedOn), cmp.Compare(a.ID, b.ID))
 		})
-		for _, record := range sampleEvenly(speciesRecords, limit) {
+		for _, record := range sampleIncludingEndpoints(speciesRecords, limit) {
 			thinned = append(thinned, *record)
 		}
 	}
 	return thinned
 }
 
-func sampleEvenly[T any](items []T, limit int) []T {
+func sampleIncludingEndpoints[T any](items []T, limit int) []T {
 	if len(items) <= limit {
 		return items
 	}

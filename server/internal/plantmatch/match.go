@@ -65,7 +65,7 @@ func (index *Index) describeQueries(photos []image.Image) [][]float64 {
 			continue
 		}
 		if query := computeDescriptor(photo); !query.isBlank {
-			index.model.normalise(query.values)
+			index.model.normalizeValues(query.values)
 			queries = append(queries, query.values)
 		}
 	}

@@ -35,7 +35,7 @@ func fitRegression(descriptors, targets *mat.Dense) (*regression, error) {
 		model.deviations = append(model.deviations, math.Sqrt(variance+epsilon))
 	}
 	for row := range rowCount {
-		model.normalise(descriptors.RawRowView(row))
+		model.normalizeValues(descriptors.RawRowView(row))
 	}
 
 	kernel := mat.NewSymDense(rowCount, nil)
@@ -55,19 +55,19 @@ func fitRegression(descriptors, targets *mat.Dense) (*regression, error) {
 	return model, nil
 }
 
-// normalise standardises values in place and scales them to unit length.
-func (model *regression) normalise(values []float64) {
+// normalizeValues standardises values in place and scales them to unit length.
+func (model *regression) normalizeValues(values []float64) {
 	floats.Sub(values, model.means)
 	floats.Div(values, model.deviations)
 	floats.Scale(1/(floats.Norm(values, 2)+epsilon), values)
 }
 
 // predictOutputs returns one output for each target column.
-func (model *regression) predictOutputs(normalised []float64) []float64 {
+func (model *regression) predictOutputs(normalizedValues []float64) []float64 {
 	rowCount, outputCount := model.coefficients.Dims()
 	outputs := make([]float64, outputCount)
 	for row := range rowCount {
-		floats.AddScaled(outputs, computeKernel(normalised, model.references.RawRowView(row)), model.coefficients.RawRowView(row))
+		floats.AddScaled(outputs, computeKernel(normalizedValues, model.references.RawRowView(row)), model.coefficients.RawRowView(row))
 	}
 	return outputs
 }

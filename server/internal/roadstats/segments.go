@@ -35,21 +35,19 @@ func (c *Counts) Total() int {
 	return c.Lion + c.Leopard + c.Cheetah + c.Buffalo + c.WildDog
 }
 
-// findCounter returns the field for speciesID, or nil if the species is not counted.
-func (c *Counts) findCounter(speciesID string) *int {
+// addRecord counts one record of speciesID. It ignores a species that has no field.
+func (c *Counts) addRecord(speciesID string) {
 	switch speciesID {
 	case "lion":
-		return &c.Lion
+		c.Lion++
 	case "leopard":
-		return &c.Leopard
+		c.Leopard++
 	case "cheetah":
-		return &c.Cheetah
+		c.Cheetah++
 	case "african-buffalo":
-		return &c.Buffalo
+		c.Buffalo++
 	case "african-wild-dog":
-		return &c.WildDog
-	default:
-		return nil
+		c.WildDog++
 	}
 }
 
@@ -90,15 +88,11 @@ func countRecords(segments []Segment, records []observation.Observation) {
 	}
 	lineIndex := geo.NewLineIndex(lines)
 	for _, record := range records {
-		if !isCounted(record) {
+		if record.ObservedOn.Year() < SinceYear {
 			continue
 		}
 		if match, found := lineIndex.FindNearest(orb.Point{record.Lon, record.Lat}, maxRecordDistanceM); found {
-			*segments[match.Index].Counts.findCounter(record.SpeciesID)++
+			segments[match.Index].Counts.addRecord(record.SpeciesID)
 		}
 	}
-}
-
-func isCounted(record observation.Observation) bool {
-	return record.ObservedOn.Year() >= SinceYear && new(Counts).findCounter(record.SpeciesID) != nil
 }

@@ -19,8 +19,8 @@ import (
 
 // Limits on one report.
 const (
-	MaxIDBytes         = 64
-	MaxPlaceNameLength = 120
+	maxIDBytes         = 64
+	maxPlaceNameLength = 120
 )
 
 // maxClockSkew allows for a reporter's clock that is ahead of this host's.
@@ -42,7 +42,7 @@ func parseReport(report Report, pack *catalog.Pack, now time.Time) (Sighting, er
 	position, positionErr := parsePosition(report, pack.MapArea)
 	reportedAt, timeErr := parseReportedAt(report.ReportedAt, now)
 	placeName, placeNameErr := parsePlaceName(report.PlaceName)
-	if err := errors.Join(speciesErr, positionErr, timeErr, placeNameErr, tabular.ValidateID(report.ID, MaxIDBytes)); err != nil {
+	if err := errors.Join(speciesErr, positionErr, timeErr, placeNameErr, tabular.ValidateID(report.ID, maxIDBytes)); err != nil {
 		return Sighting{}, err
 	}
 	sighting := Sighting{
@@ -97,8 +97,8 @@ func parseReportedAt(text string, now time.Time) (time.Time, error) {
 func parsePlaceName(text string) (string, error) {
 	placeName := strings.Join(strings.Fields(text), " ")
 	switch {
-	case utf8.RuneCountInString(placeName) > MaxPlaceNameLength:
-		return "", fmt.Errorf("place name %s is longer than %d characters", tabular.QuoteValue(text), MaxPlaceNameLength)
+	case utf8.RuneCountInString(placeName) > maxPlaceNameLength:
+		return "", fmt.Errorf("place name %s is longer than %d characters", tabular.QuoteValue(text), maxPlaceNameLength)
 	case strings.ContainsFunc(placeName, unicode.IsControl):
 		return "", fmt.Errorf("place name %s contains a control character", tabular.QuoteValue(text))
 	default:

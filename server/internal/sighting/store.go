@@ -12,8 +12,8 @@ import (
 	"veldmark/server/internal/database"
 )
 
-// MaxFeedLength is the largest number of sightings that ListRecent returns.
-const MaxFeedLength = 5000
+// maxFeedLength is the largest number of sightings that ListRecent returns.
+const maxFeedLength = 5000
 
 // ErrNotFound means that no sighting has the given id.
 var ErrNotFound = errors.New("no such sighting")
@@ -76,7 +76,7 @@ func checkIDConflicts(transaction *gorm.DB, batch Batch) error {
 func (store *Store) ListRecent(ctx context.Context, now time.Time) ([]Sighting, error) {
 	var sightings []Sighting
 	err := store.orm.WithContext(ctx).Where("reported_at >= ?", now.Add(-MaxAge)).
-		Order("reported_at DESC, id").Limit(MaxFeedLength).Find(&sightings).Error
+		Order("reported_at DESC, id").Limit(maxFeedLength).Find(&sightings).Error
 	if err != nil {
 		return nil, fmt.Errorf("list sightings: %w", err)
 	}

@@ -29,20 +29,20 @@ func ParseDate(text string) (time.Time, error) {
 		return date, nil
 	}
 	dateText, _ := splitTimeOfDay(text)
-	var readings []time.Time
+	var candidateDates []time.Time
 	for _, layout := range dateLayouts {
 		if date, err := time.Parse(layout, dateText); err == nil {
-			readings = append(readings, date)
+			candidateDates = append(candidateDates, date)
 		}
 	}
 	switch {
-	case len(readings) == 0:
+	case len(candidateDates) == 0:
 		return time.Time{}, fmt.Errorf("%s is not a date; write the date as YYYY-MM-DD", QuoteValue(text))
-	case len(readings) > 1 && !readings[0].Equal(readings[1]):
+	case len(candidateDates) > 1 && !candidateDates[0].Equal(candidateDates[1]):
 		return time.Time{}, fmt.Errorf("%s is ambiguous (%s or %s); write the date as YYYY-MM-DD",
-			QuoteValue(text), readings[0].Format("2 January"), readings[1].Format("2 January"))
+			QuoteValue(text), candidateDates[0].Format("2 January"), candidateDates[1].Format("2 January"))
 	default:
-		return readings[0], nil
+		return candidateDates[0], nil
 	}
 }
 

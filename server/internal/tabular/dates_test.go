@@ -41,7 +41,7 @@ func TestParseTimeAcceptsOffsetsAndLocalTimes(t *testing.T) {
 	}
 }
 
-func TestParseTimeNamesCauseOfRefusal(t *testing.T) {
+func TestParseTimeNamesCauseOfError(t *testing.T) {
 	for text, expected := range map[string]string{
 		"03/04/2026 06:10": "is ambiguous (3 April or 4 March)",
 		"2026-02-30 06:10": "is not a date",

@@ -11,8 +11,8 @@ import (
 	"veldmark/server/internal/searchkey"
 )
 
-// MaxHeaderLine is the last line on which a header is recognised.
-const MaxHeaderLine = 20
+// maxHeaderLine is the last line on which a header is recognised.
+const maxHeaderLine = 20
 
 const missingCellIndex = -1
 
@@ -34,7 +34,7 @@ type header struct {
 
 func findHeader(lines *bufio.Reader, columns []Column) (header, error) {
 	fewestMissingNames := listMissingNames(nil, columns)
-	for lineNumber := 1; lineNumber <= MaxHeaderLine; lineNumber++ {
+	for lineNumber := 1; lineNumber <= maxHeaderLine; lineNumber++ {
 		line, err := lines.ReadString('\n')
 		if err != nil && !errors.Is(err, io.EOF) {
 			return header{}, err
@@ -57,7 +57,7 @@ func findHeader(lines *bufio.Reader, columns []Column) (header, error) {
 		}
 	}
 	return header{}, fmt.Errorf("no complete header in the first %d lines; missing columns: %s",
-		MaxHeaderLine, strings.Join(fewestMissingNames, ", "))
+		maxHeaderLine, strings.Join(fewestMissingNames, ", "))
 }
 
 func newHeader(lineNumber int, delimiter rune, keys []string, columns []Column) (header, error) {

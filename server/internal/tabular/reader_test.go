@@ -69,7 +69,7 @@ func TestReaderKeepsRowsAfterUnescapedQuoteInTabSeparatedFile(t *testing.T) {
 	assert.Equal(t, [][3]string{{`"Satara`, "24", ""}, {"Orpen", "25", ""}}, rows)
 }
 
-func TestReaderNamesCauseOfRefusal(t *testing.T) {
+func TestReaderNamesCauseOfError(t *testing.T) {
 	for expected, text := range map[string]string{
 		"the file is empty":                        "",
 		"missing columns: lat":                     "Title\nplace_name,lon\n",

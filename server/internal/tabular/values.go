@@ -40,7 +40,7 @@ func parseDecimal(text string) (float64, error) {
 	return value, nil
 }
 
-// ParseQuantity parses a number of any magnitude. It refuses one whose comma has two readings.
+// ParseQuantity parses a number of any magnitude. It refuses one whose comma is ambiguous.
 func ParseQuantity(text string) (float64, error) {
 	if commaThousandsPattern.MatchString(text) {
 		return 0, fmt.Errorf("%q is ambiguous; write %s or %s",

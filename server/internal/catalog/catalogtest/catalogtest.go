@@ -72,12 +72,12 @@ func Publish(t *testing.T, packDirectory, version string, statements ...string) 
 	addFile(manifest.GroupContent, "media/baobab.jpg", encodePhoto(t, color.RGBA{G: 160, A: 255}))
 	addFile(manifest.GroupContent, "media/marula.jpg", encodePhoto(t, color.RGBA{R: 200, A: 255}))
 	addFile(manifest.GroupContent, "media/lion.jpg", encodePhoto(t, color.RGBA{R: 200, G: 170, B: 110, A: 255}))
-	WriteManifest(t, packDirectory, published)
+	writeManifest(t, packDirectory, published)
 	return published
 }
 
-// WriteManifest replaces the manifest in packDirectory.
-func WriteManifest(t *testing.T, packDirectory string, published manifest.Manifest) {
+// writeManifest replaces the manifest in packDirectory.
+func writeManifest(t *testing.T, packDirectory string, published manifest.Manifest) {
 	t.Helper()
 	data, err := json.Marshal(published)
 	require.NoError(t, err)
