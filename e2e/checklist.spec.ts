@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import type { Coordinate } from '../src/types/geo';
 import { buildDraft, buildDrafts, ROLLER } from '../test/checklistFactories';
+import { SATARA } from '../test/factories';
 import { getButton, getVisibleText, openTab, restartApp, restartAppAt } from './support/app';
 import {
   chooseSpecies,
@@ -10,12 +12,20 @@ import {
   seedChecklist,
 } from './support/checklist';
 import { expect, test } from './support/fixtures';
-import { getSheet, listRenderedFeatures, moveCamera, SATARA, tapMap } from './support/map';
+import { getSheet, listRenderedFeatures, moveCamera, tapMap } from './support/map';
 
 const EMPTY_STATE_TEXT = 'No sightings yet. Tap + to log one.';
+const NOW = new Date('2027-01-08T10:00:00+02:00');
 
 function getMammalTotal(page: Page) {
   return page.getByRole('group', { name: /^Mammals/ });
+}
+
+async function pickPosition(page: Page, coordinate: Coordinate) {
+  await getButton(page, 'Pick on map').click();
+  await moveCamera(page, coordinate, 14);
+  await tapMap(page, coordinate);
+  await getButton(page, 'Use this spot').click();
 }
 
 test('adds 3 impala, edits the count to 5 and deletes them, updating the totals', async ({
@@ -56,27 +66,54 @@ test('shows an inline error for a count of 0 and saves nothing', async ({ app })
   await expect(getVisibleText(app, EMPTY_STATE_TEXT)).toBeVisible();
 });
 
-test('keeps a park time and a map pick across a restart, and shows them on the map', async ({
-  app,
-}) => {
-  await restartAppAt(app, new Date('2027-01-08T10:00:00+02:00'));
+test('saves a picked date and time in park time', async ({ app }) => {
+  await restartAppAt(app, NOW);
   await openAddForm(app);
   await chooseSpecies(app, 'Lion');
+
   await pickSeenAt(app, 'Date', '2027-01-07');
   await pickSeenAt(app, 'Time', '06:05');
-  await getButton(app, 'Pick on map').click();
-  await moveCamera(app, SATARA, 14);
-  await tapMap(app, SATARA);
-  await getButton(app, 'Use this spot').click();
   await getButton(app, 'Save').click();
+
   await expect(getVisibleText(app, 'Yesterday').and(app.getByRole('heading'))).toBeVisible();
+  await expect(getButton(app, /^Lion/)).toContainText('06:05');
+});
+
+test('saves a position picked on the map', async ({ app }) => {
+  await openAddForm(app);
+  await chooseSpecies(app, 'Lion');
+
+  await pickPosition(app, SATARA);
+  await getButton(app, 'Save').click();
+
+  await expect(getVisibleText(app, /^\d\d:\d\d · near Satara$/)).toBeVisible();
+});
+
+test('keeps an entry across a restart', async ({ app }) => {
+  await restartAppAt(app, NOW);
+  await openAddForm(app);
+  await chooseSpecies(app, 'Lion');
+  await pickSeenAt(app, 'Time', '06:05');
+  await pickPosition(app, SATARA);
+  await getButton(app, 'Save').click();
+  const entrySummary = getVisibleText(app, '06:05 · near Satara');
+  await entrySummary.waitFor();
 
   await restartApp(app);
   await openTab(app, 'Checklist');
+
+  await expect(entrySummary).toBeVisible();
+});
+
+test('shows an entry on the map', async ({ app }) => {
+  const seenAt = Date.parse('2020-01-07T06:05:00+02:00');
+  await seedChecklist(app, [buildDraft({ count: 1, seenAt, position: SATARA })]);
+  await openTab(app, 'Checklist');
+
   await getVisibleText(app, '06:05 · near Satara').click();
   await getButton(app, 'Show on map').click();
 
-  await expect(getSheet(app)).toContainText('You saw 1 on 7 January 2027 at 06:05');
+  await expect(getSheet(app)).toContainText('You saw 1 on 7 January 2020 at 06:05');
   await expect.poll(() => listRenderedFeatures(app, 'selected-marker')).toHaveLength(1);
 });
 

@@ -1,16 +1,21 @@
 import type { Page } from '@playwright/test';
-import { getButton, getVisibleText, simulateDevice, waitForApp } from './support/app';
+import {
+  DOWNLOAD_TIMEOUT_MS,
+  getButton,
+  getVisibleText,
+  simulateDevice,
+  waitForApp,
+} from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   getGuidePercentage,
   getPackFileUrl,
   listStoredPackFiles,
-  readManifest,
+  readServedManifest,
   recordPackRequests,
   suspendRequests,
 } from './support/pack';
 
-const DOWNLOAD_TIMEOUT_MS = 170_000;
 const IDLE_OBSERVATION_MS = 1000;
 
 async function waitForPercentageAbove(page: Page, percentage: number) {
@@ -56,9 +61,9 @@ test('a download resumes by itself after a restart and repeats no stored file', 
   const requestedPaths = recordPackRequests(page);
 
   await page.goto('/');
-  await waitForApp(page, 2 * DOWNLOAD_TIMEOUT_MS);
+  await waitForApp(page, DOWNLOAD_TIMEOUT_MS);
 
-  const manifestPaths = readManifest().files.map(file => file.path);
+  const manifestPaths = readServedManifest().files.map(file => file.path);
   const missingPaths = manifestPaths.filter(path => !storedPaths.includes(path));
   expect(missingPaths.length).toBeLessThan(manifestPaths.length);
   expect(new Set(requestedPaths)).toEqual(new Set(missingPaths));

@@ -5,7 +5,7 @@ import {
   getPackFileUrl,
   openAbout,
   publishTextUpdate,
-  readManifest,
+  readServedManifest,
   recordPackRequests,
   suspendRequests,
 } from './support/pack';
@@ -50,7 +50,7 @@ test('a failed update keeps the installed pack across a restart', async ({ app }
   await restartApp(app);
   await openAbout(app);
 
-  await expect(getVisibleText(app, readManifest().version.slice(0, 8))).toBeVisible();
+  await expect(getVisibleText(app, readServedManifest().version.slice(0, 8))).toBeVisible();
   await openLionFromAbout(app);
   await expect(getVisibleText(app, UPDATED_TEXT)).toBeHidden();
 });

@@ -2,6 +2,7 @@ import type { DailySighting } from '../src/types/api';
 import { HOUR_MS } from '../src/utils/parkTime';
 import { SATARA } from './factories';
 import type { FakeResponse, FakeServer } from './fakes/FakeServer';
+import { createPendingPromise } from './packFixtures';
 import { hashBytes } from './testPack';
 
 export const FEED_PATH = '/sightings/daily';
@@ -38,7 +39,7 @@ export function publishFeed(server: FakeServer, items: DailySighting[]) {
 }
 
 export function stallFeed(server: FakeServer) {
-  server.handlers.set(FEED_PATH, () => new Promise(() => {}));
+  server.handlers.set(FEED_PATH, createPendingPromise);
 }
 
 export function listFeedRequests(server: FakeServer) {

@@ -1,11 +1,14 @@
 import { createHash } from 'node:crypto';
+import { RETRY_DELAYS_MS } from '../src/services/pack/downloadFiles';
 import { getMapDirectory } from '../src/services/pack/manifest';
 import { PackStorage } from '../src/services/pack/PackStorage';
+import { sumValues } from '../src/utils/math';
 import { createFakeDevice, type FakeDevice, installTestPack } from './fakeDevice';
 import { type FakeRequest, type FakeResponse, getByteRange } from './fakes/FakeServer';
 import { buildTestPack, hashBytes, padToExpectedCounts, type TestPack } from './testPack';
 
 export const MEBIBYTE = 1024 * 1024;
+export const ALL_RETRIES_MS = sumValues(RETRY_DELAYS_MS);
 
 /** The bytes do not repeat, so a chunk stored at the wrong offset changes the file's hash. */
 export function generateBytes(seed: string, byteCount: number) {

@@ -148,6 +148,13 @@ function insertPark(database: Database) {
     attribution: '© OpenStreetMap contributors',
     license: 'ODbL-1.0',
     isRoadSource: true,
+    recordSources: [],
+  });
+  insertRow(database, 'source_credits', {
+    title: 'Ranger diaries',
+    attribution: 'Park rangers',
+    isRoadSource: false,
+    recordSources: ['patrols'],
   });
   for (let month = 1; month <= 12; month++) {
     insertRow(database, 'gate_times', {

@@ -37,6 +37,11 @@ async function writeIcon(
   );
 }
 
+/** Writes the native launch screens' mark for LaunchScreen, at a pixel ratio of 3. */
+export function writeLaunchMark(outputPath: string): Promise<void> {
+  return writeIcon(outputPath, launchMark, 3);
+}
+
 export async function writeAndroidIcons(resourceDirectory: string): Promise<void> {
   for (const [density, pixelRatio] of Object.entries(androidDensities)) {
     for (const [name, style] of Object.entries(androidLauncherIcons)) {

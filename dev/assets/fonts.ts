@@ -6,7 +6,6 @@ import { writeProjectFile } from './writeProjectFile';
 /** Keys are PostScript names: iOS resolves a font by that name and Android by its file name. */
 const fontSources = {
   'Inter-Regular': 'inter/400Regular/Inter_400Regular.ttf',
-  'Inter-Medium': 'inter/500Medium/Inter_500Medium.ttf',
   'Inter-SemiBold': 'inter/600SemiBold/Inter_600SemiBold.ttf',
   'Inter-Italic': 'inter/400Regular_Italic/Inter_400Regular_Italic.ttf',
   'Fraunces-SemiBold': 'fraunces/600SemiBold/Fraunces_600SemiBold.ttf',

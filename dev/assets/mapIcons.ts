@@ -1,3 +1,4 @@
+import { markerColors } from '../../src/theme';
 import { getMaterialIconPath } from './iconPaths';
 
 /** SVG markup with its size in points. */
@@ -25,14 +26,14 @@ function drawDisc(iconName: string, color: string, glyphSize = 16): MapIcon {
 }
 
 export const mapIcons: Record<string, MapIcon> = {
-  'place-camp': drawDisc('home', '#3F6B35', 17),
-  'place-gate': drawDisc('gate', '#4A4A44', 15),
-  'place-picnic': drawDisc('table-picnic', '#A85F16'),
-  'place-waterhole': drawDisc('water', '#22789E', 18),
-  'place-viewpoint': drawDisc('binoculars', '#1F7A6D'),
-  'place-historical': drawDisc('pillar', '#85522F', 15),
-  'place-other': drawDisc('map-marker', '#5E6470'),
-  'field-note': drawDisc('leaf', '#6B7A1F', 15),
+  'place-camp': drawDisc('home', markerColors.camp, 17),
+  'place-gate': drawDisc('gate', markerColors.gate, 15),
+  'place-picnic': drawDisc('table-picnic', markerColors.picnic),
+  'place-waterhole': drawDisc('water', markerColors.waterhole, 18),
+  'place-viewpoint': drawDisc('binoculars', markerColors.viewpoint),
+  'place-historical': drawDisc('pillar', markerColors.historical, 15),
+  'place-other': drawDisc('map-marker', markerColors.other),
+  'field-note': drawDisc('leaf', markerColors.fieldNote, 15),
   'sighting-pin': {
     width: 30,
     height: 38,

@@ -1,4 +1,3 @@
-import { rmSync } from 'node:fs';
 import path from 'node:path';
 import { generateParkData } from '../sample-data/generateParkData';
 import {
@@ -18,12 +17,11 @@ export interface PreparedPack {
 
 async function prepareSampleData(): Promise<string> {
   const dataDirectory = path.join(BUILD_DIRECTORY, 'sample-data');
-  const generatorDirectories = ['dev/sample-data', 'dev/assets'].map(name =>
-    path.join(ROOT_DIRECTORY, name),
+  const generatorPaths = ['dev/sample-data', 'dev/assets', 'src/services/pack/manifest.ts'].map(
+    name => path.join(ROOT_DIRECTORY, name),
   );
-  await runIfInputsChanged([CONTENT_DIRECTORY, ...generatorDirectories], dataDirectory, () => {
+  await runIfInputsChanged([CONTENT_DIRECTORY, ...generatorPaths], dataDirectory, () => {
     console.log('Generating sample park data');
-    rmSync(dataDirectory, { recursive: true, force: true });
     return generateParkData(CONTENT_DIRECTORY, dataDirectory);
   });
   return dataDirectory;

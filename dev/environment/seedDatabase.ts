@@ -24,13 +24,19 @@ function refreshDemoSightings(environment: ServerEnvironment): void {
   importSightings(buildDemoSightingsCsv(new Date()), environment);
 }
 
+/** Skips dotfiles, such as .DS_Store. */
+export function listRecordPaths(dataDirectory: string): string[] {
+  const recordsDirectory = path.join(dataDirectory, 'records');
+  const fileNames = existsSync(recordsDirectory) ? readdirSync(recordsDirectory) : [];
+  return fileNames
+    .filter(fileName => !fileName.startsWith('.'))
+    .map(fileName => path.join(recordsDirectory, fileName));
+}
+
 /** Loads the records of `dataDirectory` and the demo sightings. */
 export function seedDatabase(dataDirectory: string, environment: ServerEnvironment): void {
-  const recordsDirectory = path.join(dataDirectory, 'records');
-  if (existsSync(recordsDirectory)) {
-    const recordPaths = readdirSync(recordsDirectory).map(name =>
-      path.join(recordsDirectory, name),
-    );
+  const recordPaths = listRecordPaths(dataDirectory);
+  if (recordPaths.length > 0) {
     runServerCommand(['observations', 'import', ...recordPaths], environment);
   }
   refreshDemoSightings(environment);

@@ -1,45 +1,18 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parse } from 'yaml';
-
-export type Category = 'mammal' | 'bird' | 'plant' | 'reptile' | 'frog' | 'insect';
-export type ColourName =
-  | 'black'
-  | 'white'
-  | 'grey'
-  | 'brown'
-  | 'tan'
-  | 'red'
-  | 'orange'
-  | 'yellow'
-  | 'green'
-  | 'blue'
-  | 'purple'
-  | 'pink';
-export type Habitat =
-  'grassland' | 'woodland' | 'thicket' | 'mopane' | 'riverine' | 'water' | 'rocky' | 'camp';
+import type { Place as PackPlace } from '../../src/types/park';
+import type { Species as PackSpecies } from '../../src/types/species';
 
 /** The fields of a species entry that the generators read; see docs/content.md. */
-export interface Species {
-  id: string;
-  scientificName: string;
-  category: Category;
-  family: string;
-  sizeClass: 'xs' | 's' | 'm' | 'l' | 'xl';
-  colours: ColourName[];
-  habitats: Habitat[];
-  activity?: 'day' | 'night' | 'both';
-  isLocationSensitive?: boolean;
-}
+export type Species = Pick<
+  PackSpecies,
+  'id' | 'scientificName' | 'category' | 'family' | 'sizeClass' | 'colours' | 'habitats'
+> &
+  Partial<Pick<PackSpecies, 'activity' | 'isLocationSensitive'>>;
 
-export interface Place {
-  id: string;
-  name: string;
-  type: string;
-  label?: string;
-  lat: number;
-  lon: number;
-}
+export type Place = Pick<PackPlace, 'id' | 'name' | 'type' | 'lat' | 'lon'> &
+  Partial<Pick<PackPlace, 'label'>>;
 
 function readEntries<T extends { id: string }>(directory: string): T[] {
   return readdirSync(directory, { recursive: true, encoding: 'utf8' })

@@ -1,9 +1,6 @@
+import { EXPECTED_COUNTS } from '../../src/services/pack/manifest';
 import type { Species } from './content';
 import { SeededRandom } from './random';
-
-/** The counts that the app requires of every pack. */
-const plateCount = 929;
-const toneCount = 119;
 
 const threePlateIds = new Set([
   'african-buffalo',
@@ -89,7 +86,7 @@ export function selectPlates(speciesList: Species[]): PlateSelection[] {
     .shuffleItems(illustrated.filter(species => !threePlateIds.has(species.id)))
     .sort((a, b) => Number(b.category === 'mammal') - Number(a.category === 'mammal'))
     .map(species => ({ species, plateIndex: 1 }));
-  return takeExactly([...fixedPlates, ...secondPlates], plateCount, 'plates');
+  return takeExactly([...fixedPlates, ...secondPlates], EXPECTED_COUNTS.photos, 'plates');
 }
 
 export function selectToneSpecies(speciesList: Species[]): Species[] {
@@ -99,7 +96,7 @@ export function selectToneSpecies(speciesList: Species[]): Species[] {
   );
   return takeExactly(
     [...required, ...new SeededRandom('tones').shuffleItems(otherBirds)],
-    toneCount,
+    EXPECTED_COUNTS.sounds,
     'tones',
   );
 }

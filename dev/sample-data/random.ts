@@ -10,28 +10,31 @@ export class SeededRandom {
     this.state = (createHash('sha256').update(seed).digest().readUInt32BE() % (modulus - 1)) + 1;
   }
 
-  nextFloat(min = 0, max = 1): number {
+  generateFloat(min = 0, max = 1): number {
     this.state = (this.state * 48271) % modulus;
     return min + (this.state / modulus) * (max - min);
   }
 
   /** Both `min` and `max` are inclusive. */
-  nextInteger(min: number, max: number): number {
-    return Math.floor(this.nextFloat(min, max + 1));
+  generateInteger(min: number, max: number): number {
+    return Math.floor(this.generateFloat(min, max + 1));
   }
 
   /** Returns a bell-shaped offset between `-limit` and `limit`. */
-  nextOffset(limit: number): number {
-    return (this.nextFloat(-1, 1) + this.nextFloat(-1, 1) + this.nextFloat(-1, 1)) * (limit / 3);
+  generateOffset(limit: number): number {
+    return (
+      (this.generateFloat(-1, 1) + this.generateFloat(-1, 1) + this.generateFloat(-1, 1)) *
+      (limit / 3)
+    );
   }
 
   pickItem<T>(items: readonly T[]): T {
-    return items[this.nextInteger(0, items.length - 1)];
+    return items[this.generateInteger(0, items.length - 1)];
   }
 
   shuffleItems<T>(items: readonly T[]): T[] {
     return items
-      .map(item => ({ item, sortKey: this.nextFloat() }))
+      .map(item => ({ item, sortKey: this.generateFloat() }))
       .sort((a, b) => a.sortKey - b.sortKey)
       .map(entry => entry.item);
   }
@@ -46,8 +49,8 @@ export function createNoise(random: SeededRandom): (position: number) => number 
     { frequency: 4.3, amplitude: 0.06 },
   ].map(wave => ({
     amplitude: wave.amplitude,
-    frequency: wave.frequency * random.nextFloat(0.8, 1.2),
-    phase: random.nextFloat(),
+    frequency: wave.frequency * random.generateFloat(0.8, 1.2),
+    phase: random.generateFloat(),
   }));
   return position =>
     waves.reduce(

@@ -59,20 +59,23 @@ function buildSpeciesRecords(
   positions: RoadPosition[],
 ): Record<string, string | number>[] {
   const random = new SeededRandom(`records ${species.id}`);
-  const recordCount = recordCountsBySpeciesId[species.id] ?? random.nextInteger(5, 80);
+  const recordCount = recordCountsBySpeciesId[species.id] ?? random.generateInteger(5, 80);
   const clusters = Array.from({ length: Math.ceil(2 * Math.sqrt(recordCount)) }, () =>
     random.pickItem(positions),
   );
   return Array.from({ length: recordCount }, (_, recordIndex) => {
-    const { points, index } = random.pickItem(random.nextFloat() < 0.65 ? clusters : positions);
-    const [x, y] = points[index + Math.round(random.nextOffset(30))] ?? points[index];
-    const { lat, lon } = unprojectPoint([x + random.nextOffset(0.25), y + random.nextOffset(0.25)]);
+    const { points, index } = random.pickItem(random.generateFloat() < 0.65 ? clusters : positions);
+    const [x, y] = points[index + Math.round(random.generateOffset(30))] ?? points[index];
+    const { lat, lon } = unprojectPoint([
+      x + random.generateOffset(0.25),
+      y + random.generateOffset(0.25),
+    ]);
     return {
       occurrenceID: `${species.id}-${recordIndex + 1}`,
       scientificName: species.scientificName,
       decimalLatitude: lat,
       decimalLongitude: lon,
-      eventDate: new Date(random.nextFloat(firstDate, lastDate)).toISOString().slice(0, 10),
+      eventDate: new Date(random.generateFloat(firstDate, lastDate)).toISOString().slice(0, 10),
     };
   });
 }

@@ -48,15 +48,15 @@ function synthesizePhrase(
   random: SeededRandom,
 ): Int16Array {
   const samples = new Float32Array(Math.round(durationSeconds * sampleRate));
-  const beatSeconds = random.nextFloat(0.22, 0.36);
-  let degree = random.nextInteger(1, 5);
+  const beatSeconds = random.generateFloat(0.22, 0.36);
+  let degree = random.generateInteger(1, 5);
   let seconds = 0.05;
   while (seconds < durationSeconds - noteSeconds) {
     addNote(
       samples,
       seconds,
       rootFrequency * 2 ** (pentatonicSemitones[degree] / 12),
-      random.nextFloat(0.6, 1),
+      random.generateFloat(0.6, 1),
     );
     degree = Math.min(
       Math.abs(degree + random.pickItem([-2, -1, 1, 2])),
@@ -73,7 +73,7 @@ export async function encodeTone(species: Species): Promise<Tone> {
   // The package's CommonJS entry point exports nothing, so it is loaded as an ES module.
   const { Mp3Encoder } = await import('@breezystack/lamejs');
   const random = new SeededRandom(`tone ${species.id}`);
-  const durationSeconds = random.nextInteger(42, 66) / 10;
+  const durationSeconds = random.generateInteger(42, 66) / 10;
   const samples = synthesizePhrase(rootFrequencyBySize[species.sizeClass], durationSeconds, random);
   const encoder = new Mp3Encoder(1, sampleRate, bitRateKbps);
   const mp3 = Buffer.concat([

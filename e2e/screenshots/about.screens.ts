@@ -8,7 +8,7 @@ import {
   openAbout,
   overrideManifest,
   publishTextUpdate,
-  readManifest,
+  readServedManifest,
   suspendRequests,
 } from '../support/pack';
 
@@ -58,7 +58,7 @@ test('update', async ({ app }) => {
 });
 
 test('repair', async ({ app }) => {
-  const { path } = readManifest().files.find(file => !isEssentialFile(file))!;
+  const { path } = readServedManifest().files.find(file => !isEssentialFile(file))!;
   const resumeRequests = await suspendRequests(app, getPackFileUrl(path));
   await deleteStoredPackFile(app, path);
   await app.goto('/');

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { LoggedSpecies } from '../../src/types/checklist';
 import { DAY_MS, setParkTime } from '../../src/utils/parkTime';
 import { buildDraft, buildDrafts, LION, ROLLER } from '../../test/checklistFactories';
+import { SATARA, SKUKUZA } from '../../test/factories';
 import { getButton, getVisibleText, openTab, restartAppAt, simulateDevice } from '../support/app';
 import { captureState } from '../support/capture';
 import {
@@ -14,7 +15,7 @@ import {
   seedChecklist,
 } from '../support/checklist';
 import { test } from '../support/fixtures';
-import { SATARA, SKUKUZA, tapMap } from '../support/map';
+import { tapMap } from '../support/map';
 
 const SUNSET_DAM = { lat: -25.11605, lon: 31.91177 };
 const HORNBILL: LoggedSpecies = {

@@ -13,7 +13,7 @@ import {
   getPackFileUrl,
   MANIFEST_URL,
   overrideManifest,
-  readManifest,
+  readServedManifest,
   suspendRequests,
 } from '../support/pack';
 
@@ -21,7 +21,7 @@ const PROGRESS_TIMEOUT_MS = 120_000;
 
 /** From the next page load, hashing the content database completes only `hashCount` times. */
 async function limitDatabaseHashing(page: Page, hashCount: number) {
-  const manifest = readManifest();
+  const manifest = readServedManifest();
   const { size } = manifest.files.find(file => file.path === getContentDatabasePath(manifest))!;
   await page.addInitScript(
     ([databaseSize, remainingCount]) => {
@@ -63,7 +63,7 @@ test('without a usable server', async ({ page }) => {
 
 test('during the download', async ({ page }) => {
   await page.goto('/');
-  const mediaFiles = readManifest().files.filter(file => !isEssentialFile(file));
+  const mediaFiles = readServedManifest().files.filter(file => !isEssentialFile(file));
   const laterUrls = new Set(
     mediaFiles.slice(mediaFiles.length / 4).map(file => `/api/pack/${file.path}`),
   );
@@ -82,7 +82,7 @@ test('during the download', async ({ page }) => {
 });
 
 test('verifying', async ({ page }) => {
-  await overrideManifest(page, { files: readManifest().files.filter(isEssentialFile) });
+  await overrideManifest(page, { files: readServedManifest().files.filter(isEssentialFile) });
   await limitDatabaseHashing(page, 1);
   await page.goto('/');
   await getButton(page, /^Download/).click();
@@ -90,7 +90,7 @@ test('verifying', async ({ page }) => {
 });
 
 test('repair', async ({ app }) => {
-  const tilesPath = `${getMapDirectory(readManifest())}/tiles.mbtiles`;
+  const tilesPath = `${getMapDirectory(readServedManifest())}/tiles.mbtiles`;
   const resumeRequests = await suspendRequests(app, getPackFileUrl(tilesPath));
   await simulateDevice(app, { isAirplaneMode: true });
   await deleteStoredPackFile(app, tilesPath);

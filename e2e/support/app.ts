@@ -1,7 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { SimulatorState } from '../../dev/preview/simulator';
+import { USER_DATABASE_NAME } from '../../src/services/storage/userDatabase';
 
-const DOWNLOAD_TIMEOUT_MS = 240_000;
+export const DOWNLOAD_TIMEOUT_MS = 240_000;
+export const USER_DATABASE_PATH = `/device/databases/${USER_DATABASE_NAME}`;
 
 export function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });

@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import initSqlJs from 'sql.js';
 import { ChecklistRepository } from '../../src/services/checklist/ChecklistRepository';
-import { USER_DATABASE_NAME } from '../../src/services/storage/userDatabase';
 import type { SqlDatabase } from '../../src/types/adapters';
 import type { ChecklistDraft } from '../../src/types/checklist';
 import { wrapSqlJsDatabase } from '../../test/fakes/sqlJsDatabase';
-import { getButton, openTab, waitForApp } from './app';
-
-const DATABASE_PATH = `/device/databases/${USER_DATABASE_NAME}`;
+import { getButton, openTab, USER_DATABASE_PATH, waitForApp } from './app';
 
 /** Closes the app, applies `editDatabase` to its user database and launches it again. */
 export async function editUserDatabase(
@@ -18,7 +15,7 @@ export async function editUserDatabase(
   const storedBase64 = await page.evaluate(async path => {
     const bytes = new Uint8Array(await (await caches.match(path))!.arrayBuffer());
     return btoa(Array.from(bytes, byte => String.fromCharCode(byte)).join(''));
-  }, DATABASE_PATH);
+  }, USER_DATABASE_PATH);
   const database = new (await initSqlJs()).Database(Buffer.from(storedBase64, 'base64'));
   await editDatabase(wrapSqlJsDatabase(database));
   await page.evaluate(
@@ -27,7 +24,7 @@ export async function editUserDatabase(
       const headers = { 'Content-Location': path, 'Content-Length': String(bytes.length) };
       await (await caches.open('device')).put(path, new Response(bytes, { headers }));
     },
-    [DATABASE_PATH, Buffer.from(database.export()).toString('base64')],
+    [USER_DATABASE_PATH, Buffer.from(database.export()).toString('base64')],
   );
   await page.goto('/');
   await waitForApp(page);

@@ -1,7 +1,6 @@
 import { type BrowserContext, expect, type Page, test as base } from '@playwright/test';
-import { installPack, waitForApp } from './app';
+import { installPack, USER_DATABASE_PATH, waitForApp } from './app';
 
-const USER_DATABASE_PATH = '/device/databases/veldmark.db';
 const SNAPSHOT_PATH = '/device/snapshots/after-install.db';
 
 /** Copies a file on the stand-in disk, from a page of the preview's origin that does not run the app. */

@@ -5,8 +5,6 @@ import { getButton, simulateDevice } from './app';
 
 type MapElement = HTMLElement & { map: MapLibreMap };
 
-export const SKUKUZA = { lat: -24.99651, lon: 31.59199 };
-export const SATARA = { lat: -24.3922, lon: 31.78047 };
 export const NEAR_LOWER_SABIE = { lat: -25.0859, lon: 31.8687 };
 
 /** The map of the current screen. */

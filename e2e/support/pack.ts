@@ -3,6 +3,7 @@ import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import initSqlJs from 'sql.js';
+import { readManifest } from '../../dev/environment/readManifest';
 import { getContentDatabasePath } from '../../src/services/pack/manifest';
 import type { PackManifest } from '../../src/types/api';
 import { getButton, openTab } from './app';
@@ -10,8 +11,8 @@ import { getButton, openTab } from './app';
 export const MANIFEST_URL = '**/api/pack/manifest.json';
 const DEVICE_PACK_DIRECTORY = '/device/files/pack/';
 
-export function readManifest(): PackManifest {
-  return JSON.parse(readFileSync(path.join(process.env.PACK_DIR!, 'manifest.json'), 'utf8'));
+export function readServedManifest(): PackManifest {
+  return readManifest(process.env.PACK_DIR!);
 }
 
 export function getPackFileUrl(filePath: string) {
@@ -20,7 +21,7 @@ export function getPackFileUrl(filePath: string) {
 
 export async function overrideManifest(page: Page, overrides: Partial<PackManifest>) {
   await page.route(MANIFEST_URL, route =>
-    route.fulfill({ json: { ...readManifest(), ...overrides } }),
+    route.fulfill({ json: { ...readServedManifest(), ...overrides } }),
   );
 }
 
@@ -46,7 +47,7 @@ export function recordPackRequests(page: Page) {
 
 /** Serves a version of the pack that differs only in the feeding text of `speciesId`. */
 export async function publishTextUpdate(page: Page, speciesId: string, feedingText: string) {
-  const manifest = readManifest();
+  const manifest = readServedManifest();
   const previousPath = getContentDatabasePath(manifest);
   const { Database } = await initSqlJs();
   const database = new Database(readFileSync(path.join(process.env.PACK_DIR!, previousPath)));

@@ -1,12 +1,11 @@
 import { useMemo } from 'react';
 import { buildAlphabeticalRows } from '../services/content/alphabeticalRows';
 import { getSynonymsBySpeciesId } from '../services/content/speciesQueries';
+import { type SpeciesListRow, toSpeciesRow } from '../services/content/speciesRows';
 import {
   type CategoryCounts,
   countByCategory,
   filterByCategory,
-  type GuideRow,
-  toSpeciesRow,
 } from '../services/guide/guideRows';
 import { findMatchedOtherName } from '../services/guide/matchedName';
 import type { Category, Species } from '../types/species';
@@ -15,7 +14,7 @@ import { useSpeciesSearch } from './useSpeciesSearch';
 
 export interface GuideResults {
   isSearching: boolean;
-  rows: GuideRow[];
+  rows: SpeciesListRow[];
   /** The matches of the query in every category, whichever is selected. */
   counts: CategoryCounts;
   getMatchedOtherName(species: Species): string | undefined;

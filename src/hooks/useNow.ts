@@ -9,13 +9,12 @@ export function useNow(): number {
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
-    const updateNow = (): void => setNow(Date.now());
-    if (!isForeground) {
-      // The cleanup runs on returning to the foreground.
-      return updateNow;
+    if (isForeground) {
+      const updateNow = (): void => setNow(Date.now());
+      updateNow();
+      const timer = setInterval(updateNow, TICK_INTERVAL_MS);
+      return () => clearInterval(timer);
     }
-    const timer = setInterval(updateNow, TICK_INTERVAL_MS);
-    return () => clearInterval(timer);
   }, [isForeground]);
 
   return now;

@@ -5,6 +5,7 @@ import { ContentContext } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
 import { SightingsProvider } from '../context/SightingsContext';
 import { useAsyncValue } from '../hooks/useAsyncValue';
+import { usePackRetry } from '../hooks/usePackRetry';
 import { usePackState } from '../hooks/usePackState';
 import { usePositionTracking } from '../hooks/usePositionTracking';
 import { DownloadScreen } from '../screens/DownloadScreen';
@@ -22,6 +23,7 @@ export function PackGate(): ReactElement {
       [pack, packStorage, adapters],
     ),
   );
+  usePackRetry();
   usePositionTracking();
 
   if (!pack) {

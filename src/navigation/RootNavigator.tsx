@@ -29,7 +29,7 @@ const navigationTheme: Theme = {
   },
   fonts: {
     regular: { fontFamily: fonts.regular, fontWeight: 'normal' },
-    medium: { fontFamily: fonts.medium, fontWeight: 'normal' },
+    medium: { fontFamily: fonts.semiBold, fontWeight: 'normal' },
     bold: { fontFamily: fonts.semiBold, fontWeight: 'normal' },
     heavy: { fontFamily: fonts.semiBold, fontWeight: 'normal' },
   },

@@ -10,14 +10,12 @@ import { ParkDataSection } from '../components/about/ParkDataSection';
 import { Banner } from '../components/common/Banner';
 import { Screen } from '../components/common/Screen';
 import { useContent } from '../context/ContentContext';
-import { usePackRetry } from '../hooks/usePackRetry';
 import type { RootScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
 
 export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElement {
   const { pack, sourceCredits } = useContent();
   const insets = useSafeAreaInsets();
-  usePackRetry();
 
   return (
     <Screen title="About" onBack={navigation.goBack}>

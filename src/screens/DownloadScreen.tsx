@@ -1,27 +1,23 @@
 import { type ReactElement, useLayoutEffect } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { DownloadFooter } from '../components/download/DownloadFooter';
 import { FailureBanner } from '../components/download/FailureBanner';
 import { PackContents } from '../components/download/PackContents';
 import { SunsetScene } from '../components/download/SunsetScene';
 import { useServices } from '../context/ServicesContext';
-import { usePackRetry } from '../hooks/usePackRetry';
+import { useIsCompactHeight } from '../hooks/useIsCompactHeight';
 import { usePackState } from '../hooks/usePackState';
 import { getDownloadPurpose } from '../services/pack/downloadState';
 import { colors, spacing } from '../theme';
 
-/** In a shorter window the introduction is smaller, and a failure replaces the pack's contents. */
-const FULL_LAYOUT_MIN_WINDOW_HEIGHT = 660;
-
+/** At a compact height the introduction is smaller, and a failure replaces the pack's contents. */
 export function DownloadScreen(): ReactElement {
   const { packManager } = useServices();
-  const { height, fontScale } = useWindowDimensions();
   const download = usePackState(state => state.download);
   const purpose = usePackState(getDownloadPurpose);
-  const isCompact = height < FULL_LAYOUT_MIN_WINDOW_HEIGHT * fontScale;
+  const isCompact = useIsCompactHeight();
   const hasFailed = download.status === 'failed';
-  usePackRetry();
 
   // A layout effect, so that the idle state is never drawn.
   useLayoutEffect(() => {

@@ -1,12 +1,9 @@
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { PositionSummary } from '../components/checklist/PositionSummary';
 import { BottomBar } from '../components/common/BottomBar';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
-import { MapAttribution } from '../components/map/MapAttribution';
-import { ParkMap } from '../components/map/ParkMap';
-import { ZoomButtons } from '../components/map/ZoomButtons';
+import { ZoomableMap } from '../components/common/ZoomableMap';
 import { useContent } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
 import { useCameraController } from '../hooks/useCameraController';
@@ -53,11 +50,7 @@ export function PositionPickerScreen({
 
   return (
     <Screen title="Where was it?" onBack={navigation.goBack}>
-      <View style={styles.map}>
-        <ParkMap camera={camera} overlays={overlays} onTap={movePin} />
-        <MapAttribution camera={camera} style={styles.attribution} />
-        <ZoomButtons camera={camera} style={styles.zoomButtons} />
-      </View>
+      <ZoomableMap camera={camera} overlays={overlays} onTap={movePin} />
       <BottomBar>
         <PositionSummary
           position={position}
@@ -75,9 +68,3 @@ export function PositionPickerScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  map: { flex: 1 },
-  attribution: { position: 'absolute', left: spacing.md, bottom: spacing.sm },
-  zoomButtons: { position: 'absolute', right: spacing.md, bottom: spacing.lg },
-});

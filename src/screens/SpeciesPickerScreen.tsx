@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ListHeading } from '../components/common/ListHeading';
 import { EmptyState } from '../components/common/EmptyState';
+import { ListHeading } from '../components/common/ListHeading';
 import { ListRow } from '../components/common/ListRow';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
@@ -13,11 +13,8 @@ import { useContent } from '../context/ContentContext';
 import { useResultListProps } from '../hooks/useResultListProps';
 import { useSpeciesSearch } from '../hooks/useSpeciesSearch';
 import type { RootScreenProps } from '../navigation/routes';
-import {
-  buildPickerRows,
-  listRecentSpecies,
-  type SpeciesPickerRow,
-} from '../services/checklist/speciesChoices';
+import { buildPickerRows, listRecentSpecies } from '../services/checklist/speciesChoices';
+import type { SpeciesListRow } from '../services/content/speciesRows';
 import { spacing } from '../theme';
 
 export function SpeciesPickerScreen({
@@ -34,8 +31,8 @@ export function SpeciesPickerScreen({
   );
   const listProps = useResultListProps(rows);
 
-  function renderRow({ item: row }: { item: SpeciesPickerRow }): ReactElement {
-    if (row.kind === 'heading') {
+  function renderRow({ item: row }: { item: SpeciesListRow }): ReactElement {
+    if (row.kind === 'header') {
       return <ListHeading title={row.title} />;
     }
     const { species } = row;

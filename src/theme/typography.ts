@@ -2,7 +2,6 @@
 export const fonts = {
   display: 'Fraunces-SemiBold',
   regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
   semiBold: 'Inter-SemiBold',
   italic: 'Inter-Italic',
 } as const;

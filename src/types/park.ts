@@ -89,4 +89,6 @@ export interface SourceCredit {
   attribution: string;
   license: string | null;
   isRoadSource: boolean;
+  /** The `source` values of the observations that this credit covers. */
+  recordSources: string[];
 }

@@ -55,8 +55,8 @@ export function buildCurve(landmarks: Point[], meander: Meander, random: SeededR
 export function buildIrregularRing(center: Point, radiusKm: number, random: SeededRandom): Point[] {
   const harmonics = [2, 3, 4, 5, 7, 11].map(order => ({
     order,
-    amplitude: random.nextFloat(0.2, 0.5) / order,
-    phase: random.nextFloat(0, 2 * Math.PI),
+    amplitude: random.generateFloat(0.2, 0.5) / order,
+    phase: random.generateFloat(0, 2 * Math.PI),
   }));
   return Array.from({ length: 120 }, (_, index) => {
     const angle = (index / 120) * 2 * Math.PI;

@@ -1,10 +1,7 @@
+import type { Coordinate } from '../../../src/types/geo';
+
 /** Kilometres east and north in an equirectangular projection that is true to scale in the park. */
 export type Point = readonly [x: number, y: number];
-
-export interface Coordinate {
-  lat: number;
-  lon: number;
-}
 
 /** A line, or a ring without a repeated end point, with its OpenStreetMap tags. */
 export interface MapShape {

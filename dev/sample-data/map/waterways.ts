@@ -37,8 +37,8 @@ export function buildStreams(rivers: MapShape[], boundary: Point[]): MapShape[] 
   const streams: MapShape[] = [];
   for (let attempt = 0; attempt < streamAttemptCount; attempt++) {
     const source = projectCoordinate({
-      lat: random.nextFloat(-25.5, -22.3),
-      lon: random.nextFloat(30.9, 32),
+      lat: random.generateFloat(-25.5, -22.3),
+      lon: random.generateFloat(30.9, 32),
     });
     if (!isInsideRing(source, boundary)) {
       continue;
@@ -50,8 +50,8 @@ export function buildStreams(rivers: MapShape[], boundary: Point[]): MapShape[] 
     }
     const [bendX, bendY] = interpolatePoints(source, mouth, 0.5);
     const bend: Point = [
-      bendX + random.nextOffset(distance * 0.4),
-      bendY + random.nextOffset(distance * 0.4),
+      bendX + random.generateOffset(distance * 0.4),
+      bendY + random.generateOffset(distance * 0.4),
     ];
     const points = buildCurve(
       [source, bend, mouth],

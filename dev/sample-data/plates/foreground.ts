@@ -16,8 +16,8 @@ function buildTuft([x, y]: Vertex, height: number, random: SeededRandom): Polygo
   return [-3, -2, -1, 0, 1, 2, 3].map(index =>
     buildLeaf(
       [x + index * 3, y + 5],
-      index * 0.2 + random.nextOffset(0.3),
-      height * random.nextFloat(0.6, 1.1),
+      index * 0.2 + random.generateOffset(0.3),
+      height * random.generateFloat(0.6, 1.1),
       2.4 + height / 50,
     ),
   );
@@ -25,7 +25,7 @@ function buildTuft([x, y]: Vertex, height: number, random: SeededRandom): Polygo
 
 function buildReeds(random: SeededRandom): Polygon[] {
   return [22, 58, 104, 812, 850, 884].flatMap(x => {
-    const [lean, top] = [random.nextOffset(40), random.nextFloat(430, 530)];
+    const [lean, top] = [random.generateOffset(40), random.generateFloat(430, 530)];
     return [
       buildStroke([
         [x, plateHeight, 5],
@@ -37,7 +37,12 @@ function buildReeds(random: SeededRandom): Polygon[] {
         [x + lean, top + 4, 9],
       ]),
       ...[-0.35, 0.3].map(angle =>
-        buildLeaf([x, plateHeight], angle + random.nextOffset(0.2), random.nextFloat(120, 190), 8),
+        buildLeaf(
+          [x, plateHeight],
+          angle + random.generateOffset(0.2),
+          random.generateFloat(120, 190),
+          8,
+        ),
       ),
     ];
   });
@@ -56,11 +61,11 @@ export function drawGround({ habitat, palette, random }: Scene, y: number): stri
     );
   }
   const tufts = Array.from({ length: 12 }, (_, index) => {
-    const x = index * 80 + random.nextOffset(60);
+    const x = index * 80 + random.generateOffset(60);
     const isBesideSubject = Math.abs(x - plateWidth / 2) > 300;
     return buildTuft(
       [x, getY(x)],
-      isBesideSubject ? random.nextFloat(40, 90) : random.nextFloat(12, 28),
+      isBesideSubject ? random.generateFloat(40, 90) : random.generateFloat(12, 28),
       random,
     );
   }).flat();
@@ -73,7 +78,11 @@ export function drawGround({ habitat, palette, random }: Scene, y: number): stri
 /** Draws reeds and the broken reflection of a floating subject. */
 export function drawWaterSurface({ palette, random }: Scene): string {
   const reflection = [0, 1, 2, 3].map(row => {
-    const [x, y, length] = [450 + random.nextOffset(50), groundY + 2 + row * 16, 250 - row * 52];
+    const [x, y, length] = [
+      450 + random.generateOffset(50),
+      groundY + 2 + row * 16,
+      250 - row * 52,
+    ];
     return buildStroke([
       [x - length, y, 1],
       [x, y, 12 - row * 2],
@@ -115,20 +124,20 @@ function buildTwig([x, y]: Vertex, angle: number, length: number, leafWidth: num
 
 /** Draws a leafy branch that enters from the right edge and passes under the subject's feet. */
 export function drawBranch({ palette, random }: Scene, [x, y]: Vertex): string {
-  const tip: Vertex = [x - 250, y - random.nextFloat(0, 26)];
-  const fork: Vertex = [x + 210, y + random.nextFloat(14, 34)];
-  const leafWidth = random.nextFloat(9, 18);
+  const tip: Vertex = [x - 250, y - random.generateFloat(0, 26)];
+  const fork: Vertex = [x + 210, y + random.generateFloat(14, 34)];
+  const leafWidth = random.generateFloat(9, 18);
   return drawPolygons(
     [
       buildStroke([
-        [plateWidth + 20, y + random.nextFloat(-40, 70), 38],
+        [plateWidth + 20, y + random.generateFloat(-40, 70), 38],
         [...fork, 26],
         [x + 70, y + 9, 21],
         [x - 90, y + 8, 16],
         [...tip, 7],
       ]),
-      ...buildTwig(tip, random.nextFloat(-1.3, -0.8), 80, leafWidth),
-      ...buildTwig(fork, random.nextFloat(0.1, 0.6), random.nextFloat(100, 150), leafWidth),
+      ...buildTwig(tip, random.generateFloat(-1.3, -0.8), 80, leafWidth),
+      ...buildTwig(fork, random.generateFloat(0.1, 0.6), random.generateFloat(100, 150), leafWidth),
     ],
     palette.silhouette,
   );

@@ -16,8 +16,8 @@ export function buildGrass(random: SeededRandom): Figure {
   for (let index = -9; index <= 9; index++) {
     const leaf = buildLeaf(
       [index * 4, baselineY],
-      index * 0.125 + random.nextOffset(0.1),
-      random.nextFloat(150, 230),
+      index * 0.125 + random.generateOffset(0.1),
+      random.generateFloat(150, 230),
       9,
     );
     figure.body.push(leaf);
@@ -25,11 +25,14 @@ export function buildGrass(random: SeededRandom): Figure {
       figure.markings.push(leaf);
     }
   }
-  const [spikeletAngle, spikeletLength] = [random.nextFloat(0.35, 1), random.nextFloat(20, 36)];
+  const [spikeletAngle, spikeletLength] = [
+    random.generateFloat(0.35, 1),
+    random.generateFloat(20, 36),
+  ];
   for (let index = -2; index <= 2; index++) {
     const [lean, height] = [
-      index * 66 + random.nextOffset(30),
-      random.nextFloat(340, 380) - index * index * 14,
+      index * 66 + random.generateOffset(30),
+      random.generateFloat(340, 380) - index * index * 14,
     ];
     const getStemPoint = (fraction: number): Vertex => [
       index * 6 + lean * fraction ** 2,
@@ -71,12 +74,12 @@ export function buildAloe(random: SeededRandom): Figure {
     highlights: [],
   };
   for (let index = -5; index <= 5; index++) {
-    const [angle, length] = [index * 0.34, random.nextFloat(135, 160) + Math.abs(index) * 6];
+    const [angle, length] = [index * 0.34, random.generateFloat(135, 160) + Math.abs(index) * 6];
     figure.body.push(buildLeaf([0, centerY], angle, length, 26));
     figure.markings.push(buildLeaf([0, centerY], angle, length * 0.9, 7));
   }
   for (const index of [-1, 0, 1]) {
-    const [x, top] = [index * 66, 30 + Math.abs(index) * 34 + random.nextOffset(16)];
+    const [x, top] = [index * 66, 30 + Math.abs(index) * 34 + random.generateOffset(16)];
     figure.body.push(
       buildStroke([
         [0, centerY, 8],
@@ -102,11 +105,11 @@ export function buildAloe(random: SeededRandom): Figure {
 
 export function buildFlower(random: SeededRandom): Figure {
   const figure: Figure = { support: 'ground', body: [], markings: [], highlights: [] };
-  const petalCount = random.nextInteger(5, 6);
+  const petalCount = random.generateInteger(5, 6);
   for (const index of [-1, 0, 1]) {
     const [x, y] = [
-      index * 122 + random.nextOffset(20),
-      90 + Math.abs(index) * 90 + random.nextOffset(40),
+      index * 122 + random.generateOffset(20),
+      90 + Math.abs(index) * 90 + random.generateOffset(40),
     ];
     const radius = index === 0 ? 70 : 54;
     figure.body.push(
@@ -139,7 +142,7 @@ export function buildFlower(random: SeededRandom): Figure {
     }
   }
   for (const angle of [-1.25, -0.85, -0.25, 0.3, 0.85, 1.25]) {
-    const length = random.nextFloat(130, 170);
+    const length = random.generateFloat(130, 170);
     figure.body.push(buildLeaf([0, baselineY], angle, length, 30));
     figure.markings.push(buildLeaf([0, baselineY], angle, length * 0.9, 8));
   }

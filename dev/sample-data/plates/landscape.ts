@@ -6,7 +6,7 @@ import {
   formatPath,
   type Polygon,
 } from '../../assets/figures/shapes';
-import type { Habitat } from '../content';
+import type { Habitat } from '../../../src/types/species';
 import { createNoise, SeededRandom } from '../random';
 import { mixColours, type Palette } from './palette';
 import { buildFoliage, buildTree, type TreeFormName } from './trees';
@@ -87,19 +87,19 @@ function buildRidge(y: number, height: number, random: SeededRandom): Polygon {
 }
 
 function drawSky({ palette, isNight, sunY, random }: Scene): string {
-  const [sunX, sunRadius] = [450 + random.nextOffset(110), random.nextFloat(190, 235)];
+  const [sunX, sunRadius] = [450 + random.generateOffset(110), random.generateFloat(190, 235)];
   const stars = Array.from({ length: isNight ? 70 : 0 }, () =>
     buildEllipse(
-      random.nextFloat(0, plateWidth),
-      random.nextFloat(0, 360),
-      random.nextFloat(0.8, 2.2),
+      random.generateFloat(0, plateWidth),
+      random.generateFloat(0, 360),
+      random.generateFloat(0.8, 2.2),
     ),
   );
   const clouds = (isNight ? [] : [110, 790]).flatMap(centerX => {
     const [x, y, length] = [
-      centerX + random.nextOffset(120),
-      random.nextFloat(110, 290),
-      random.nextFloat(90, 170),
+      centerX + random.generateOffset(120),
+      random.generateFloat(110, 290),
+      random.generateFloat(90, 170),
     ];
     return [0, 1].map(row =>
       buildStroke([
@@ -127,8 +127,8 @@ function drawTrees({ habitat, palette, random }: Scene): string {
   const { treeForms, treeCount } = habitatStyles[habitat];
   return Array.from({ length: treeCount }, (_, index) => {
     const pathData = random.pickItem(distantTreePaths[random.pickItem(treeForms)]);
-    const margin = [85, 120, 200, 20, 0, 215][index] + random.nextOffset(40);
-    const scale = [0.46, 0.3, 0.2, 0.24, 0.26, 0.18][index] * random.nextFloat(0.85, 1.15);
+    const margin = [85, 120, 200, 20, 0, 215][index] + random.generateOffset(40);
+    const scale = [0.46, 0.3, 0.2, 0.24, 0.26, 0.18][index] * random.generateFloat(0.85, 1.15);
     const x = index % 2 === 0 ? margin : plateWidth - margin;
     const transform = `translate(${x} ${plainY + 6 - baselineY * scale}) scale(${scale})`;
     return `<path transform="${transform}" d="${pathData}" fill="${palette.terrain[1]}"/>`;
@@ -145,8 +145,8 @@ function buildBoulders(random: SeededRandom): Polygon[] {
   ].map(([x, height, radius]) =>
     buildOutline(
       [0, 1, 2, 3, 4, 5].map(index => [
-        x + Math.cos(index * 1.05) * radius + random.nextOffset(14),
-        plainY - height + Math.sin(index * 1.05) * radius * 0.85 + random.nextOffset(10),
+        x + Math.cos(index * 1.05) * radius + random.generateOffset(14),
+        plainY - height + Math.sin(index * 1.05) * radius * 0.85 + random.generateOffset(10),
       ]),
     ),
   );
@@ -176,9 +176,9 @@ function buildRondavels(): Polygon[] {
 function drawWater({ palette, random }: Scene): string {
   const ripples = Array.from({ length: 9 }, (_, index) => {
     const [x, y, length] = [
-      450 + random.nextOffset(110),
+      450 + random.generateOffset(110),
       516 + index * 15,
-      random.nextFloat(110, 200) - index * 10,
+      random.generateFloat(110, 200) - index * 10,
     ];
     return buildStroke([
       [x - length, y, 1],
@@ -200,8 +200,8 @@ export function drawLandscape(scene: Scene): string {
   const { habitat, palette, random } = scene;
   const { hillHeight, treeCount } = habitatStyles[habitat];
   const bushes = Array.from({ length: 3 + treeCount * 2 }, () => {
-    const radius = random.nextFloat(12, 32);
-    return buildFoliage(random.nextFloat(0, plateWidth), plainY, radius, radius * 0.5, random);
+    const radius = random.generateFloat(12, 32);
+    return buildFoliage(random.generateFloat(0, plateWidth), plainY, radius, radius * 0.5, random);
   });
   return [
     drawSky(scene),

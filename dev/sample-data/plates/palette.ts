@@ -1,4 +1,5 @@
-import type { ColourName, Species } from '../content';
+import type { Colour } from '../../../src/types/species';
+import type { Species } from '../content';
 import type { SeededRandom } from '../random';
 
 export interface Palette {
@@ -36,7 +37,7 @@ const schemes = {
 
 const nightSchemes = [schemes.midnight, schemes.moonlight, schemes.twilight];
 
-const stylesByColour: Record<ColourName, { marking: string; schemes: Scheme[] }> = {
+const stylesByColour: Record<Colour, { marking: string; schemes: Scheme[] }> = {
   black: { marking: '#4C5058', schemes: [schemes.dusk, schemes.mist, schemes.apricot] },
   white: { marking: '#D9D2C0', schemes: [schemes.dawn, schemes.mist, schemes.azure] },
   grey: { marking: '#868B8C', schemes: [schemes.mist, schemes.dawn, schemes.dusk] },
@@ -51,7 +52,7 @@ const stylesByColour: Record<ColourName, { marking: string; schemes: Scheme[] }>
   pink: { marking: '#E58CA4', schemes: [schemes.rose] },
 };
 
-const flowerColours: ColourName[] = ['red', 'orange', 'yellow', 'pink', 'purple', 'blue', 'white'];
+const flowerColours: Colour[] = ['red', 'orange', 'yellow', 'pink', 'purple', 'blue', 'white'];
 
 export function mixColours(from: string, to: string, fraction: number): string {
   const channels = [1, 3, 5].map(offset => {

@@ -22,13 +22,13 @@ function buildHexagon(
   random: SeededRandom,
 ): Polygon {
   return [0, 1, 2, 3, 4, 5].map(index => [
-    x + Math.sin((index * Math.PI) / 3) * radius + random.nextOffset(jitter),
-    y + Math.cos((index * Math.PI) / 3) * radius + random.nextOffset(jitter),
+    x + Math.sin((index * Math.PI) / 3) * radius + random.generateOffset(jitter),
+    y + Math.cos((index * Math.PI) / 3) * radius + random.generateOffset(jitter),
   ]);
 }
 
 function buildRosette(x: number, y: number, random: SeededRandom): Polygon[] {
-  const [phase, radius] = [random.nextFloat(0, 2), random.nextFloat(3.8, 5.6)];
+  const [phase, radius] = [random.generateFloat(0, 2), random.generateFloat(3.8, 5.6)];
   return [0, 2.1, 4.2].map(start =>
     buildStroke(
       [0, 0.7, 1.4].map((angle, index) => [
@@ -45,14 +45,18 @@ const patternStyles: Record<Pattern, PatternStyle> = {
     columnWidth: 16,
     rowHeight: 14,
     buildCell: (x, y, random) => [
-      buildEllipse(x + random.nextOffset(6), y + random.nextOffset(6), random.nextFloat(2, 3.6)),
+      buildEllipse(
+        x + random.generateOffset(6),
+        y + random.generateOffset(6),
+        random.generateFloat(2, 3.6),
+      ),
     ],
   },
   rosettes: {
     columnWidth: 20,
     rowHeight: 17,
     buildCell: (x, y, random) =>
-      buildRosette(x + random.nextOffset(5), y + random.nextOffset(5), random),
+      buildRosette(x + random.generateOffset(5), y + random.generateOffset(5), random),
   },
   patches: {
     columnWidth: 21,
@@ -65,9 +69,9 @@ const patternStyles: Record<Pattern, PatternStyle> = {
     buildCell: (x, y, random) => [
       buildOutline(
         buildHexagon(
-          x + random.nextOffset(18),
-          y + random.nextOffset(18),
-          random.nextFloat(6, 13),
+          x + random.generateOffset(18),
+          y + random.generateOffset(18),
+          random.generateFloat(6, 13),
           9,
           random,
         ),

@@ -28,7 +28,7 @@ function placeSubject({ support, bounds, baselineY }: Subject, random: SeededRan
       maxSubjectWidth / (bounds.right - bounds.left),
       maxSubjectHeight / height,
       maxSubjectScale,
-    ) * random.nextFloat(0.92, 1);
+    ) * random.generateFloat(0.92, 1);
   // A low subject stands on higher ground, which brings it nearer to the centre.
   const supportY = support === 'ground' ? Math.min(groundY, 440 + height * scale * 0.36) : groundY;
   return {
@@ -71,7 +71,7 @@ function drawSubject({ palette }: Scene, subject: Subject, { x, y, scale }: Plac
 export function renderPlate(species: Species, plateIndex: number): Promise<Buffer> {
   const random = new SeededRandom(`plate ${species.id} ${plateIndex}`);
   const schemeIndex =
-    new SeededRandom(`colour scheme ${species.id}`).nextInteger(0, 59) + plateIndex;
+    new SeededRandom(`colour scheme ${species.id}`).generateInteger(0, 59) + plateIndex;
   const subject = buildSubject(species, random);
   const placement = placeSubject(subject, random);
   const subjectCenterY =
@@ -87,7 +87,7 @@ export function renderPlate(species: Species, plateIndex: number): Promise<Buffe
     palette: buildPalette(species, isNight, schemeIndex, random),
     random,
   };
-  const mirrorTransform = random.nextFloat() < 0.35 ? `matrix(-1 0 0 1 ${plateWidth} 0)` : '';
+  const mirrorTransform = random.generateFloat() < 0.35 ? `matrix(-1 0 0 1 ${plateWidth} 0)` : '';
   const svg = `
     <svg xmlns="http://www.w3.org/2000/svg" width="${plateWidth}" height="${plateHeight}">
       <g transform="${mirrorTransform}">

@@ -74,9 +74,9 @@ export function buildFoliage(
   radiusY: number,
   random: SeededRandom,
 ): Polygon {
-  const lobeCount = random.nextInteger(11, 15);
-  const phase = random.nextFloat(0, 2 * Math.PI);
-  return Array.from({ length: lobeCount }, () => random.nextFloat(0.08, 0.2)).flatMap(
+  const lobeCount = random.generateInteger(11, 15);
+  const phase = random.generateFloat(0, 2 * Math.PI);
+  return Array.from({ length: lobeCount }, () => random.generateFloat(0.08, 0.2)).flatMap(
     (lobeHeight, lobeIndex) =>
       [0, 0.12, 0.3, 0.5, 0.7, 0.88].map(fraction => {
         const angle = phase + ((lobeIndex + fraction) / lobeCount) * 2 * Math.PI;
@@ -94,13 +94,16 @@ export function buildFoliage(
 export function buildTree(formName: TreeFormName, random: SeededRandom): Figure {
   const { trunkWidth, forkY, crowns, crownAspect } = treeForms[formName];
   const figure: Figure = { support: 'ground', body: [], markings: [], highlights: [] };
-  const forkX = random.nextOffset((baselineY - forkY) * 0.3);
+  const forkX = random.generateOffset((baselineY - forkY) * 0.3);
   for (const [crownX, crownY, crownRadius] of crowns) {
-    const x = crownX + forkX + random.nextOffset(30);
-    const y = crownY + random.nextOffset(26);
-    const radius = crownRadius * random.nextFloat(0.88, 1.12);
+    const x = crownX + forkX + random.generateOffset(30);
+    const y = crownY + random.generateOffset(26);
+    const radius = crownRadius * random.generateFloat(0.88, 1.12);
     const height = radius * crownAspect;
-    const [elbowX, elbowY] = [forkX + (x - forkX) * random.nextFloat(0.5, 0.7), (y + forkY) / 2];
+    const [elbowX, elbowY] = [
+      forkX + (x - forkX) * random.generateFloat(0.5, 0.7),
+      (y + forkY) / 2,
+    ];
     figure.body.push(
       buildStroke([
         [0, baselineY, trunkWidth * 1.3],
@@ -123,7 +126,7 @@ export function buildTree(formName: TreeFormName, random: SeededRandom): Figure 
         buildEllipse(
           x + Math.cos(angle) * radius * distance,
           y + (Math.sin(angle) * distance * 0.7 - 0.2) * height,
-          random.nextFloat(2, 4),
+          random.generateFloat(2, 4),
         ),
       );
     }
@@ -148,7 +151,7 @@ export function buildEuphorbia(random: SeededRandom): Figure {
     for (let tier = 1; tier <= 5; tier++) {
       const [x, top, bottom] = [
         side * tier * 30,
-        30 + tier * tier * 4 + random.nextOffset(20),
+        30 + tier * tier * 4 + random.generateOffset(20),
         160 + tier * 26,
       ];
       figure.body.push(
@@ -172,7 +175,7 @@ export function buildEuphorbia(random: SeededRandom): Figure {
 }
 
 export function buildPalm(random: SeededRandom): Figure {
-  const [crownX, crownY] = [random.nextFloat(15, 40), 140];
+  const [crownX, crownY] = [random.generateFloat(15, 40), 140];
   const body = [
     buildStroke([
       [0, baselineY, 30],
@@ -181,7 +184,7 @@ export function buildPalm(random: SeededRandom): Figure {
     ]),
   ];
   for (let frondIndex = 0; frondIndex < 9; frondIndex++) {
-    const angle = (frondIndex - 4) * 0.47 + random.nextOffset(0.15);
+    const angle = (frondIndex - 4) * 0.47 + random.generateOffset(0.15);
     for (let step = 0; step < 20; step++) {
       const x = crownX + Math.sin(angle) * step * 8.5;
       const y = crownY - Math.cos(angle) * step * 8.5 + step * step * 0.13;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { formatSpeciesCount, sumByCategory } from '../../services/checklist/totals';
-import { CATEGORY_LABELS } from '../../services/content/speciesLabels';
+import { sumByCategory } from '../../services/checklist/totals';
+import { CATEGORY_LABELS, formatSpeciesCount } from '../../services/content/speciesLabels';
 import { colors, spacing } from '../../theme';
 import type { SpeciesTotal } from '../../types/checklist';
 import { formatInteger } from '../../utils/format';
@@ -31,7 +31,7 @@ export function CategoryTotals({ speciesTotals }: CategoryTotalsProps): ReactEle
           key={category}
           accessible
           role="group"
-          aria-label={`${CATEGORY_LABELS[category]}: ${individualCount} seen, ${speciesCount} species`}
+          aria-label={`${CATEGORY_LABELS[category]}: ${individualCount} seen, ${formatSpeciesCount(speciesCount)}`}
           style={[styles.card, { minWidth }]}
         >
           <AppText variant="caption" color={colors.textSubtle} isCentered>

@@ -7,7 +7,8 @@ import type { ChecklistDraft } from '../../types/checklist';
 import { clamp } from '../../utils/math';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import { FormField, inputStyles } from './FormField';
+import { FormField } from './FormField';
+import { inputStyles } from './inputStyles';
 import { type FocusProps, FormTextInput } from './FormTextInput';
 
 /** One digit more than `MAX_COUNT` has, so that 1000 gets an error instead of becoming 100. */

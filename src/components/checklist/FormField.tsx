@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii } from '../../theme';
+import { colors } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { SectionLabel } from '../common/SectionLabel';
@@ -42,16 +42,4 @@ const styles = StyleSheet.create({
   field: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flex: 1 },
-});
-
-/** The frame that all inputs of the form share. */
-export const inputStyles = StyleSheet.create({
-  frame: {
-    minHeight: 52,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  invalid: { borderColor: colors.statusError },
 });

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { colors } from '../../theme';
-import { inputStyles } from './FormField';
+import { inputStyles } from './inputStyles';
 
 export interface FocusProps {
   onFocusChange(isFocused: boolean): void;

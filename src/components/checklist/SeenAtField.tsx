@@ -11,7 +11,8 @@ import { formatParkTime, PARK_TIME_ZONE, setParkTime } from '../../utils/parkTim
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
-import { FormField, inputStyles } from './FormField';
+import { FormField } from './FormField';
+import { inputStyles } from './inputStyles';
 
 type PickerRequest = Pick<DateTimeInputProps, 'mode' | 'value' | 'maximumDate'>;
 

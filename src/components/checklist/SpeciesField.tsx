@@ -10,7 +10,8 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { SpeciesThumbnail } from '../common/SpeciesThumbnail';
 import { Touchable } from '../common/Touchable';
-import { FormField, inputStyles } from './FormField';
+import { FormField } from './FormField';
+import { inputStyles } from './inputStyles';
 
 interface SpeciesFieldProps {
   /** Each new value replaces the form's species. */

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button, type ButtonProps } from './Button';
@@ -10,6 +10,7 @@ interface EmptyStateProps {
   title: string;
   message?: string;
   action?: ButtonProps;
+  refreshControl?: ScrollViewProps['refreshControl'];
   children?: ReactNode;
 }
 
@@ -19,10 +20,15 @@ export function EmptyState({
   title,
   message,
   action,
+  refreshControl,
   children,
 }: EmptyStateProps): ReactElement {
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    >
       <View style={styles.outerRing}>
         <View style={styles.innerDisc}>
           <Icon name={icon} size={40} color={colors.accent} />

@@ -1,8 +1,18 @@
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { silhouettePaths } from '../../assets/silhouettes.generated';
+import type { Category } from '../../types/species';
 
 export type SilhouetteName = keyof typeof silhouettePaths;
+
+export const CATEGORY_SILHOUETTES: Record<Category, SilhouetteName> = {
+  mammal: 'elephant',
+  bird: 'sparrow',
+  plant: 'tree',
+  reptile: 'gecko',
+  frog: 'frog',
+  insect: 'beetle',
+};
 
 interface SilhouetteProps {
   name: SilhouetteName;

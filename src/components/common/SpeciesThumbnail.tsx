@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { colors, radii } from '../../theme';
 import type { Species } from '../../types/species';
-import { Silhouette } from './Silhouette';
+import { CATEGORY_SILHOUETTES, Silhouette } from './Silhouette';
 
 interface SpeciesThumbnailProps {
   species: Pick<Species, 'category' | 'thumbnailPath'>;
@@ -16,7 +16,11 @@ export function SpeciesThumbnail({ species, size = 56 }: SpeciesThumbnailProps):
   return (
     <View aria-hidden style={[styles.frame, { width: size, height: size }]}>
       {species.thumbnailPath === null ? (
-        <Silhouette name={species.category} size={size * 0.58} color={colors.textHint} />
+        <Silhouette
+          name={CATEGORY_SILHOUETTES[species.category]}
+          size={size * 0.58}
+          color={colors.textHint}
+        />
       ) : (
         <Image
           source={{ uri: packStorage.getFileUri(species.thumbnailPath) }}

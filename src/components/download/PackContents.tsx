@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { formatSpeciesCount } from '../../services/content/speciesLabels';
 import { getProgress } from '../../services/pack/downloadState';
 import { EXPECTED_COUNTS } from '../../services/pack/manifest';
 import { sumProgress } from '../../services/pack/ProgressTracker';
@@ -26,7 +27,7 @@ export function PackContents({ download }: PackContentsProps): ReactElement {
       <PackGroupRow
         icon="book-open-page-variant"
         title="Field guide"
-        description={`${EXPECTED_COUNTS.species} species`}
+        description={formatSpeciesCount(EXPECTED_COUNTS.species)}
         progress={progress?.content}
         hasStarted={hasStarted}
       />

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 import { silhouettePaths } from '../../assets/silhouettes.generated';
-import { colors } from '../../theme';
-import { sunsetColors } from '../../theme/illustrationColors';
+import { colors, sunsetColors } from '../../theme';
 
 // The terrain extends beyond both sides of the view box, so that it fills a short, wide scene.
 const FAR_HILLS_PATH =

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { sunsetColors } from '../../theme/illustrationColors';
+import { sunsetColors } from '../../theme';
 
 /** One for each of `sunsetColors.sky`. */
 const GRADIENT_OFFSETS = [0, 0.22, 0.44, 0.61, 0.75, 0.86];

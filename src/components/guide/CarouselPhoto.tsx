@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
-import type { Size } from '../../services/guide/photoZoom';
+import type { Size } from '../../services/map/camera';
 import type { Photo } from '../../types/species';
 import { Touchable } from '../common/Touchable';
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useContent } from '../../context/ContentContext';
+import { formatSpeciesCount } from '../../services/content/speciesLabels';
 import { IconButton } from '../common/IconButton';
 import { ScreenHeader } from '../common/ScreenHeader';
 
@@ -10,7 +11,7 @@ interface GuideHeaderProps {
 }
 
 export function GuideHeader({ filteredCount, onOpenAbout }: GuideHeaderProps): ReactElement {
-  const totalLabel = `${useContent().species.length} species`;
+  const totalLabel = formatSpeciesCount(useContent().species.length);
   return (
     <ScreenHeader
       title="Field guide"

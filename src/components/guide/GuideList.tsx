@@ -1,11 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { GuideResults } from '../../hooks/useGuideResults';
 import { useResultListProps } from '../../hooks/useResultListProps';
-import { spacing } from '../../theme';
-import { SectionLabel } from '../common/SectionLabel';
+import { ListHeading } from '../common/ListHeading';
 import { SpeciesRow } from './SpeciesRow';
 
 interface GuideListProps {
@@ -27,7 +25,7 @@ export function GuideList({ results, header, onSelect }: GuideListProps): ReactE
       keyExtractor={row => (row.kind === 'header' ? row.title : row.species.id)}
       renderItem={({ item: row }) =>
         row.kind === 'header' ? (
-          <SectionLabel style={styles.initial}>{row.title}</SectionLabel>
+          <ListHeading title={row.title} />
         ) : (
           <SpeciesRow
             species={row.species}
@@ -39,7 +37,3 @@ export function GuideList({ results, header, onSelect }: GuideListProps): ReactE
     />
   );
 }
-
-const styles = StyleSheet.create({
-  initial: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
-});

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Size } from '../../services/guide/photoZoom';
+import type { Size } from '../../services/map/camera';
 import { spacing } from '../../theme';
 import type { Photo } from '../../types/species';
 import { clamp } from '../../utils/math';

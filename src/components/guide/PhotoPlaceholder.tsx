@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors, radii, spacing } from '../../theme';
 import type { Category } from '../../types/species';
 import { AppText } from '../common/AppText';
-import { Silhouette } from '../common/Silhouette';
+import { CATEGORY_SILHOUETTES, Silhouette } from '../common/Silhouette';
 
 const FAR_HILLS_PATH = 'M0 66Q12 52 26 62T54 64T80 58T100 60V100H0Z';
 const NEAR_HILLS_PATH = 'M0 80Q22 68 48 76T100 72V100H0Z';
@@ -24,7 +24,7 @@ export function PhotoPlaceholder({ category }: PhotoPlaceholderProps): ReactElem
       </Svg>
       <View style={[StyleSheet.absoluteFill, styles.content, { paddingTop: insets.top }]}>
         <View style={styles.disc}>
-          <Silhouette name={category} size={60} color={colors.textSubtle} />
+          <Silhouette name={CATEGORY_SILHOUETTES[category]} size={60} color={colors.textSubtle} />
         </View>
         <AppText variant="small" color={colors.textSubtle}>
           No photo of this species yet

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSeenSpeciesIds } from '../../context/ChecklistContext';
 import { ACTIVITY_LABELS, IUCN_LABELS } from '../../services/content/speciesLabels';
-import { getSizeLabel } from '../../services/identify/sizeLabels';
+import { getSizeLabel } from '../../services/identify/sizeExamples';
 import { colors } from '../../theme';
 import type { Activity, IucnCategory, Species } from '../../types/species';
 import type { IconName } from '../common/Icon';

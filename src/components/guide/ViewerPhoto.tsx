@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useServices } from '../../context/ServicesContext';
-import { fitPhoto, NO_ZOOM, type Size, type Zoom } from '../../services/guide/photoZoom';
+import { fitPhoto, NO_ZOOM, type Zoom } from '../../services/guide/photoZoom';
+import type { Size } from '../../services/map/camera';
 import type { Photo } from '../../types/species';
 
 interface ViewerPhotoProps {

@@ -5,7 +5,7 @@ import { useResultListProps } from '../../hooks/useResultListProps';
 import { listFilters } from '../../services/identify/answers';
 import { formatScoreHeading } from '../../services/identify/resultLabels';
 import { spacing } from '../../theme';
-import { SectionLabel } from '../common/SectionLabel';
+import { ListHeading } from '../common/ListHeading';
 import { FilterChips } from './FilterChips';
 import { MatchRow } from './MatchRow';
 import { PlantPhotoLink } from './PlantPhotoLink';
@@ -29,9 +29,7 @@ export function MatchList({ wizard }: WizardProps): ReactElement {
       renderItem={({ item: { species, score }, index }) => (
         <>
           {score !== matches[index - 1]?.score && (
-            <SectionLabel style={styles.heading}>
-              {formatScoreHeading(score, filters.length)}
-            </SectionLabel>
+            <ListHeading title={formatScoreHeading(score, filters.length)} />
           )}
           <MatchRow species={species} answers={answers} />
         </>
@@ -43,5 +41,4 @@ export function MatchList({ wizard }: WizardProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.lg },
-  heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
 });

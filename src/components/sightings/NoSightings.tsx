@@ -5,6 +5,7 @@ import { MAX_PERIOD_HOURS } from '../../services/sightings/recentSightings';
 import type { PeriodHours } from '../../types/sighting';
 import { formatCount } from '../../utils/format';
 import { EmptyState } from '../common/EmptyState';
+import { FeedRefreshControl } from './FeedRefreshControl';
 import { SightingListSkeleton } from './SightingListSkeleton';
 
 interface NoSightingsProps {
@@ -21,6 +22,7 @@ export function NoSightings({
 }: NoSightingsProps): ReactElement {
   const { hasFetched, isFetching, offlineMessage, requestRefresh } = feedStatus;
   const earlierCount = useRecentSightings().length;
+  const refreshControl = <FeedRefreshControl onRefresh={requestRefresh} />;
 
   if (!hasFetched && isFetching) {
     return <SightingListSkeleton />;
@@ -35,6 +37,7 @@ export function NoSightings({
           label: `Show ${MAX_PERIOD_HOURS} hours`,
           onPress: () => onPeriodChange(MAX_PERIOD_HOURS),
         }}
+        refreshControl={refreshControl}
       />
     );
   }
@@ -46,6 +49,7 @@ export function NoSightings({
         title="Connect to get sightings"
         message="Reports need a signal, which most rest camps have."
         action={{ label: 'Try again', isBusy: isFetching, onPress: requestRefresh }}
+        refreshControl={refreshControl}
       />
     );
   }
@@ -55,6 +59,7 @@ export function NoSightings({
       title="No sightings reported"
       message={`Nothing has come in over the last ${MAX_PERIOD_HOURS} hours.`}
       action={{ label: 'Check again', isBusy: isFetching, onPress: requestRefresh }}
+      refreshControl={refreshControl}
     />
   );
 }

@@ -1,10 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
-import { RefreshControl } from 'react-native';
+import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
-import { colors } from '../../theme';
 import type { RecentSighting } from '../../types/sighting';
+import { FeedRefreshControl } from './FeedRefreshControl';
 import { LocationPrompt } from './LocationPrompt';
 import { SightingRow } from './SightingRow';
 import { StalePositionNote } from './StalePositionNote';
@@ -17,14 +16,6 @@ interface SightingListProps {
 export function SightingList({ sightings, onRefresh }: SightingListProps): ReactElement {
   const showOnMap = useShowOnMap();
   const now = useNow();
-  // Automatic refreshes do not show the spinner: on iOS it would shift the list.
-  const [isPullRefreshing, setIsPullRefreshing] = useState(false);
-
-  async function handlePull(): Promise<void> {
-    setIsPullRefreshing(true);
-    await onRefresh();
-    setIsPullRefreshing(false);
-  }
 
   return (
     <>
@@ -41,15 +32,7 @@ export function SightingList({ sightings, onRefresh }: SightingListProps): React
         )}
         ListHeaderComponent={LocationPrompt}
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={
-          <RefreshControl
-            refreshing={isPullRefreshing}
-            onRefresh={handlePull}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surfaceRaised}
-          />
-        }
+        refreshControl={<FeedRefreshControl onRefresh={onRefresh} />}
       />
     </>
   );

@@ -1,13 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { openAbout } from '../../../test/aboutActions';
+import { buildSpecies } from '../../../test/factories';
 import { openSpecies } from '../../../test/guideActions';
 import {
+  ALL_RETRIES_MS,
   buildCompletePack,
   createPackDevice,
   createPendingPromise,
   disconnectAtOffset,
   generateBytes,
   interceptFromOffset,
+  listDamagedPaths,
   MEBIBYTE,
   overrideManifest,
   resolvePackPath,
@@ -15,8 +18,6 @@ import {
 import { actAndSettle, advanceTime, launchApp, pressButton } from '../../../test/renderApp';
 import { TEST_PHOTO_PATH } from '../../../test/testContent';
 import { buildTestPack, type TestPack } from '../../../test/testPack';
-
-const ALL_RETRIES_MS = 5000;
 
 let installedPack: TestPack;
 let nextPack: TestPack;
@@ -165,6 +166,34 @@ describe('an update', () => {
     await actAndSettle(() => device.connectivity.setOnline(true));
 
     expectVersion(nextPack);
+  });
+
+  it('continues on reconnecting while About is closed', async () => {
+    const device = await renderAbout(nextPack);
+    disconnectAtOffset(device, MEBIBYTE);
+    await startUpdate();
+    await pressButton('Back');
+
+    await actAndSettle(() => device.connectivity.setOnline(true));
+
+    expect(listDamagedPaths(device, nextPack)).toEqual([]);
+  });
+
+  it('replaces the open page of a species that it removes with a notice', async () => {
+    const packWithoutLion = await buildCompletePack({
+      species: [buildSpecies({ commonName: 'Impala' })],
+    });
+    const device = await renderAbout(packWithoutLion);
+    disconnectAtOffset(device, 0);
+    await startUpdate();
+    await pressButton('Back');
+    await openSpecies('Lion');
+
+    await actAndSettle(() => device.connectivity.setOnline(true));
+
+    expect(screen.getByText('No longer in the guide')).toBeOnTheScreen();
+    await pressButton('Back');
+    expect(screen.getByRole('searchbox')).toBeOnTheScreen();
   });
 });
 

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeDevice } from '../../../test/fakeDevice';
 import { MANIFEST_PATH } from '../../../test/fakes/FakeServer';
 import {
+  ALL_RETRIES_MS,
   buildCompletePack,
   createPackDevice,
   createPendingPromise,
@@ -22,7 +23,6 @@ import {
 import type { TestPack } from '../../../test/testPack';
 
 const NO_NETWORK_MESSAGE = 'Connect once to download the park data';
-const ALL_RETRIES_MS = 5000;
 
 let pack: TestPack;
 let device: FakeDevice;

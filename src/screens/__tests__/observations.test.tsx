@@ -5,6 +5,7 @@ import type { FakeDevice } from '../../../test/fakeDevice';
 import type { FakeResponse } from '../../../test/fakes/FakeServer';
 import { openSpecies } from '../../../test/guideActions';
 import { buildObservation } from '../../../test/observations';
+import { createPendingPromise } from '../../../test/packFixtures';
 import { actAndSettle, pressButton, renderApp, restartApp } from '../../../test/renderApp';
 import { MAX_ONLINE_OBSERVATION_COUNT } from '../../services/api/observations';
 
@@ -38,7 +39,7 @@ function listRequests({ server }: FakeDevice) {
 
 describe('bundled records', () => {
   it.each<[string, FakeResponse | Promise<FakeResponse>]>([
-    ['is pending', new Promise(() => {})],
+    ['is pending', createPendingPromise()],
     ['returns status 500', { status: 500 }],
     ['returns a Wi-Fi login page', LOGIN_PAGE_RESPONSE],
   ])('are drawn and counted when the request %s', async (_, response) => {
@@ -62,6 +63,12 @@ describe('preview', () => {
     expect(screen.getByText(/Positions are approximate/)).toBeOnTheScreen();
     expect(screen.getByText(/Records: inaturalist/)).toBeOnTheScreen();
     expect(screen.getByText('© OpenStreetMap contributors')).toBeOnTheScreen();
+  });
+
+  it('shows the attribution of the credit that covers a record’s source', async () => {
+    await openLionPage(createPendingPromise(), [buildObservation({ source: 'patrols' })]);
+
+    expect(screen.getByText('Records: Park rangers')).toBeOnTheScreen();
   });
 
   it('is not interactive', async () => {

@@ -3,6 +3,7 @@ import { buildSpecies } from '../../../test/factories';
 import type { FakeDevice } from '../../../test/fakeDevice';
 import type { FakeResponse } from '../../../test/fakes/FakeServer';
 import { pressOption } from '../../../test/identifyActions';
+import { createPendingPromise } from '../../../test/packFixtures';
 import {
   actAndSettle,
   advanceTime,
@@ -13,7 +14,6 @@ import {
 import { UPLOAD_TIMEOUT_MS } from '../../services/api/plantMatches';
 
 const UPLOAD_PATH = '/identify/plant';
-const PENDING_RESPONSE = new Promise<FakeResponse>(() => {});
 const MATCH_RESPONSE = {
   status: 200,
   body: [
@@ -145,14 +145,14 @@ describe('photo selection', () => {
 
 describe('upload', () => {
   it('disables editing while it is pending', async () => {
-    await uploadPhoto(PENDING_RESPONSE);
+    await uploadPhoto(createPendingPromise());
 
     expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Library' })).toBeDisabled();
   });
 
   it('fails only after the upload timeout', async () => {
-    await uploadPhoto(PENDING_RESPONSE);
+    await uploadPhoto(createPendingPromise());
     await advanceTime(UPLOAD_TIMEOUT_MS - 1000);
     expect(screen.getByRole('button', { name: 'Finding matches' })).toBeBusy();
 

@@ -7,9 +7,9 @@ import { actAndSettle, advanceTime, openTab, pressButton } from '../../../test/r
 import { launchWithFeed } from '../../../test/sightingActions';
 import { MINUTE_MS } from '../../utils/parkTime';
 
-const SHEET_SUBTITLE = /^Seen 2 h ago, at 08:00\sS100 near Satara$/;
+const SHEET_SUBTITLE = /^2 h ago · 08:00\sS100 near Satara$/;
 
-async function toggleLayer(name: string) {
+async function toggleLayerWithoutClosing(name: string) {
   await pressButton('Map layers');
   fireEvent.press(screen.getByRole('switch', { name }));
   await actAndSettle();
@@ -57,7 +57,7 @@ describe('selecting a sighting in the list', () => {
     device.map.cameraCommands.length = 0;
 
     await emitFix(device, offsetNorth(SKUKUZA, 500));
-    await toggleLayer('Lion prides');
+    await toggleLayerWithoutClosing('Lion prides');
     await tapPlace(device, 'skukuza');
     await advanceTime(MINUTE_MS);
     await openTab('Sightings');
@@ -86,14 +86,14 @@ describe('sightings layer', () => {
       buildDailySighting({ ageHours: 80 }),
     ]);
 
-    await toggleLayer('Daily sightings');
+    await toggleLayerWithoutClosing('Daily sightings');
 
     expect(map.listFeatures('sightings')).toMatchObject([{ label: 'Lion\n2 h ago' }]);
   });
 
   it('opens the sheet of a tapped pin', async () => {
     const device = await launchWithFeed();
-    await toggleLayer('Daily sightings');
+    await toggleLayerWithoutClosing('Daily sightings');
 
     await tapFeature(device, 'sightings', 'lion-2', SATARA);
 

@@ -30,6 +30,10 @@ async function openSightingsWithStalledFeed() {
   return device;
 }
 
+async function pullToRefresh() {
+  await actAndSettle(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+}
+
 it('requests the feed at launch', async () => {
   const { server } = await launchWithFeed();
 
@@ -37,7 +41,7 @@ it('requests the feed at launch', async () => {
 });
 
 describe.each<[string, (device: FakeDevice) => Promise<void>]>([
-  ['a pull', () => actAndSettle(screen.UNSAFE_getByType(RefreshControl).props.onRefresh)],
+  ['a pull', pullToRefresh],
   ['the refresh button', () => pressButton('Refresh sightings')],
   ['opening the tab', () => openTab('Map').then(() => openTab('Sightings'))],
   [
@@ -143,5 +147,32 @@ describe('without entries', () => {
     await actAndSettle(() => connectivity.setOnline(false));
 
     expect(screen.getByText('Connect to get sightings')).toBeOnTheScreen();
+  });
+});
+
+describe('a pull loads new sightings', () => {
+  it('while none are reported', async () => {
+    const { server } = await openSightings([]);
+    publishFeed(server, [buildDailySighting()]);
+    await advanceTime(10 * MINUTE_MS);
+    expect(screen.getByText('No sightings reported')).toBeOnTheScreen();
+
+    await pullToRefresh();
+
+    expect(screen.getByRole('button', { name: /Lion/ })).toBeOnTheScreen();
+  });
+
+  it('after the server was unreachable', async () => {
+    const device = await createDeviceWithPack();
+    device.server.isReachable = false;
+    await launchApp(device);
+    await openTab('Sightings');
+    device.server.isReachable = true;
+    publishFeed(device.server, [buildDailySighting()]);
+    expect(screen.getByText('Connect to get sightings')).toBeOnTheScreen();
+
+    await pullToRefresh();
+
+    expect(screen.getByRole('button', { name: /Lion/ })).toBeOnTheScreen();
   });
 });

@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { coordinateSchema } from '../../utils/coordinateSchema';
 
 /** The fields that daily sightings and observations share. */
-export const speciesRecordSchema = z.object({
+export const speciesRecordSchema = coordinateSchema.extend({
   id: z.string(),
   speciesId: z.string(),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
 });

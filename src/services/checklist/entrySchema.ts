@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { ChecklistDraft } from '../../types/checklist';
 import { CATEGORIES } from '../../types/species';
+import { coordinateSchema } from '../../utils/coordinateSchema';
 
 export const MIN_COUNT = 1;
 export const MAX_COUNT = 999;
@@ -14,9 +15,7 @@ export const entrySchema = z.object({
   ),
   count: z.int(`Enter a number from ${MIN_COUNT} to ${MAX_COUNT}`).min(MIN_COUNT).max(MAX_COUNT),
   seenAt: z.int().refine(seenAt => seenAt <= Date.now(), 'The time cannot be in the future'),
-  position: z
-    .object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) })
-    .nullable(),
+  position: coordinateSchema.nullable(),
   notes: z
     .string()
     .max(MAX_NOTES_LENGTH, `Shorten your notes to ${MAX_NOTES_LENGTH} characters`)

@@ -1,10 +1,8 @@
 import type { LoggedSpecies, SpeciesTotal } from '../../types/checklist';
 import type { Species } from '../../types/species';
+import { type SpeciesListRow, toSpeciesRow } from '../content/speciesRows';
 
 const MAX_RECENT_SPECIES_COUNT = 6;
-
-export type SpeciesPickerRow =
-  { kind: 'heading'; title: string } | { kind: 'species'; species: Species };
 
 /** Prefers the installed pack's name and photo, and falls back to the stored name and category. */
 export function resolveSpecies(
@@ -24,19 +22,15 @@ export function listRecentSpecies(
     .slice(0, MAX_RECENT_SPECIES_COUNT);
 }
 
-function toSpeciesRow(species: Species): SpeciesPickerRow {
-  return { kind: 'species', species };
-}
-
-function buildSection(title: string, species: readonly Species[]): SpeciesPickerRow[] {
-  return species.length === 0 ? [] : [{ kind: 'heading', title }, ...species.map(toSpeciesRow)];
+function buildSection(title: string, species: readonly Species[]): SpeciesListRow[] {
+  return species.length === 0 ? [] : [{ kind: 'header', title }, ...species.map(toSpeciesRow)];
 }
 
 /** Lists `matches` once each, with those in `recentSpecies` first under their own heading. */
 export function buildPickerRows(
   matches: readonly Species[],
   recentSpecies: readonly Species[],
-): SpeciesPickerRow[] {
+): SpeciesListRow[] {
   const recentMatches = recentSpecies.filter(species => matches.includes(species));
   if (recentMatches.length === 0) {
     return matches.map(toSpeciesRow);

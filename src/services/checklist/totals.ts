@@ -2,6 +2,7 @@ import type { SpeciesTotal } from '../../types/checklist';
 import { CATEGORIES, type Category } from '../../types/species';
 import { formatCount } from '../../utils/format';
 import { sumValues } from '../../utils/math';
+import { formatSpeciesCount } from '../content/speciesLabels';
 
 export interface CategoryTotal {
   category: Category;
@@ -19,10 +20,6 @@ export function sumByCategory(speciesTotals: readonly SpeciesTotal[]): CategoryT
       speciesCount: totals.length,
     };
   });
-}
-
-export function formatSpeciesCount(speciesCount: number): string {
-  return formatCount(speciesCount, 'species', 'species');
 }
 
 /** Returns, for example, "23 species · 31 sightings". */

@@ -58,7 +58,8 @@ export function listSourceCredits(database: SqlDatabase): Promise<SourceCredit[]
     database,
     `SELECT json_object(
       'title', title, 'attribution', attribution, 'license', license,
-      'isRoadSource', json(iif(is_road_source, 'true', 'false'))
+      'isRoadSource', json(iif(is_road_source, 'true', 'false')),
+      'recordSources', json(record_sources)
     ) AS value FROM source_credits`,
   );
 }

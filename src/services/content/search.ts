@@ -51,6 +51,10 @@ export function buildSearchIndex<Item extends Searchable>(
   }));
 }
 
+function includesAll(text: string, substrings: string[]): boolean {
+  return substrings.every(substring => text.includes(substring));
+}
+
 function createMatcher(words: string[]): (keys: JoinedKeys) => MatchKind | null {
   const prefix = `|${words.join('')}`;
   const exact = `${prefix}|`;
@@ -59,29 +63,40 @@ function createMatcher(words: string[]): (keys: JoinedKeys) => MatchKind | null 
   const wordPrefixes = words.map(word => ` ${word}`);
 
   return ({ compact, spaced }) => {
-    if (compact.includes(exact)) {
+    const isPrefix = compact.includes(prefix);
+    if (!isPrefix && !includesAll(spaced, wordPrefixes)) {
+      return null;
+    }
+    if (isPrefix && compact.includes(exact)) {
       return 'exact';
     }
     if (spaced.includes(lastWords)) {
       return 'lastWords';
     }
-    if (compact.includes(prefix)) {
-      return 'prefix';
-    }
-    return wordPrefixes.every(word => spaced.includes(word)) ? 'wordPrefixes' : null;
+    return isPrefix ? 'prefix' : 'wordPrefixes';
   };
+}
+
+/** A single letter matches only the start of a word, since nearly every name contains it. */
+function filterEntries<Item>(index: SearchIndex<Item>, queryKey: string): SearchIndex<Item> {
+  if (/^[a-z]$/.test(queryKey)) {
+    const wordPrefix = ` ${queryKey}`;
+    return index.filter(entry => entry.allNames.spaced.includes(wordPrefix));
+  }
+  return queryKey
+    .split(' ')
+    .reduce(
+      (entries, word) => entries.filter(entry => entry.allNames.compact.includes(word)),
+      index,
+    );
 }
 
 function groupMatchesByRank<Item>(index: SearchIndex<Item>, queryKey: string): Item[][] {
   const words = queryKey.split(' ');
   const matchKeys = createMatcher(words);
-  const matches = words.reduce(
-    (entries, word) => entries.filter(entry => entry.allNames.compact.includes(word)),
-    index,
-  );
 
   const itemsByRank = Array.from({ length: RANKS.substring + 1 }, (): Item[] => []);
-  for (const { item, displayedName, allNames } of matches) {
+  for (const { item, displayedName, allNames } of filterEntries(index, queryKey)) {
     const anyMatch = matchKeys(allNames);
     const displayedMatch = anyMatch && matchKeys(displayedName);
     const rank = Math.min(

@@ -1,4 +1,5 @@
 import type { Activity, Category, IucnCategory } from '../../types/species';
+import { formatCount } from '../../utils/format';
 
 export const CATEGORY_LABELS: Record<Category, string> = {
   mammal: 'Mammals',
@@ -23,3 +24,7 @@ export const ACTIVITY_LABELS: Record<Activity, string> = {
   night: 'Night',
   both: 'Day & night',
 };
+
+export function formatSpeciesCount(speciesCount: number): string {
+  return formatCount(speciesCount, 'species', 'species');
+}

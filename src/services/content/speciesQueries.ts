@@ -2,7 +2,7 @@ import type { SqlDatabase } from '../../types/adapters';
 import type { Photo, Sound, Species, SpeciesDetail } from '../../types/species';
 import { queryObjects } from './queryObjects';
 
-export const MEDIA_COLUMNS = `id, species_id AS speciesId, file_path AS filePath, caption, author,
+const MEDIA_COLUMNS = `id, species_id AS speciesId, file_path AS filePath, caption, author,
   license, source_url AS sourceUrl`;
 
 /** Returns all species in alphabetical order, without their text. */

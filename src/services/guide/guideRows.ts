@@ -1,7 +1,4 @@
 import { CATEGORIES, type Category, type Species } from '../../types/species';
-import type { HeaderRow } from '../content/alphabeticalRows';
-
-export type GuideRow = HeaderRow | { kind: 'species'; species: Species };
 
 export type CategoryCounts = Record<Category, number>;
 
@@ -19,8 +16,4 @@ export function filterByCategory(
   category: Category | null,
 ): Species[] {
   return speciesList.filter(species => category === null || species.category === category);
-}
-
-export function toSpeciesRow(species: Species): GuideRow {
-  return { kind: 'species', species };
 }

@@ -1,7 +1,7 @@
 import type { Category, Colour, Habitat } from '../../types/species';
-import { CATEGORY_LABELS } from '../content/speciesLabels';
-import type { Filter, TimeOfDay } from './answers';
-import { getSizeLabel } from './sizeLabels';
+import { ACTIVITY_LABELS, CATEGORY_LABELS } from '../content/speciesLabels';
+import type { Filter } from './answers';
+import { getSizeLabel } from './sizeExamples';
 
 export const COLOUR_LABELS: Record<Colour, string> = {
   black: 'Black',
@@ -29,8 +29,6 @@ export const HABITAT_LABELS: Record<Habitat, string> = {
   camp: 'Camp or picnic site',
 };
 
-const TIME_OF_DAY_LABELS: Record<TimeOfDay, string> = { day: 'Day', night: 'Night' };
-
 export function getFilterLabel({ step, value }: Filter, category: Category | null): string {
   switch (step) {
     case 'category':
@@ -42,6 +40,6 @@ export function getFilterLabel({ step, value }: Filter, category: Category | nul
     case 'habitats':
       return HABITAT_LABELS[value];
     case 'activity':
-      return TIME_OF_DAY_LABELS[value];
+      return ACTIVITY_LABELS[value];
   }
 }

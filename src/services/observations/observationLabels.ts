@@ -1,7 +1,6 @@
 import type { Observation } from '../../types/api';
 import type { SourceCredit } from '../../types/park';
 import { formatCount } from '../../utils/format';
-import { toSearchKey } from '../content/search';
 
 /** Returns, for example, "1,204 records · 2014–2026". `records` must not be empty. */
 export function formatCountAndYears(records: readonly Observation[]): string {
@@ -12,19 +11,15 @@ export function formatCountAndYears(records: readonly Observation[]): string {
   return `${formatCount(records.length, 'record')} · ${yearRange}`;
 }
 
-/**
- * Returns one attribution for each source of `records`. A record's `source` is the base name of its
- * file, which is matched to a credit's title. A source without a credit is returned as it is.
- */
+/** Returns the distinct attributions of `records`. A `source` without a credit is returned as it is. */
 export function listRecordAttributions(
   records: readonly Observation[],
   credits: readonly SourceCredit[],
 ): string[] {
   const sources = new Set(records.map(record => record.source));
-  return Array.from(
+  const attributions = Array.from(
     sources,
-    source =>
-      credits.find(credit => toSearchKey(credit.title) === toSearchKey(source))?.attribution ??
-      source,
+    source => credits.find(credit => credit.recordSources.includes(source))?.attribution ?? source,
   );
+  return [...new Set(attributions)];
 }

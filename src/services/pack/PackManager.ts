@@ -1,9 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 import type { PackFile, PackManifest } from '../../types/api';
 import type { DownloadState, PackFailure, PackProgress, PackState } from '../../types/pack';
+import { fetchManifest } from '../api/packManifest';
 import { downloadLatestPack, type PackDependencies } from './downloadPack';
 import { getProgress, isInterrupted, isRunning } from './downloadState';
-import { fetchManifest, isEssentialFile } from './manifest';
+import { isEssentialFile } from './manifest';
 import { PackError } from './PackError';
 import { activatePack, markPendingPackPaused, readPackRecords } from './packRecords';
 import type { FileSizes } from './PackStorage';

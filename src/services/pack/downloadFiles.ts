@@ -6,7 +6,7 @@ import type { PackStorage } from './PackStorage';
 import { transferFile } from './transferFile';
 
 export const WORKER_COUNT = 8;
-const RETRY_DELAYS_MS = [1000, 3000];
+export const RETRY_DELAYS_MS = [1000, 3000];
 
 /** Covers temporary files and the blocks that Android counts as free but reserves. */
 export const FREE_SPACE_MARGIN_BYTES = 30_000_000;

@@ -1,13 +1,9 @@
 import { z } from 'zod';
 import type { PackCounts, PackFile, PackManifest } from '../../types/api';
-import { type HttpClient, isNetworkError, sendRequest } from '../api/httpClient';
-import { assertNotAborted, rejectOnAbort } from './abortSignals';
 import { PackError } from './PackError';
 
 export type FilesByPath = ReadonlyMap<string, PackFile>;
 
-/** The manifest is about 250 kB, which a slow connection cannot fetch within the default timeout. */
-export const MANIFEST_TIMEOUT_MS = 30_000;
 const SUPPORTED_FORMAT_VERSION = 1;
 export const EXPECTED_COUNTS: PackCounts = { species: 718, photos: 929, sounds: 119 };
 
@@ -89,19 +85,6 @@ export function parseManifest(body: unknown): PackManifest {
   }
   assertExpectedCounts(manifest.data.counts);
   return manifest.data;
-}
-
-export async function fetchManifest(
-  httpClient: HttpClient,
-  signal: AbortSignal,
-): Promise<PackManifest> {
-  assertNotAborted(signal);
-  try {
-    const request = sendRequest(httpClient, { url: '/pack/manifest.json' }, MANIFEST_TIMEOUT_MS);
-    return parseManifest((await rejectOnAbort(request, signal)).data);
-  } catch (error) {
-    throw isNetworkError(error) ? new PackError({ reason: 'noNetwork' }, String(error)) : error;
-  }
 }
 
 export function getContentDatabasePath(manifest: PackManifest): string {

@@ -3,7 +3,7 @@ import { getPartialPath, type PackStorage } from './PackStorage';
 import { runDownloadTask } from './runDownloadTask';
 
 /** The most that one worker repeats after a kill. */
-export const CHUNK_BYTES = 256 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 interface FileTransfer {
   storage: PackStorage;

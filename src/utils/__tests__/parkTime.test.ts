@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { DAY_MS, formatAge, HOUR_MS, MINUTE_MS, PARK_TIME_ZONE } from '../parkTime';
+import {
+  DAY_MS,
+  formatAge,
+  formatElapsedTime,
+  HOUR_MS,
+  MINUTE_MS,
+  PARK_TIME_ZONE,
+} from '../parkTime';
 
 const timestamps = fc.integer({ min: Date.UTC(2020, 0), max: Date.UTC(2040, 0) });
 const isoDateFormat = new Intl.DateTimeFormat('sv-SE', { timeZone: PARK_TIME_ZONE });
@@ -64,5 +71,19 @@ describe('formatAge', () => {
     ['2027-01-08T00:00:00+02:00', '2 days ago'],
   ])('changes day at midnight in the park: at %s it returns "%s"', (now, expected) => {
     expect(formatAge(Date.parse('2027-01-06T23:00:00+02:00'), Date.parse(now))).toBe(expected);
+  });
+});
+
+describe('formatElapsedTime', () => {
+  const now = Date.parse('2027-01-08T10:00:00+02:00');
+
+  it.each([
+    [MINUTE_MS - 1, 'under 1 min ago'],
+    [MINUTE_MS, '1 min ago'],
+    [DAY_MS - 1, '23 h ago'],
+    [DAY_MS, '1 day ago'],
+    [35 * HOUR_MS, '2 days ago'],
+  ])('formats %i ms as "%s"', (elapsedMs, expected) => {
+    expect(formatElapsedTime(now - elapsedMs, now)).toBe(expected);
   });
 });

@@ -22,7 +22,7 @@ function CaptionedPhoto({ uri, caption }: CaptionedPhotoProps): ReactElement {
     <View style={styles.column}>
       <View style={styles.frame}>
         {uri === undefined ? (
-          <Silhouette name="plant" size={64} color={colors.textHint} />
+          <Silhouette name="tree" size={64} color={colors.textHint} />
         ) : (
           <Image source={{ uri }} aria-label={caption} style={StyleSheet.absoluteFill} />
         )}

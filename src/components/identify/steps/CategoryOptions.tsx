@@ -5,7 +5,7 @@ import { CATEGORY_LABELS } from '../../../services/content/speciesLabels';
 import { colors, spacing } from '../../../theme';
 import { CATEGORIES } from '../../../types/species';
 import { AppText } from '../../common/AppText';
-import { Silhouette } from '../../common/Silhouette';
+import { CATEGORY_SILHOUETTES, Silhouette } from '../../common/Silhouette';
 import type { WizardProps } from '../WizardProps';
 import { OptionCard } from './OptionCard';
 
@@ -19,7 +19,7 @@ export function CategoryOptions({ wizard }: WizardProps): ReactElement[] {
       style={[styles.option, isCompactHeight && styles.compactOption]}
     >
       <Silhouette
-        name={category}
+        name={CATEGORY_SILHOUETTES[category]}
         size={isCompactHeight ? 48 : 64}
         color={wizard.answers.category === category ? colors.accent : colors.textSubtle}
       />

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useContent } from '../../../context/ContentContext';
-import { SIZE_EXAMPLES } from '../../../services/identify/sizeExamples';
-import { getSizeLabel } from '../../../services/identify/sizeLabels';
+import { getSizeLabel, SIZE_EXAMPLES } from '../../../services/identify/sizeExamples';
 import { colors, spacing } from '../../../theme';
 import { type Category, SIZE_CLASSES } from '../../../types/species';
 import { AppText } from '../../common/AppText';

@@ -11,7 +11,7 @@ function buildTotal(speciesId: string): SpeciesTotal {
 
 function listRowTitles(...parameters: Parameters<typeof buildPickerRows>) {
   return buildPickerRows(...parameters).map(row =>
-    row.kind === 'heading' ? row.title : row.species.commonName,
+    row.kind === 'header' ? row.title : row.species.commonName,
   );
 }
 

@@ -69,6 +69,21 @@ describe('searchItems', () => {
     expect(searchNames('ibis')).toEqual(['African Sacred Ibis']);
   });
 
+  it('matches a single letter only at the start of a word', () => {
+    expect(searchNames('o')).toEqual([
+      'Oribi',
+      'Ostrich',
+      "Verreaux's Eagle-Owl",
+      'African Elephant',
+    ]);
+  });
+
+  it('matches a single digit inside a word', () => {
+    const road = { searchKeys: ['h7'] };
+
+    expect(searchItems(buildSearchIndex([road]), '7')).toEqual([road]);
+  });
+
   it('matches nothing for a query without letters or digits', () => {
     expect(searchNames('%_’')).toEqual([]);
   });

@@ -1,6 +1,7 @@
 import { buildSpecies } from '../../../../test/factories';
 import { buildAlphabeticalRows } from '../../content/alphabeticalRows';
-import { countByCategory, toSpeciesRow } from '../guideRows';
+import { toSpeciesRow } from '../../content/speciesRows';
+import { countByCategory } from '../guideRows';
 
 const SPECIES = [
   buildSpecies({ commonName: 'Leadwood', category: 'plant' }),

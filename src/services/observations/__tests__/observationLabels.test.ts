@@ -15,13 +15,19 @@ describe('formatCountAndYears', () => {
 
 describe('listRecordAttributions', () => {
   const credits = [
-    { title: 'Visitor reports', attribution: 'Park visitors', license: null, isRoadSource: false },
+    {
+      title: 'Visitor reports',
+      attribution: 'Park visitors',
+      license: null,
+      isRoadSource: false,
+      recordSources: ['north', 'south'],
+    },
   ];
 
-  it('returns the attribution of a matching credit once', () => {
-    const record = buildObservation({ source: 'visitor-reports' });
+  it('returns one attribution for all sources that a credit covers', () => {
+    const records = ['north', 'north', 'south'].map(source => buildObservation({ source }));
 
-    expect(listRecordAttributions([record, record], credits)).toEqual(['Park visitors']);
+    expect(listRecordAttributions(records, credits)).toEqual(['Park visitors']);
   });
 
   it('returns the source when no credit matches', () => {
