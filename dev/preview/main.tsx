@@ -6,12 +6,13 @@ import { createPreviewHttpClient } from './adapters/network';
 import { loadFonts } from './loadFonts';
 import { FRAME_INSETS, Workbench } from './workbench/Workbench';
 
-const MAX_PHONE_WIDTH = 700;
+const wideWindowQuery = window.matchMedia('(width > 700px)');
+wideWindowQuery.addEventListener('change', () => window.location.reload());
 
 async function renderPreview(): Promise<void> {
   const root = createRoot(document.getElementById('root')!);
   await loadFonts();
-  if (window.innerWidth > MAX_PHONE_WIDTH) {
+  if (wideWindowQuery.matches) {
     root.render(<Workbench />);
     return;
   }

@@ -17,8 +17,11 @@ interface FollowPosition {
   stopFollowing(): void;
 }
 
-/** Keeps the camera on the visitor. It starts switched on once location has been granted. */
-export function useFollowPosition(camera: CameraController): FollowPosition {
+/**
+ * Keeps the camera on the visitor, except while `isSuspended`. It starts switched on once location
+ * has been granted.
+ */
+export function useFollowPosition(camera: CameraController, isSuspended: boolean): FollowPosition {
   const { positionTracker, preferences } = useServices();
   const { extent } = useContent();
   const [isFollowing, setIsFollowing] = useState(
@@ -26,7 +29,7 @@ export function useFollowPosition(camera: CameraController): FollowPosition {
   );
 
   useEffect(() => {
-    if (!isFollowing) {
+    if (!isFollowing || isSuspended) {
       return;
     }
     let centeredFix: Fix | null = null;
@@ -43,7 +46,7 @@ export function useFollowPosition(camera: CameraController): FollowPosition {
 
     followFix(positionTracker.store.getState());
     return positionTracker.store.subscribe(followFix);
-  }, [isFollowing, positionTracker, camera, extent]);
+  }, [isFollowing, isSuspended, positionTracker, camera, extent]);
 
   const startFollowing = useCallback(() => {
     setIsFollowing(true);

@@ -18,9 +18,18 @@ const FOCUS_ZOOM = 11;
  */
 type SelectionMode = 'replace' | 'push' | 'focus';
 
+export interface SheetPage {
+  id: number;
+  content: SheetContent;
+  /** The sheet writes its scroll position here, so that Back returns to it. */
+  scrollOffset: { current: number };
+}
+
 export interface MapSheets {
   /** Undefined while the sheet is closed. */
-  content: SheetContent | undefined;
+  page: SheetPage | undefined;
+  /** True while the sheet describes something on the map, as opposed to showing a panel. */
+  hasSelection: boolean;
   canGoBack: boolean;
   showSelection(selection: MapSelection, mode: SelectionMode): Promise<void>;
   showPanel(kind: 'layers' | 'gateTimes'): void;
@@ -33,7 +42,8 @@ export function useMapSheets(camera: CameraController): MapSheets {
   const sightings = useRecentSightings();
   const insets = useSafeAreaInsets();
   const [layers, setLayers] = usePreference('mapLayers');
-  const [stack, setStack] = useState<SheetContent[]>([]);
+  const [stack, setStack] = useState<SheetPage[]>([]);
+  const pageCount = useRef(0);
   const latestSelection = useRef<MapSelection>(null);
 
   function getSheetPadding({ height }: Size): Padding {
@@ -45,8 +55,13 @@ export function useMapSheets(camera: CameraController): MapSheets {
     };
   }
 
-  function showStack(nextStack: SheetContent[], isFocusing = false): void {
-    const content = nextStack.at(-1);
+  function createPage(content: SheetContent): SheetPage {
+    pageCount.current += 1;
+    return { id: pageCount.current, content, scrollOffset: { current: 0 } };
+  }
+
+  function showStack(nextStack: SheetPage[], isFocusing = false): void {
+    const content = nextStack.at(-1)?.content;
     const bounds = content && getHighlightBounds(content);
     setStack(nextStack);
     if (bounds && isFocusing) {
@@ -65,14 +80,16 @@ export function useMapSheets(camera: CameraController): MapSheets {
     if (feature.kind === 'sighting' && !layers.dailySightings) {
       setLayers({ ...layers, dailySightings: true });
     }
-    showStack(mode === 'push' ? [...stack, feature] : [feature], mode === 'focus');
+    const page = createPage(feature);
+    showStack(mode === 'push' ? [...stack, page] : [page], mode === 'focus');
   }
 
   return {
-    content: stack.at(-1),
+    page: stack.at(-1),
+    hasSelection: stack.some(({ content: { kind } }) => kind !== 'layers' && kind !== 'gateTimes'),
     canGoBack: stack.length > 1,
     showSelection,
-    showPanel: kind => showStack([{ kind }]),
+    showPanel: kind => showStack([createPage({ kind })]),
     goBack: () => showStack(stack.slice(0, -1)),
     close: useCallback(() => setStack([]), []),
   };

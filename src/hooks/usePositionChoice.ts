@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { resolvePosition } from '../services/checklist/positionChoice';
 import { getPositionHint, type PositionHint } from '../services/checklist/positionHints';
+import { isFixApproximate } from '../services/position/positionStatus';
 import type { ChecklistDraft, PositionChoice } from '../types/checklist';
 import type { Coordinate } from '../types/geo';
 import { useIsOutsidePark } from './useIsOutsidePark';
@@ -28,10 +29,10 @@ export function usePositionChoice(
   const isOutsidePark = useIsOutsidePark();
   const now = useNow();
 
-  // Only the first current fix is taken, because the car may drive on while the form is open.
+  // Only the first precise fix is taken, because the car may drive on while the form is open.
   const isAwaitingFix = choice.source === 'automatic' && !choice.fix && !isOutsidePark;
   const firstFix = usePosition(state =>
-    isAwaitingFix && state.status === 'current' ? state.fix : null,
+    isAwaitingFix && state.status === 'current' && !isFixApproximate(state.fix) ? state.fix : null,
   );
   if (firstFix) {
     setChoice({ source: 'automatic', fix: firstFix });

@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { useContent } from '../context/ContentContext';
+import { isRestCamp } from '../services/map/placeLabels';
 import type { Place } from '../types/park';
 
 export function useRestCamps(): Place[] {
   const { places } = useContent();
-  return useMemo(() => places.filter(place => place.label === 'Rest camp'), [places]);
+  return useMemo(() => places.filter(isRestCamp), [places]);
 }

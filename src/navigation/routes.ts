@@ -5,7 +5,7 @@ import type { Coordinate } from '../types/geo';
 import type { MapSelection } from '../types/map';
 
 export type TabRoutes = {
-  /** The map shows `focus` once, switching its layer on, and then clears the parameter. */
+  /** The map shows `focus` once and then clears the parameter. */
   Map: { focus?: MapSelection } | undefined;
   Guide: undefined;
   Identify: undefined;

@@ -30,19 +30,22 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
       left: 0,
     },
   });
-  const { isFollowing, startFollowing, stopFollowing } = useFollowPosition(camera);
   const sheets = useMapSheets(camera);
-  const overlays = useMapOverlays(sheets.content);
+  const overlays = useMapOverlays(sheets.page?.content);
+  const { isFollowing, startFollowing, stopFollowing } = useFollowPosition(
+    camera,
+    sheets.hasSelection,
+  );
 
-  function openSelection(selection: MapSelection, mode: 'replace' | 'focus' = 'replace'): void {
-    stopFollowing();
-    sheets.showSelection(selection, mode);
+  function openSelection(selection: MapSelection): void {
+    sheets.showSelection(selection, 'replace');
   }
 
   const focus = route.params?.focus;
   const consumeFocus = useEffectEvent((selection: MapSelection) => {
     navigation.setParams({ focus: undefined });
-    openSelection(selection, 'focus');
+    stopFollowing();
+    sheets.showSelection(selection, 'focus');
   });
   useEffect(() => {
     if (focus) {
@@ -65,7 +68,7 @@ export function MapScreen({ navigation, route }: TabScreenProps<'Map'>): ReactEl
           onSearchPress={() => navigation.navigate('MapSearch')}
           onLayersPress={() => sheets.showPanel('layers')}
         />
-        {!sheets.content && (
+        {!sheets.page && (
           <>
             <PositionNotice onLocatePress={startFollowing} />
             <GateCountdownNotice onPress={() => sheets.showPanel('gateTimes')} />

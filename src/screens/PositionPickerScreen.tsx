@@ -3,7 +3,7 @@ import { PositionSummary } from '../components/checklist/PositionSummary';
 import { BottomBar } from '../components/common/BottomBar';
 import { Button } from '../components/common/Button';
 import { Screen } from '../components/common/Screen';
-import { ZoomableMap } from '../components/common/ZoomableMap';
+import { ZoomableMap } from '../components/map/ZoomableMap';
 import { useContent } from '../context/ContentContext';
 import { useServices } from '../context/ServicesContext';
 import { useCameraController } from '../hooks/useCameraController';

@@ -101,7 +101,7 @@ export interface PickedPhoto {
   /** For display. */
   uri: string;
   /** The resized photo without metadata, as a value for `FormData.append`. */
-  formPart: unknown;
+  formPart: Parameters<FormData['append']>[1];
 }
 
 export interface PhotoPicker {

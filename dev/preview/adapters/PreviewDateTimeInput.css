@@ -12,7 +12,7 @@
   min-height: 48px;
   border: 0;
   border-radius: 10px;
-  font: 16px Inter-Medium;
+  font: 16px Inter-Regular;
 }
 
 .date-time-input input {

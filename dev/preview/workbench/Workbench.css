@@ -90,7 +90,7 @@
   border-radius: 20px;
   background: #21271c;
   color: inherit;
-  font: 14px/20px Inter-Medium;
+  font: 14px/20px Inter-Regular;
   cursor: pointer;
 }
 

@@ -4,18 +4,15 @@ import type { PositionSource, Unsubscribe } from '../../types/adapters';
 import type { Fix, PermissionResult, PositionError } from '../../types/position';
 import { startWatch } from './geolocationWatch';
 
+/** Required: coarse location alone uses the network provider, which needs a signal. */
 const FINE_LOCATION = 'android.permission.ACCESS_FINE_LOCATION';
 const COARSE_LOCATION = 'android.permission.ACCESS_COARSE_LOCATION';
 
 async function requestPermission(): Promise<PermissionResult> {
   // Android 12 ignores a request for fine location alone.
-  const statuses = Object.values(
-    await PermissionsAndroid.requestMultiple([FINE_LOCATION, COARSE_LOCATION]),
-  );
-  if (statuses.includes('granted')) {
-    return 'granted';
-  }
-  return statuses.includes('never_ask_again') ? 'blocked' : 'denied';
+  const statuses = await PermissionsAndroid.requestMultiple([FINE_LOCATION, COARSE_LOCATION]);
+  const status = statuses[FINE_LOCATION];
+  return status === 'never_ask_again' ? 'blocked' : status;
 }
 
 function watchPosition(
@@ -26,20 +23,15 @@ function watchPosition(
   let stopWatch: Unsubscribe | undefined;
 
   async function startWatchIfPermitted(): Promise<void> {
-    const [hasFineLocation, hasCoarseLocation] = await Promise.all([
-      PermissionsAndroid.check(FINE_LOCATION),
-      PermissionsAndroid.check(COARSE_LOCATION),
-    ]);
+    const isPermitted = await PermissionsAndroid.check(FINE_LOCATION);
     if (!isSubscribed) {
       return;
     }
-    if (!hasFineLocation && !hasCoarseLocation) {
+    if (!isPermitted) {
       onError('permissionDenied');
       return;
     }
     stopWatch = startWatch({
-      // High accuracy without fine location is reported as POSITION_UNAVAILABLE.
-      enableHighAccuracy: hasFineLocation,
       onFix,
       onError(error) {
         if (error.code === error.PERMISSION_DENIED) {

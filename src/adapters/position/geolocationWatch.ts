@@ -6,7 +6,6 @@ import type { Unsubscribe } from '../../types/adapters';
 import type { Fix } from '../../types/position';
 
 interface WatchOptions {
-  enableHighAccuracy: boolean;
   onFix?(fix: Fix): void;
   onError?(error: GeolocationError): void;
 }
@@ -23,7 +22,7 @@ function toFix({ coords, timestamp }: GeolocationResponse): Fix {
   };
 }
 
-export function startWatch({ enableHighAccuracy, onFix, onError }: WatchOptions): Unsubscribe {
+export function startWatch({ onFix, onError }: WatchOptions): Unsubscribe {
   const watchId = Geolocation.watchPosition(
     response => {
       // A negative accuracy marks an invalid coordinate on iOS.
@@ -33,7 +32,7 @@ export function startWatch({ enableHighAccuracy, onFix, onError }: WatchOptions)
     },
     error => onError?.(error),
     // With the default filter of 100 m, the fix of a parked vehicle would become stale.
-    { enableHighAccuracy, distanceFilter: 0 },
+    { enableHighAccuracy: true, distanceFilter: 0 },
   );
   return () => Geolocation.clearWatch(watchId);
 }

@@ -29,7 +29,8 @@ export function createIosPositionSource(): PositionSource {
       isDenied = !isGranted;
       if (isGranted && !onWatchError) {
         // The library starts the GPS at every grant. Only the end of a watch stops it at once.
-        startWatch({ enableHighAccuracy: false })();
+        const stopWatch = startWatch({});
+        stopWatch();
       }
       observeAuthorization();
       reportDenial();
@@ -63,7 +64,7 @@ export function createIosPositionSource(): PositionSource {
       onWatchError = onError;
       requestAuthorizationOnce();
       // The watch's own errors are transient or repeat the authorization status.
-      const stopWatch = startWatch({ enableHighAccuracy: true, onFix });
+      const stopWatch = startWatch({ onFix });
       const denialTimer = isDenied ? setTimeout(reportDenial, DENIAL_REPORT_DELAY_MS) : undefined;
       return () => {
         onWatchError = null;

@@ -1,5 +1,12 @@
-import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Platform,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -19,6 +26,14 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, title, message, style }: BannerProps): ReactElement {
+  const announcement = [title, message].filter(Boolean).join('. ');
+  useEffect(() => {
+    // iOS does not implement aria-live.
+    if (tone === 'error' && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(announcement);
+    }
+  }, [tone, announcement]);
+
   return (
     <View
       accessible

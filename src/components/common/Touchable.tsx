@@ -23,7 +23,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
         styles.target,
         style,
         pressed && styles.pressed,
-        disabled && styles.disabled,
+        disabled && !pressableProps['aria-busy'] && styles.disabled,
       ]}
       {...pressableProps}
     />

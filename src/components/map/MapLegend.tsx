@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRecentSightings } from '../../context/SightingsContext';
 import { usePreference } from '../../hooks/usePreference';
+import { MAX_PERIOD_HOURS } from '../../services/sightings/recentSightings';
 import { colors, floatingSurface, radii, spacing } from '../../theme';
 import { AppText } from '../common/AppText';
 import { Icon, type IconName } from '../common/Icon';
@@ -36,7 +37,9 @@ export function MapLegend(): ReactElement | null {
       {dailySightings && (
         <LegendRow
           icon="map-marker"
-          label={hasSightings ? 'Sightings fade over 72 hours' : 'No recent sightings'}
+          label={
+            hasSightings ? `Sightings fade over ${MAX_PERIOD_HOURS} hours` : 'No recent sightings'
+          }
         />
       )}
       {lionPrides && <LegendRow icon="selection-ellipse" label="Pride areas, approximate" />}
@@ -58,6 +61,7 @@ const styles = StyleSheet.create({
   legend: {
     ...floatingSurface,
     alignSelf: 'flex-start',
+    pointerEvents: 'none',
     gap: 6,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
@@ -65,6 +69,6 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
-  roadScale: { gap: 3 },
+  roadScale: { width: 170, gap: 3 },
   scaleLabels: { flexDirection: 'row', justifyContent: 'space-between' },
 });

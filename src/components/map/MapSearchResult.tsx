@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { MapSearchRow } from '../../services/map/mapSearch';
 import { getPlaceLabel, getRoadLabel, getRoadTitle } from '../../services/map/placeLabels';
-import { spacing } from '../../theme';
 import type { MapSelection } from '../../types/map';
 import { IconBadge } from '../common/IconBadge';
+import { ListHeading } from '../common/ListHeading';
 import { ListRow } from '../common/ListRow';
-import { SectionLabel } from '../common/SectionLabel';
 import { MARKER_BADGES } from './markerBadges';
 
 interface MapSearchResultProps {
@@ -17,7 +15,7 @@ interface MapSearchResultProps {
 export function MapSearchResult({ row, onSelect }: MapSearchResultProps): ReactElement {
   switch (row.kind) {
     case 'header':
-      return <SectionLabel style={styles.header}>{row.title}</SectionLabel>;
+      return <ListHeading title={row.title} />;
     case 'road':
       return (
         <ListRow
@@ -38,7 +36,3 @@ export function MapSearchResult({ row, onSelect }: MapSearchResultProps): ReactE
       );
   }
 }
-
-const styles = StyleSheet.create({
-  header: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
-});

@@ -9,7 +9,7 @@ import {
 } from '../../services/observations/observationBounds';
 import { spacing } from '../../theme';
 import type { Observation } from '../../types/api';
-import { ZoomableMap } from '../common/ZoomableMap';
+import { ZoomableMap } from '../map/ZoomableMap';
 
 /** Keeps the records clear of the zoom buttons and the attribution. */
 const MAP_PADDING = { ...buildUniformPadding(72), top: spacing.xl };

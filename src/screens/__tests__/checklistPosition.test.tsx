@@ -40,6 +40,15 @@ describe('current fix', () => {
     expect(await saveAndReadPosition(device)).toEqual(SKUKUZA);
   });
 
+  it('is not attached while it is approximate', async () => {
+    const device = await renderApp();
+    await locateAt(device, { accuracyM: 3000 });
+
+    await startImpalaEntry();
+
+    expect(await saveAndReadPosition(device)).toBeNull();
+  });
+
   it('is not an unsaved change', async () => {
     await renderLocatedApp();
     await openTab('Checklist');

@@ -68,6 +68,25 @@ describe('locate button', () => {
     expect(device.map.cameraCommands.map(command => command.zoom)).toEqual([11, 10, 10]);
   });
 
+  it('pauses following while a sheet is open and resumes when it closes', async () => {
+    const device = await renderApp();
+    await locateAt(device, SKUKUZA);
+    await pressButton('What’s near me');
+
+    await emitFix(device, SATARA);
+    expect(device.map.cameraCommands.at(-1)?.center).not.toEqual(SATARA);
+    await pressButton('Close');
+    expect(device.map.cameraCommands.at(-1)?.center).toEqual(SATARA);
+  });
+
+  it('warns about an approximate position', async () => {
+    const device = await renderApp();
+
+    await locateAt(device, { accuracyM: 3000 });
+
+    expect(screen.getByText('Your position may be 3.0 km out')).toBeOnTheScreen();
+  });
+
   it('stops following when the visitor pans', async () => {
     const device = await renderApp();
     await locateAt(device, SKUKUZA);

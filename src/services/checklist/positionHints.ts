@@ -1,6 +1,11 @@
 import type { PositionChoice } from '../../types/checklist';
 import type { PositionStatus } from '../../types/position';
-import { formatFixAge, isLocationOff } from '../position/positionStatus';
+import {
+  formatAccuracyWarning,
+  formatFixAge,
+  isFixApproximate,
+  isLocationOff,
+} from '../position/positionStatus';
 import { isFixNearTime } from './positionChoice';
 
 export interface PositionHint {
@@ -44,6 +49,9 @@ export function getPositionHint(choice: PositionChoice, context: HintContext): P
             isWarning: true,
           };
     case 'currentFix':
+      if (isFixApproximate(choice.fix)) {
+        return { text: formatAccuracyWarning(choice.fix), isWarning: true };
+      }
       return isFixNearTime(choice.fix, context.seenAt)
         ? CURRENT_FIX_HINT
         : { text: 'Your position now, not at the time of the sighting', isWarning: true };

@@ -10,6 +10,10 @@ export const PLACE_TYPE_LABELS: Record<PlaceType, string> = {
   other: 'Landmark',
 };
 
+export function isRestCamp(place: Place): boolean {
+  return place.label === 'Rest camp';
+}
+
 export function getPlaceLabel(place: Place): string {
   return place.label ?? PLACE_TYPE_LABELS[place.type];
 }

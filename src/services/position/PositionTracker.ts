@@ -37,7 +37,7 @@ export class PositionTracker {
     this.isTracking = true;
     const { status } = this.store.getState();
     if (status === 'current' || status === 'stale' || status === 'noFix') {
-      this.showSearching();
+      this.showLastFix();
     }
     // A denied watch is started too: it detects a permission granted in the system settings.
     if (status !== 'notAsked') {
@@ -55,24 +55,26 @@ export class PositionTracker {
   /** Handles a tap on Locate or "Turn on location": prompts, opens the settings or retries. */
   async requestLocation(): Promise<void> {
     const { status } = this.store.getState();
-    if (status === 'notAsked' || status === 'denied') {
-      await this.requestPermission();
-    } else if (status === 'blocked') {
-      await this.source.openSettings('permissionDenied');
+    if (status === 'notAsked' || status === 'denied' || status === 'blocked') {
+      // Android also reports a dismissed prompt as blocked, so only a repeated block is certain.
+      const permission = await this.requestPermission();
+      if (status === 'blocked' && permission === 'blocked') {
+        await this.source.openSettings('permissionDenied');
+      }
     } else if (status === 'servicesOff') {
       await this.source.openSettings('servicesOff');
     } else if (status === 'stale' || status === 'noFix') {
       // Android reports disabled services only when a watch starts.
-      this.showSearching();
+      this.showLastFix();
       this.restartWatch();
     }
   }
 
-  private async requestPermission(): Promise<void> {
+  private async requestPermission(): Promise<PermissionResult> {
     const permission = await this.source.requestPermission();
     this.savePermission(permission);
     if (permission === 'granted') {
-      this.showSearching();
+      this.showLastFix();
     } else {
       this.store.setState({ status: permission, fix: null });
     }
@@ -80,17 +82,18 @@ export class PositionTracker {
     if (this.isTracking) {
       this.restartWatch();
     }
+    return permission;
   }
 
   private restartWatch(): void {
     this.clearWatch();
     const { status } = this.store.getState();
-    if (status === 'searching') {
+    if (status === 'searching' || status === 'current') {
       this.scheduleTimeout();
     } else {
       // A watch that reports no error within the interval has outlived the earlier error's cause.
       this.setTimer(WATCH_RETRY_INTERVAL_MS, () => {
-        this.showSearching();
+        this.showLastFix();
         this.scheduleTimeout();
       });
     }
@@ -117,10 +120,7 @@ export class PositionTracker {
     this.lastFix = fix;
     this.savePermission('granted');
     this.saveFixPeriodically(fix);
-    this.store.setState({
-      status: now - timestamp < FIX_TIMEOUT_MS ? 'current' : 'searching',
-      fix,
-    });
+    this.showLastFix();
     this.scheduleTimeout();
   }
 
@@ -137,12 +137,17 @@ export class PositionTracker {
     this.store.setState({ status, fix: null });
   }
 
-  private showSearching(): void {
-    this.store.setState({ status: 'searching', fix: this.lastFix });
+  /** The last fix is current for 30 s. After that it stands in while the watch searches. */
+  private showLastFix(): void {
+    const fix = this.lastFix;
+    const isCurrent = fix !== null && Math.abs(Date.now() - fix.timestamp) < FIX_TIMEOUT_MS;
+    this.store.setState(isCurrent ? { status: 'current', fix } : { status: 'searching', fix });
   }
 
   private scheduleTimeout(): void {
-    this.setTimer(FIX_TIMEOUT_MS, () =>
+    const { status, fix } = this.store.getState();
+    const elapsedMs = status === 'current' ? Date.now() - fix.timestamp : 0;
+    this.setTimer(FIX_TIMEOUT_MS - elapsedMs, () =>
       this.store.setState(
         this.lastFix ? { status: 'stale', fix: this.lastFix } : { status: 'noFix', fix: null },
       ),

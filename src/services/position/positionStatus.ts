@@ -1,11 +1,14 @@
 import type { Fix, PositionStatus } from '../../types/position';
-import { formatAge, MINUTE_MS } from '../../utils/parkTime';
+import { formatDistance } from '../../utils/format';
+import { formatElapsedTime } from '../../utils/parkTime';
+
+const MAX_PRECISE_ACCURACY_M = 200;
 
 /** What the visitor must do in each status in which no fix can arrive. */
 export const LOCATION_OFF_HINTS = {
   notAsked: 'It works without a signal',
-  denied: 'Tap to allow it for Veldmark',
-  blocked: 'Allow it in Settings',
+  denied: 'Tap to allow precise location',
+  blocked: 'Allow precise location in Settings',
   servicesOff: 'Switch it on in Settings',
 };
 
@@ -14,9 +17,16 @@ export function isLocationOff(status: PositionStatus): status is keyof typeof LO
   return status in LOCATION_OFF_HINTS;
 }
 
-/** Completes a phrase such as "Last position …". A stale fix is never "just now". */
+/** Completes a phrase such as "Last position …". */
 export function formatFixAge(fix: Fix, now: number): string {
-  return now - fix.timestamp < MINUTE_MS
-    ? 'under 1 min ago'
-    : formatAge(fix.timestamp, now).toLowerCase();
+  return formatElapsedTime(fix.timestamp, now);
+}
+
+/** True for a weak first fix, and for every fix while iOS's Precise Location is off. */
+export function isFixApproximate(fix: Fix): boolean {
+  return fix.accuracyM > MAX_PRECISE_ACCURACY_M;
+}
+
+export function formatAccuracyWarning(fix: Fix): string {
+  return `Your position may be ${formatDistance(fix.accuracyM)} out`;
 }

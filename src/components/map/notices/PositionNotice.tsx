@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { useIsOutsidePark } from '../../../hooks/useIsOutsidePark';
 import { useNow } from '../../../hooks/useNow';
 import { usePosition } from '../../../hooks/usePosition';
-import { formatFixAge, LOCATION_OFF_HINTS } from '../../../services/position/positionStatus';
+import {
+  formatAccuracyWarning,
+  formatFixAge,
+  isFixApproximate,
+  LOCATION_OFF_HINTS,
+} from '../../../services/position/positionStatus';
 import { NoticePill } from './NoticePill';
 
 interface PositionNoticeProps {
@@ -12,6 +17,9 @@ interface PositionNoticeProps {
 export function PositionNotice({ onLocatePress }: PositionNoticeProps): ReactElement | null {
   const status = usePosition(state => state.status);
   const lastFix = usePosition(state => (state.status === 'current' ? null : state.fix));
+  const accuracyWarning = usePosition(({ fix }) =>
+    fix && isFixApproximate(fix) ? formatAccuracyWarning(fix) : null,
+  );
   const isOutsidePark = useIsOutsidePark();
   const now = useNow();
   const lastFixLabel = lastFix ? `Last position ${formatFixAge(lastFix, now)}` : undefined;
@@ -32,6 +40,15 @@ export function PositionNotice({ onLocatePress }: PositionNoticeProps): ReactEle
   }
   if (lastFixLabel) {
     return <NoticePill icon="crosshairs-question" title={lastFixLabel} />;
+  }
+  if (accuracyWarning) {
+    return (
+      <NoticePill
+        icon="crosshairs-question"
+        title={accuracyWarning}
+        detail="Check that precise location is on"
+      />
+    );
   }
   if (status === 'noFix') {
     return (

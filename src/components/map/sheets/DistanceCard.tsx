@@ -4,7 +4,9 @@ import { useServices } from '../../../context/ServicesContext';
 import { useNow } from '../../../hooks/useNow';
 import { usePosition } from '../../../hooks/usePosition';
 import {
+  formatAccuracyWarning,
   formatFixAge,
+  isFixApproximate,
   isLocationOff,
   LOCATION_OFF_HINTS,
 } from '../../../services/position/positionStatus';
@@ -72,9 +74,11 @@ export function DistanceCard({ destination }: { destination: Coordinate }): Reac
             {hasArrived ? 'right here' : `${formatDirection(bearingDeg)}, in a straight line`}
           </AppText>
         </View>
-        {!isCurrent && (
+        {(!isCurrent || isFixApproximate(fix)) && (
           <AppText variant="small" color={colors.statusWarning}>
-            {`From your last position, ${formatFixAge(fix, now)}`}
+            {isCurrent
+              ? formatAccuracyWarning(fix)
+              : `From your last position, ${formatFixAge(fix, now)}`}
           </AppText>
         )}
       </View>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePreference } from '../../../hooks/usePreference';
+import { MAX_PERIOD_HOURS } from '../../../services/sightings/recentSightings';
 import { colors, markerColors, radii, roadStatisticColors, spacing } from '../../../theme';
 import { MAP_LAYER_NAMES, type MapLayerName } from '../../../types/map';
 import { AppText } from '../../common/AppText';
@@ -34,7 +35,7 @@ const LAYER_ROWS: Record<MapLayerName, { title: string; detail: string; badge: I
   },
   dailySightings: {
     title: 'Daily sightings',
-    detail: 'Reports of the last 72 hours',
+    detail: `Reports of the last ${MAX_PERIOD_HOURS} hours`,
     badge: { icon: 'map-marker', color: markerColors.sighting },
   },
 };

@@ -17,19 +17,17 @@ interface MapSheetProps {
 
 /** The one bottom sheet. It leaves the map usable and swaps its content. */
 export function MapSheet({ sheets }: MapSheetProps): ReactElement {
-  const { content, canGoBack, goBack, close, showSelection } = sheets;
-  const isOpen = content !== undefined;
+  const { page, canGoBack, goBack, close, showSelection } = sheets;
+  const isOpen = page !== undefined;
   // react-native-modal replaces a duration of 0 with its default.
   const durationMs = useReducedMotion() ? 1 : TRANSITION_DURATION_MS;
   const { dragHandlers, dragOffset } = useDragToClose(close);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
 
-  // The last content stays mounted while the sheet slides out.
-  const [visibleContent, setVisibleContent] = useState(content);
-  const [contentCount, setContentCount] = useState(0);
-  if (isOpen && content !== visibleContent) {
-    setVisibleContent(content);
-    setContentCount(contentCount + 1);
+  // The last page stays mounted while the sheet slides out.
+  const [visiblePage, setVisiblePage] = useState(page);
+  if (isOpen && page !== visiblePage) {
+    setVisiblePage(page);
   }
 
   useHardwareBack(isOpen, goBack);
@@ -50,16 +48,19 @@ export function MapSheet({ sheets }: MapSheetProps): ReactElement {
         onAccessibilityEscape={goBack}
         style={[styles.sheet, dragStyle]}
       >
-        <SheetContext
-          value={{
-            dragHandlers,
-            goBack: canGoBack ? goBack : null,
-            close,
-            pushSelection: selection => showSelection(selection, 'push'),
-          }}
-        >
-          {visibleContent && <SheetBody key={contentCount} content={visibleContent} />}
-        </SheetContext>
+        {visiblePage && (
+          <SheetContext
+            value={{
+              scrollOffset: visiblePage.scrollOffset,
+              dragHandlers,
+              goBack: canGoBack ? goBack : null,
+              close,
+              pushSelection: selection => showSelection(selection, 'push'),
+            }}
+          >
+            <SheetBody key={visiblePage.id} content={visiblePage.content} />
+          </SheetContext>
+        )}
       </Animated.View>
     </Modal>
   );

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Coordinate } from '../../../types/geo';
 import { Button } from '../../common/Button';
-import { useSheetActions } from './SheetContext';
+import { useSheet } from './SheetContext';
 
 export function NearbyButton({ coordinate }: { coordinate: Coordinate }): ReactElement {
-  const { pushSelection } = useSheetActions();
+  const { pushSelection } = useSheet();
   return (
     <Button
       label="What’s nearby"

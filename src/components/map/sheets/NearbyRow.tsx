@@ -9,7 +9,7 @@ import { IconBadge } from '../../common/IconBadge';
 import { ListRow } from '../../common/ListRow';
 import { SpeciesThumbnail } from '../../common/SpeciesThumbnail';
 import { MARKER_BADGES } from '../markerBadges';
-import { useSheetActions } from './SheetContext';
+import { useSheet } from './SheetContext';
 
 interface ItemSummary {
   id: string;
@@ -49,7 +49,7 @@ function summarizeItem(item: NearbyItem, now: number): ItemSummary {
 }
 
 export function NearbyRow({ item }: { item: NearbyItem }): ReactElement {
-  const { pushSelection } = useSheetActions();
+  const { pushSelection } = useSheet();
   const { id, ...summary } = summarizeItem(item, useNow());
   return (
     <ListRow

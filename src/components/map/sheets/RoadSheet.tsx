@@ -8,7 +8,7 @@ import { Section } from '../../common/Section';
 import { MARKER_BADGES } from '../markerBadges';
 import { RoadCountBars } from './RoadCountBars';
 import { RoadCountsCaveat } from './RoadCountsCaveat';
-import { useSheetActions } from './SheetContext';
+import { useSheet } from './SheetContext';
 import { SheetLayout } from './SheetLayout';
 
 interface RoadSheetProps {
@@ -18,7 +18,7 @@ interface RoadSheetProps {
 }
 
 export function RoadSheet({ road, segments }: RoadSheetProps): ReactElement {
-  const { pushSelection } = useSheetActions();
+  const { pushSelection } = useSheet();
   const topSegment = segments.reduce((top, segment) =>
     sumAllCounts([segment]) > sumAllCounts([top]) ? segment : top,
   );

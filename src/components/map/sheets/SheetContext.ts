@@ -2,7 +2,8 @@ import { createRequiredContext } from '../../../context/createRequiredContext';
 import type { GestureResponderHandlers } from 'react-native';
 import type { MapSelection } from '../../../types/map';
 
-interface SheetActions {
+interface SheetContextValue {
+  scrollOffset: { current: number };
   /** Spread onto the header: the sheet is dragged by its header only. */
   dragHandlers: GestureResponderHandlers;
   /** Null when there is no earlier sheet to return to. */
@@ -11,4 +12,4 @@ interface SheetActions {
   pushSelection(selection: MapSelection): void;
 }
 
-export const [SheetContext, useSheetActions] = createRequiredContext<SheetActions>('SheetContext');
+export const [SheetContext, useSheet] = createRequiredContext<SheetContextValue>('SheetContext');

@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../../theme';
 import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
-import { useSheetActions } from './SheetContext';
+import { useSheet } from './SheetContext';
 
 interface SheetLayoutProps {
   title: string;
@@ -22,7 +22,13 @@ export function SheetLayout({
   isList = false,
   children,
 }: SheetLayoutProps): ReactElement {
-  const { dragHandlers, goBack, close } = useSheetActions();
+  const { scrollOffset, dragHandlers, goBack, close } = useSheet();
+  const scrollView = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
   return (
     <>
       <View {...dragHandlers}>
@@ -42,7 +48,15 @@ export function SheetLayout({
           <IconButton icon="close" label="Close" onPress={close} />
         </View>
       </View>
-      <ScrollView contentContainerStyle={isList ? styles.list : styles.content}>
+      <ScrollView
+        ref={scrollView}
+        onLayout={() => scrollView.current?.scrollTo({ y: scrollOffset.current, animated: false })}
+        onScroll={event => {
+          scrollOffset.current = event.nativeEvent.contentOffset.y;
+        }}
+        scrollEventThrottle={16}
+        contentContainerStyle={isList ? styles.list : styles.content}
+      >
         {children}
       </ScrollView>
     </>

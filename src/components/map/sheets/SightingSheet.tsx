@@ -6,11 +6,11 @@ import { SpeciesPointSheet } from './SpeciesPointSheet';
 
 export function SightingSheet({ sighting }: { sighting: RecentSighting }): ReactElement {
   const { species, placeName, reportedAt } = sighting;
-  const age = formatAge(reportedAt, useNow()).toLowerCase();
+  const age = formatAge(reportedAt, useNow());
   return (
     <SpeciesPointSheet
       title={species.commonName}
-      subtitle={`Seen ${age}, at ${formatParkTime(reportedAt)}\n${placeName}`}
+      subtitle={`${age} · ${formatParkTime(reportedAt)}\n${placeName}`}
       coordinate={sighting}
       species={species}
     />

@@ -3,6 +3,7 @@ import type { Feature } from 'geojson';
 import type { MapPalette } from '../../../theme';
 import type { MapLayerName, MapOverlay } from '../../../types/map';
 import type { FieldNote, Place } from '../../../types/park';
+import { isRestCamp } from '../placeLabels';
 import { buildLabelPaint, interpolateByZoom, MAP_FONTS, matchProperty } from '../styleExpressions';
 import { buildFeatureCollection, buildPointFeature } from './features';
 
@@ -28,7 +29,7 @@ export function getPlaceLayerName(place: Place): MapLayerName {
 }
 
 export function buildPlaceFeature(place: Place): Feature {
-  const tier = place.label === 'Rest camp' ? 'restCamp' : place.type;
+  const tier = isRestCamp(place) ? 'restCamp' : place.type;
   return buildPointFeature(place, {
     kind: 'place',
     id: place.id,

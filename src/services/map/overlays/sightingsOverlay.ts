@@ -2,6 +2,7 @@ import type { MapPalette } from '../../../theme';
 import type { MapOverlay } from '../../../types/map';
 import type { RecentSighting } from '../../../types/sighting';
 import { formatAge, HOUR_MS } from '../../../utils/parkTime';
+import { MAX_PERIOD_HOURS } from '../../sightings/recentSightings';
 import { buildLabelPaint, interpolateByZoom, MAP_FONTS } from '../styleExpressions';
 import { buildFeatureCollection, buildPointFeature } from './features';
 
@@ -45,7 +46,15 @@ export function buildSightingsOverlay(
         },
         paint: {
           ...buildLabelPaint(palette.label, palette),
-          'icon-opacity': ['interpolate', ['linear'], ['get', 'ageHours'], 3, 1, 72, 0.4],
+          'icon-opacity': [
+            'interpolate',
+            ['linear'],
+            ['get', 'ageHours'],
+            3,
+            1,
+            MAX_PERIOD_HOURS,
+            0.4,
+          ],
         },
       },
     ],

@@ -47,15 +47,26 @@ describe('permission', () => {
     expect(getState().status).toBe('searching');
   });
 
-  it('opens the settings instead of prompting when blocked', async () => {
+  it('opens the settings on a second request while blocked', async () => {
     const { source, requestLocation } = await launchTracker();
     source.permission = 'blocked';
     await requestLocation();
 
     await requestLocation();
 
-    expect(source.requestPermission).toHaveBeenCalledTimes(1);
-    expect(source.openSettings).toHaveBeenCalledWith('permissionDenied');
+    expect(source.openSettings.mock.calls).toEqual([['permissionDenied']]);
+  });
+
+  it('prompts again after a dismissed prompt that was reported as blocked', async () => {
+    const { source, requestLocation, getState } = await launchTracker();
+    source.permission = 'blocked';
+    await requestLocation();
+
+    source.permission = 'granted';
+    await requestLocation();
+
+    expect(getState().status).toBe('searching');
+    expect(source.openSettings).not.toHaveBeenCalled();
   });
 
   it('recovers when permission is granted in the settings', async () => {
@@ -173,14 +184,30 @@ describe('fix age', () => {
     expect(getState().status).toBe('current');
   });
 
-  it('does not treat the fix from before the background as current', async () => {
-    const { source, requestLocation, returnToForeground, getState } = await launchTracker();
+  it('does not treat a fix as current after a minute in the background', async () => {
+    const { source, tracker, requestLocation, getState } = await launchTracker();
     await requestLocation();
     source.emitFix(buildFix());
 
-    await returnToForeground();
+    tracker.stopTracking();
+    await jest.advanceTimersByTimeAsync(60_000);
+    tracker.startTracking();
 
     expect(getState().status).toBe('searching');
+  });
+
+  it('keeps a fix current for the rest of its 30 seconds after a brief app switch', async () => {
+    const { source, requestLocation, returnToForeground, getState } = await launchTracker();
+    await requestLocation();
+    source.emitFix(buildFix());
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    await returnToForeground();
+
+    await jest.advanceTimersByTimeAsync(19_999);
+    expect(getState().status).toBe('current');
+    await jest.advanceTimersByTimeAsync(1);
+    expect(getState().status).toBe('stale');
   });
 
   it('restores the newest fix at the next launch', async () => {

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { MapAttribution } from '../map/MapAttribution';
-import { ParkMap } from '../map/ParkMap';
-import { ZoomButtons } from '../map/ZoomButtons';
+import { MapAttribution } from './MapAttribution';
+import { ParkMap } from './ParkMap';
+import { ZoomButtons } from './ZoomButtons';
 
 type ZoomableMapProps = Pick<ComponentProps<typeof ParkMap>, 'camera' | 'overlays' | 'onTap'>;
 
