@@ -48,6 +48,7 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
   },
   overrides: [
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     restrictImports(['src/**'], [], [DEVICE_LIBRARIES]),
     restrictImports(['src/adapters/**'], ['screens', 'hooks', 'context'], []),
     restrictImports(['src/components/**'], ['screens'], [DEVICE_LIBRARIES]),

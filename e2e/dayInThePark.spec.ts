@@ -48,7 +48,7 @@ test('supports a whole day without a signal, from the download to the gate count
 
   await test.step('identifies a bird', async () => {
     await openTab(page, 'Identify');
-    await pressOptions(page, 'Birds', 'Skip', 'Blue', 'Purple', 'Green');
+    await pressOptions(page, 'Birds', 'Dove-sized', 'Blue', 'Purple', 'Green');
     await getButton(page, /^Show \d+ matches$/).click();
     await expect(getButton(page, /^Lilac-breasted Roller/)).toBeAttached();
   });

@@ -28,3 +28,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Without a GPU, Chromium crops the wrong side of a partly covered canvas unless it is masked. */
+.maplibregl-canvas {
+  clip-path: inset(0 round 1px);
+}

@@ -28,6 +28,8 @@ test('species page and photo viewer', async ({ app }) => {
   await openSpecies(app, 'Leopard');
   await getButton(app, 'Add to checklist').click();
   await getButton(app, /^Save/).click();
+  await captureState(app, 'species-sighting-saved');
+  await app.getByText('Sighting saved').waitFor({ state: 'detached' });
   await captureState(app, 'species-photos');
   await openFirstPhoto(app);
   await captureState(app, 'species-photo-viewer');

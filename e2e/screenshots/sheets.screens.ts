@@ -45,9 +45,10 @@ test('road and pride sheets', async ({ app }) => {
   await openSearchResult(app, 'S100');
   await captureState(app, 'sheet-road');
   await toggleLayer(app, 'Lion prides');
-  const nearCrocodileBridge = { lat: -25.345, lon: 31.868 };
+  const nearCrocodileBridge = { lat: -25.322, lon: 31.892 };
   await moveCamera(app, nearCrocodileBridge, 11);
   await tapMap(app, nearCrocodileBridge);
+  await app.getByRole('heading', { name: 'Vurhami Pride' }).waitFor();
   await captureState(app, 'sheet-pride');
   await toggleLayer(app, 'Lion prides');
   await toggleLayer(app, 'Road statistics');

@@ -6,7 +6,7 @@ const LOAD_DURATION_MS = 10;
 /** Records what the app asks of its maps. Like the native map, it drops commands sent too early. */
 export class FakeMap {
   readonly cameraCommands: CameraCommand[] = [];
-  private canvases: { props: MapCanvasProps }[] = [];
+  private readonly canvases: { props: MapCanvasProps }[] = [];
 
   /** The props of the most recently mounted canvas. Call its handlers to simulate the visitor. */
   get props() {
@@ -21,23 +21,23 @@ export class FakeMap {
   }
 
   createCanvasComponent() {
-    const map = this;
+    const { canvases, cameraCommands } = this;
     return function FakeMapCanvas(props: MapCanvasProps) {
       const [canvas] = useState({ props, isReady: false });
       canvas.props = props;
 
       useImperativeHandle(props.ref, () => ({
-        moveCamera: command => canvas.isReady && map.cameraCommands.push(command),
+        moveCamera: command => canvas.isReady && cameraCommands.push(command),
       }));
       useEffect(() => {
-        map.canvases.push(canvas);
+        canvases.push(canvas);
         const timer = setTimeout(() => {
           canvas.isReady = true;
           canvas.props.onReady();
         }, LOAD_DURATION_MS);
         return () => {
           clearTimeout(timer);
-          map.canvases = map.canvases.filter(other => other !== canvas);
+          canvases.splice(canvases.indexOf(canvas), 1);
         };
       }, [canvas]);
       return null;

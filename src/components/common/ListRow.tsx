@@ -30,7 +30,7 @@ export function ListRow({
       <View style={styles.texts}>
         <AppText variant="bodyStrong">{title}</AppText>
         {subtitle !== undefined && (
-          <AppText variant={subtitleVariant} color={colors.textSubtle} numberOfLines={2}>
+          <AppText variant={subtitleVariant} color={colors.textSubtle} numberOfLines={3}>
             {subtitle}
           </AppText>
         )}

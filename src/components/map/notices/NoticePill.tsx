@@ -26,7 +26,11 @@ export function NoticePill({ icon, title, detail, onPress }: NoticePillProps): R
           </AppText>
         )}
       </View>
-      {onPress && <Icon name="chevron-right" size={18} color={colors.textHint} />}
+      {onPress && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" size={18} color={colors.textHint} />
+        </View>
+      )}
     </View>
   );
   return onPress ? (
@@ -51,5 +55,6 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.sheet,
   },
+  chevron: { marginHorizontal: -6 },
   texts: { flexShrink: 1 },
 });

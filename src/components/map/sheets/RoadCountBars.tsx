@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
   rows: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flex: 1 },
-  bar: { width: '40%' },
+  bar: { width: '34%' },
   count: { minWidth: 44, textAlign: 'right' },
 });

@@ -14,9 +14,9 @@ import { SheetLayout } from './SheetLayout';
 
 const BIN_LABELS = [
   'Among the fewest in the park',
-  'Below the park’s average',
-  'About average for the park',
-  'Above the park’s average',
+  'Fewer than most roads',
+  'Typical for the park',
+  'More than most roads',
   'Top fifth of the park’s roads',
 ];
 

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
+import { useIsCompactHeight } from '../../../hooks/useIsCompactHeight';
 import { colors, radii, spacing } from '../../../theme';
 import { AppText } from '../../common/AppText';
 import { IconButton } from '../../common/IconButton';
@@ -8,7 +9,7 @@ import { useSheet } from './SheetContext';
 interface SheetLayoutProps {
   title: string;
   subtitle?: string;
-  /** A Back button replaces it when there is an earlier sheet. */
+  /** Omitted on a small screen, and replaced by Back when there is an earlier sheet. */
   leading?: ReactNode;
   /** Rows span the full width and have no gaps. */
   isList?: boolean;
@@ -23,6 +24,7 @@ export function SheetLayout({
   children,
 }: SheetLayoutProps): ReactElement {
   const { scrollOffset, dragHandlers, goBack, close } = useSheet();
+  const isCompact = useIsCompactHeight();
   const scrollView = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -34,7 +36,11 @@ export function SheetLayout({
       <View {...dragHandlers}>
         <View style={styles.handle} />
         <View style={styles.header}>
-          {goBack ? <IconButton icon="arrow-left" label="Back" onPress={goBack} /> : leading}
+          {goBack ? (
+            <IconButton icon="arrow-left" label="Back" onPress={goBack} />
+          ) : (
+            !isCompact && leading
+          )}
           <View style={styles.titles}>
             <AppText role="heading" variant="heading" numberOfLines={3}>
               {title}

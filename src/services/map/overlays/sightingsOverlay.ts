@@ -9,6 +9,12 @@ import { buildFeatureCollection, buildPointFeature } from './features';
 const SOURCE_ID = 'sightings';
 export const SIGHTING_LAYER_ID = 'sighting-pins';
 
+/** Stops of `[age in hours, opacity]`. */
+const OPACITY_BY_AGE = [
+  [3, 1],
+  [MAX_PERIOD_HOURS, 0.4],
+];
+
 export function buildSightingsOverlay(
   sightings: readonly RecentSighting[],
   now: number,
@@ -26,34 +32,38 @@ export function buildSightingsOverlay(
   return {
     id: SOURCE_ID,
     data: buildFeatureCollection(features),
+    // Labels have their own, lower layer, so that they give way to every pin.
     layers: [
+      {
+        id: 'sighting-labels',
+        type: 'symbol',
+        source: SOURCE_ID,
+        layout: {
+          'symbol-sort-key': ['get', 'ageHours'],
+          'text-field': ['get', 'label'],
+          'text-font': MAP_FONTS.semiBold,
+          'text-size': 11,
+          'text-anchor': 'top',
+          'text-offset': [0, 0.6],
+        },
+        paint: buildLabelPaint(palette.label, palette),
+      },
       {
         id: SIGHTING_LAYER_ID,
         type: 'symbol',
         source: SOURCE_ID,
         layout: {
-          'symbol-sort-key': ['get', 'ageHours'],
           'icon-image': 'sighting-pin',
           'icon-anchor': 'bottom',
           'icon-size': interpolateByZoom([6, 0.65], [10, 1]),
           'icon-allow-overlap': true,
-          'text-field': ['get', 'label'],
-          'text-font': MAP_FONTS.semiBold,
-          'text-size': 11,
-          'text-anchor': 'top',
-          'text-offset': [0, 0.4],
-          'text-optional': true,
         },
         paint: {
-          ...buildLabelPaint(palette.label, palette),
           'icon-opacity': [
             'interpolate',
             ['linear'],
             ['get', 'ageHours'],
-            3,
-            1,
-            MAX_PERIOD_HOURS,
-            0.4,
+            ...OPACITY_BY_AGE.flat(),
           ],
         },
       },
