@@ -352,7 +352,7 @@
   sizeClass: l
   colours: [red, brown, pink, orange, tan]
   habitats: [woodland, camp, rocky, water, grassland]
-  activity: night
+  activity: both
   similarSpecies: [olive-toad, guttural-toad]
   warning: >-
     Although it has no swollen neck glands, its body and eggs contain heart poisons. Do not handle
@@ -360,8 +360,9 @@
   feeding: >-
     Wanders far from water at night, picking up ants, beetles and moths.
   behaviour: >-
-    Males give a low, booming call while floating. The tadpoles swarm in dense balls and have a
-    horseshoe-shaped flap on the head that helps them to breathe.
+    Males give a low, booming call while floating, and after heavy rain they call and mate in
+    daylight. The tadpoles swarm in dense balls and have a horseshoe-shaped flap on the head that
+    helps them to breathe.
   habitat: >-
     Wooded and rocky savanna, breeding in fairly deep, still pools.
   conservation: >-

@@ -65,7 +65,8 @@
   activity: night
   similarSpecies: [tropical-house-gecko, wahlbergs-velvet-gecko]
   feeding: >-
-    Strong jaws deal with beetles, grasshoppers and termites, and now and then a smaller gecko.
+    Strong jaws deal with beetles, grasshoppers, termites and almost any other insect that it can
+    swallow.
   behaviour: >-
     Often lives in groups that pack into one crevice by day. Like most geckos it cannot blink, and
     licks its eyes clean.
@@ -74,7 +75,7 @@
   conservation: >-
     Plentiful across the dry savannas, and has gained shelter from human structures.
   fieldNotes: >-
-    Stout and big-headed, covered in rows of raised, keeled warts, with dark wavy bands and
+    Stout and big-headed, covered in rows of raised warts, with dark wavy bands and sometimes
     scattered white dots. Wahlberg's velvet gecko is as large but smooth. Look high on the walls of
     huts and ablution blocks at night, especially in central and northern camps.
 
@@ -91,10 +92,10 @@
   activity: night
   similarSpecies: [turners-thick-toed-gecko, tropical-house-gecko]
   feeding: >-
-    Takes sizeable prey such as cockroaches, grasshoppers and even millipedes.
+    Beetles are its chief prey, along with many other insects and even millipedes.
   behaviour: >-
-    Seldom moves far from its retreat, hunting from the entrance at night and sometimes sunning
-    there by day. Females lay pairs of large, hard-shelled eggs.
+    Sometimes appears beside its retreat by day, but roams further only after dark. Females lay
+    pairs of large, hard-shelled eggs.
   habitat: >-
     Hollow trees, loose bark, rock fissures, old swallow nests and thatch.
   conservation: >-

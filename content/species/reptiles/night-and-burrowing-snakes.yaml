@@ -39,14 +39,14 @@
   sizeClass: m
   colours: [brown, green, pink, yellow, black]
   habitats: [water, riverine]
-  activity: night
+  activity: both
   similarSpecies: [brown-house-snake, red-lipped-snake]
   feeding: >-
     Seizes frogs, tadpoles and small fish, squeezing larger victims in its coils, and sometimes robs
     nests in the reeds.
   behaviour: >-
     A gentle, non-venomous snake that hunts underwater at night and lies up beneath waterside stones
-    or logs.
+    or logs. Where streams are shaded it often forages by day too.
   habitat: >-
     Margins of permanent streams, vleis and dams.
   conservation: >-
@@ -218,7 +218,7 @@
   habitat: >-
     Savanna and thicket with rotting logs and termite workings.
   conservation: >-
-    Recorded from South Africa to Kenya, but nowhere often; no particular threat is known.
+    Recorded from South Africa to Somalia, but nowhere often; no particular threat is known.
   fieldNotes: >-
     A small blackish snake with a ridged back, a flat head and pink skin between rough scales. It
     lacks the Cape file snake's white stripe. Occasionally seen on wet summer nights, when it could
@@ -300,9 +300,9 @@
   conservation: >-
     Its underground life makes numbers hard to judge, but it has a large range and no known threats.
   fieldNotes: >-
-    Stocky and black with a purple sheen, minute eyes and a rounded tail tip. It is only mildly
-    venomous, but so like the stiletto snake that neither should be handled. Seen above ground
-    mainly at night, after soaking rain.
+    Stocky and black with a purple sheen, minute eyes and a rounded tail tip. Its venom is thought
+    to be mild but is little studied, and it is so like the stiletto snake that neither should be
+    handled. Seen above ground mainly at night, after soaking rain.
 
 - id: black-headed-centipede-eater
   commonName: Black-headed Centipede-eater
@@ -316,7 +316,7 @@
   colours: [brown, tan, orange, red, black]
   habitats: [woodland, grassland, mopane, rocky]
   activity: night
-  similarSpecies: [red-lipped-snake]
+  similarSpecies: [red-lipped-snake, bibrons-stiletto-snake]
   feeding: >-
     Eats centipedes and virtually nothing else, chewing along the body until its venom works and
     then swallowing the prey head first.
@@ -328,9 +328,9 @@
   conservation: >-
     Common over eastern South Africa, losing ground only where ploughing destroys termite mounds.
   fieldNotes: >-
-    Thinner than a pencil and about 25 cm long, tan or reddish with a black head and collar. A young
-    red-lipped snake is greyer and broader-headed. Occurs throughout, but usually shows itself only
-    on nights after rain.
+    Pencil-thin and about 25 cm long, tan or reddish with a black head and collar. A young
+    red-lipped snake is greyer and broader-headed. Never pick one up, as the venomous stiletto snake
+    can be mistaken for it. Occurs throughout, but usually shows itself only on nights after rain.
 
 - id: east-african-shovel-snout
   commonName: East African Shovel-snout

@@ -22,8 +22,8 @@
   conservation: >-
     Heavily harvested for leather further north in Africa, but protected and common here.
   fieldNotes: >-
-    Africa's longest lizard, up to two metres, dark olive with bands of yellow spots and a
-    flattened, oar-like tail. The rock monitor is duller and blunt-nosed. Look for one sprawled on
+    Africa's longest lizard, occasionally over two metres, dark olive with bands of yellow spots and
+    a flattened, oar-like tail. The rock monitor is duller and blunt-nosed. Look for one sprawled on
     rocks beside low-water bridges from mid-morning.
 
 - id: rock-monitor
@@ -244,9 +244,10 @@
   conservation: >-
     Locally abundant, with isolated hill ranges each supporting their own colour form.
   fieldNotes: >-
-    Looks as though it has been pressed flat. Males are green with an orange-red tail; females are
-    blackish with three pale stripes. The rainbow skink is glossy, and its females have blue tails.
-    Use binoculars on bare rock domes in the south-west before the midday heat.
+    Looks as though it has been pressed flat. Males are green or brown with pale spots and an
+    orange-red tail; females are blackish with three pale stripes. The rainbow skink is glossy, and
+    its females have blue tails. Use binoculars on bare rock domes in the south-west before the
+    midday heat.
 
 - id: limpopo-girdled-lizard
   commonName: Limpopo Girdled Lizard

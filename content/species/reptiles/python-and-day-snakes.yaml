@@ -25,7 +25,7 @@
   fieldNotes: >-
     Far the heaviest snake here, reaching four metres or more, with glossy brown blotches and a dark
     spearhead on the crown. Puff adders are short and rough-scaled. Look on sunny river banks on
-    winter mornings. It has no venom, but bites severely.
+    winter mornings. It has no venom, but bites severely and has on rare occasions killed people.
 
 - id: spotted-bush-snake
   commonName: Spotted Bush Snake
@@ -77,9 +77,10 @@
   conservation: >-
     Widespread in eastern Africa, declining only locally where wetlands and their frogs are lost.
   fieldNotes: >-
-    Plain emerald above and white or yellowish below, about 60 cm long, with a small head and dark
-    eyes. It lacks the bush snake's bronze tail and the boomslang's rough scales. Search reeds from
-    hides and low bridges in summer.
+    Emerald above and white or yellowish below, about 60 cm long, with a small head, dark eyes and
+    sometimes black bars on the forebody. It lacks the bush snake's bronze tail and the boomslang's
+    rough scales. Search reeds from hides and low bridges in summer, and keep clear of any green
+    snake.
 
 - id: olive-grass-snake
   commonName: Olive Grass Snake
@@ -207,8 +208,8 @@
     Takes dwarf geckos, small skinks and gecko eggs, swallowing its catch while dangling from the
     bark.
   behaviour: >-
-    Creeps slowly over trunks and rests under loose bark, rarely descending to the ground. Its venom
-    affects only tiny prey.
+    Creeps slowly over trunks and rests under loose bark, rarely descending to the ground. It
+    subdues its prey with venom and should not be handled.
   habitat: >-
     Mopane and other dry woodland with rough, cracked trees.
   conservation: >-

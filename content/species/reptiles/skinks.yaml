@@ -37,7 +37,7 @@
   category: reptile
   family: Scincidae
   iucn: LC
-  sizeClass: s
+  sizeClass: xs
   colours: [brown, black, tan, yellow, white]
   habitats: [camp, woodland, riverine, mopane, rocky]
   activity: day
@@ -53,9 +53,9 @@
   conservation: >-
     Probably more numerous around buildings than in untouched bush, and under no threat.
   fieldNotes: >-
-    Shiny dark brown, a little over 20 cm when full-grown, with one bold cream stripe down each side
-    of the back. The variable skink is smaller, with its brightest line low on the flank. Basks on
-    steps and walls in practically every camp, all year.
+    Shiny dark brown, usually 15 to 20 cm long and at most about 25 cm, with one bold cream stripe
+    down each side of the back. The variable skink is smaller, with its brightest line low on the
+    flank. Basks on steps and walls in practically every camp, all year.
 
 - id: variable-skink
   commonName: Variable Skink

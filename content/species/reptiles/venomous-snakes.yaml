@@ -177,8 +177,8 @@
     Ambushes rodents, birds and toads, sometimes luring the toads closer by waving its tongue like a
     worm.
   behaviour: >-
-    Lies still for days, so nearly scentless that dogs and mongooses can miss it. It warns with a
-    deep hiss and strikes with astonishing speed.
+    Lies still for days, so nearly scentless that dogs and mongooses can miss it. It may hiss
+    deeply, but often gives no warning, and strikes with astonishing speed.
   habitat: >-
     Almost everywhere, in grass or leaf litter beside animal paths.
   conservation: >-
@@ -342,6 +342,6 @@
   conservation: >-
     Not at risk; it bites many people each summer because it looks harmless.
   fieldNotes: >-
-    Slim, glossy and purplish black, with tiny eyes, no obvious neck and a stubby, spine-tipped
-    tail. Wolf and purple-glossed snakes are too similar to separate safely. Surfaces throughout the
-    park, camps included, on warm nights after rain.
+    Slim, glossy and purplish black, often white below, with tiny eyes, no obvious neck and a
+    stubby, spine-tipped tail. Wolf and purple-glossed snakes are too similar to separate safely.
+    Surfaces throughout the park, camps included, on warm nights after rain.
