@@ -37,7 +37,7 @@
   similarSpecies: [russet-bushwillow, variable-bushwillow, large-fruited-bushwillow]
   feeding: >-
     Kudu, giraffe, eland and elephant browse it, and brown-headed parrots cut the seeds from the
-    fruit.
+    fruit. The seeds are poisonous to livestock.
   behaviour: >-
     Creamy yellow spikes open with the sticky new leaves in spring. The four-winged fruits ripen
     reddish brown in autumn.
@@ -167,7 +167,8 @@
   habitats: [riverine, water]
   similarSpecies: [matumi, water-elder]
   feeding: >-
-    Giraffe and elephant browse it, and birds probe the fruits for the wasp grubs inside.
+    Giraffe and elephant browse it, and birds probe the fruits for the wasp grubs inside. The fruits
+    are reputed to be poisonous.
   behaviour: >-
     Fast-growing. Spring leaves may emerge almost white, accompanied by rounded, cream flower heads;
     autumn foliage turns yellow and red.
@@ -195,7 +196,7 @@
   feeding: >-
     Sunbirds and butterflies swarm to the nectar, and bushbuck and kudu browse the trailing shoots.
   behaviour: >-
-    Climbs high into riverside trees, flowering for about three weeks between August and October.
+    Climbs high into riverside trees, flowering for about three weeks between August and November.
     Its four-winged fruits start pink and dry pale.
   habitat: >-
     River fringes and the thickets just behind them.
@@ -272,8 +273,8 @@
   feeding: >-
     Giraffe, kudu and elephant browse the twigs, and parrots extract the seeds.
   behaviour: >-
-    Slender spikes of cream, rank-smelling flowers follow the rains. The fruit colours in late
-    summer and hangs on into winter.
+    Slender spikes of cream, rank-smelling flowers follow the rains. The fruit colours from
+    midsummer and hangs on into winter.
   habitat: >-
     Arid, stony slopes and brackish flats, often mixed with mopane.
   conservation: >-

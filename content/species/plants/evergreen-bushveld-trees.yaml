@@ -65,8 +65,8 @@
   feeding: >-
     Birds eat the small berries, but the tannin-laden leaves are a last resort for browsers.
   behaviour: >-
-    Spreads by root suckers into evergreen colonies. Tiny, cream, cup-shaped flowers open in late
-    winter and spring.
+    Spreads by root suckers into evergreen colonies. Tiny, cream, cup-shaped flowers open from
+    August to December.
   habitat: >-
     Brackish flats and valley bottoms, where it signals sodium-rich soil.
   conservation: >-
@@ -226,8 +226,8 @@
     Kudu, giraffe and impala browse it in winter, flies and bees visit the flowers, and birds take
     the seeds.
   behaviour: >-
-    Masses of small, scented cream flowers open from autumn through winter, then drop like confetti.
-    Small, round, reddish capsules follow in spring.
+    Masses of small, scented cream flowers open from June to October, then drop like confetti.
+    Small, round, reddish capsules follow.
   habitat: >-
     Floodplains, river banks and low-lying open bush.
   conservation: >-

@@ -70,7 +70,7 @@
     Barbets, bulbuls and baboons eat the fruit, while bushbuck, kudu and giraffe take the leaves.
   behaviour: >-
     Small, greenish, starry flowers open in spring. The oval fruits ripen yellow to brownish red
-    during summer.
+    from January to April.
   habitat: >-
     Stony slopes, drainage lines and bush clumps.
   conservation: >-
@@ -89,7 +89,7 @@
   category: plant
   family: Loganiaceae
   iucn: LC
-  sizeClass: m
+  sizeClass: l
   colours: [green, grey, orange, yellow, blue]
   habitats: [woodland, rocky, thicket]
   similarSpecies: [green-monkey-orange]
@@ -100,7 +100,7 @@
     Baboons and elephants smash the hard shells for the pulp; kudu and impala eat the leaves.
   behaviour: >-
     Small greenish flowers follow the first rains. The fruit takes most of a year to turn from
-    blue-green to orange. It often hangs on after the leaves have dropped.
+    blue-green to yellow or dull orange. It often hangs on after the leaves have dropped.
   habitat: >-
     Sandy woodland and rocky rises.
   conservation: >-
@@ -236,8 +236,8 @@
   feeding: >-
     Fruit bats, baboons, elephants and antelope eat the fruit, mostly once it has fallen.
   behaviour: >-
-    Evergreen, with sweet-scented, whitish flower sprays in spring. The scaly, yellow-brown fruits
-    take many months to mature.
+    Evergreen, with sweet-scented, whitish flower sprays from midwinter into spring. The scaly,
+    yellow-brown fruits take many months to mature.
   habitat: >-
     Deep, acid sand where the water table is high.
   conservation: >-
@@ -268,9 +268,9 @@
   conservation: >-
     Never numerous, and slow to replace itself when old trees are lost.
   fieldNotes: >-
-    Small, leathery leaves with notched tips form tight rosettes along crooked, often drooping
-    branches. The bark is dark and rough, and the sap milky. Red milkwood has larger, evenly spaced
-    leaves. Look on bare flats beside the Sabie and Shingwedzi rivers.
+    Small, firm leaves with notched tips form tight rosettes along crooked, often drooping branches.
+    The bark is dark and rough, and the sap milky. Red milkwood has larger, evenly spaced leaves.
+    Look on bare flats beside the Sabie and Shingwedzi rivers.
 
 - id: wild-medlar
   commonName: Wild Medlar

@@ -39,8 +39,8 @@
     Probably the park's most valuable grazing, sought by buffalo, zebra, impala and elephant.
     Waxbills and finches eat the seed.
   behaviour: >-
-    A leafy perennial that flowers from November into autumn and stays green longer than grasses in
-    the open.
+    A leafy perennial that flowers from November to July and stays green longer than grasses in the
+    open.
   habitat: >-
     Fertile, shaded soil under trees and along rivers.
   conservation: >-
@@ -142,8 +142,8 @@
   feeding: >-
     Hippo, impala, warthog and Egyptian geese keep it closely mown.
   behaviour: >-
-    Creeps by runners above and below the ground, and flowers from spring to autumn. Even a small
-    fragment left by a flood can take root.
+    Creeps by runners above and below the ground, and can flower through much of the year. Even a
+    small fragment left by a flood can take root.
   habitat: >-
     River banks, dam shores and other moist, well-trodden places.
   conservation: >-
@@ -246,7 +246,7 @@
   feeding: >-
     Buffalo, zebra and sable graze the new shoots after fire, but mature stems are too woody.
   behaviour: >-
-    Robust tufts grow above head height by late summer, when they flower. The dry canes stand until
+    Robust tufts grow above head height and flower from December to June. The dry canes stand until
     fire or trampling flattens them.
   habitat: >-
     Sandy soils in the high-rainfall sourveld.

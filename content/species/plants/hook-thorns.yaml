@@ -14,8 +14,8 @@
     Giraffe feed heavily on the leaves and, in spring, the flowers. Elephants strip the bark, and
     kudu browse the lower branches.
   behaviour: >-
-    Slow-growing and deciduous. Reddish buds open into cream spikes in August and September,
-    covering the crown before the leaves appear.
+    Slow-growing and deciduous. Reddish buds open into cream spikes between August and November,
+    covering the crown before or with the new leaves.
   habitat: >-
     Almost throughout the park, growing tallest on clay plains and beside rivers.
   conservation: >-
@@ -206,7 +206,8 @@
     Giraffe and impala take the small grey-green leaves, and lesser bushbabies lick up the clear
     gum.
   behaviour: >-
-    Bears white spikes in early summer or after good rain, then flat, papery, visibly veined pods.
+    Bears white spikes in early summer, or on bare twigs from June to September in the slender form.
+    Flat, papery pods follow.
   habitat: >-
     Hot, dry flats and stony slopes, often on brackish or lime-rich soil.
   conservation: >-

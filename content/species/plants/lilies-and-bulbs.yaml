@@ -25,7 +25,7 @@
     Secure in South Africa, but over-collected in parts of Asia.
   fieldNotes: >-
     Six wavy petals in red, orange or yellow sweep upwards like flames, above a ring of outstretched
-    stamens. No other local flower has this shape. Watch roadside shrubs from December to March,
+    stamens. No other local flower has this shape. Watch roadside shrubs from November to March,
     especially in the south-west and around Punda Maria.
 
 - id: blood-lily

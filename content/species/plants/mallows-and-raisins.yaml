@@ -66,7 +66,7 @@
     Baboons, monkeys and rodents brave the spiny cases to reach the large, oily seeds.
   behaviour: >-
     Sprays of waxy yellow flowers, flecked with crimson, open on bare branches in early spring,
-    ahead of bronze new leaves.
+    ahead of bronze new leaves. Hairs around the seeds irritate skin and eyes.
   habitat: >-
     Granite outcrops and wooded hillsides with good rainfall.
   conservation: >-
@@ -123,7 +123,7 @@
   conservation: >-
     Tolerates repeated breaking by elephants, and thickens where grass has been grazed away.
   fieldNotes: >-
-    A many-stemmed shrub with drooping leaves, dull green above and almost white below. They are
+    A many-stemmed shrub with drooping leaves, green above and almost white below. They are
     narrower, smoother and more finely toothed than those of silver raisin. One of the commonest
     roadside bushes in the centre and north.
 
@@ -141,8 +141,8 @@
   feeding: >-
     Its fruit draws barbets, starlings and monkeys, while elephants pull off whole leafy branches.
   behaviour: >-
-    Bears clusters of yellow flowers in early summer on rusty, woolly twigs. The fruits have one or
-    two lobes.
+    Bears clusters of yellow flowers from October to March on twigs furred with pale or golden
+    hairs. The fruits have one or two lobes.
   habitat: >-
     Sandy ridges and rocky slopes in open woodland.
   conservation: >-
@@ -164,7 +164,7 @@
   habitats: [woodland, thicket, riverine, rocky]
   similarSpecies: [silver-raisin, white-raisin]
   feeding: >-
-    Baboons, monkeys and larger birds take the fruit; giraffe and kudu eat the leaves.
+    Baboons, monkeys and larger birds take the fruit; elephant, giraffe and kudu eat the leaves.
   behaviour: >-
     Flowers mainly from September to December, sometimes again after later rain. The two-lobed
     fruits ripen a shiny reddish brown.
@@ -218,8 +218,8 @@
     Blister beetles chew the petals, skipper caterpillars eat the leaves, and antelope browse the
     shoots.
   behaviour: >-
-    A soft, short-lived shrub whose flowers each last about a day, opening in succession through
-    summer and autumn. Papery capsules split to release the seeds.
+    A soft, quick-growing perennial that flowers repeatedly, most freely in late summer and autumn.
+    Papery capsules split to release the seeds.
   habitat: >-
     Light shade along rivers and at thicket margins.
   conservation: >-

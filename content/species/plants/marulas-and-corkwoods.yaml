@@ -93,7 +93,7 @@
   feeding: >-
     Elephants dig up the juicy roots, duiker nibble the leaves, and hornbills take the fruit.
   behaviour: >-
-    Leafless for much of the year, relying on green underbark. Tiny pinkish flowers appear in spring
+    Leafless for much of the year, relying on green underbark. Tiny reddish flowers appear in spring
     before the foliage.
   habitat: >-
     Dry, sandy or stony bushveld, often among mopane.
@@ -145,8 +145,8 @@
   feeding: >-
     Kudu and giraffe browse the soft leaves, and elephants relish the moist wood and roots.
   behaviour: >-
-    Small flowers open in spring. Round, furry fruits later split to reveal a black stone gripped by
-    red, fleshy arms.
+    Small flowers open from September to January. Round, furry fruits later split to reveal a black
+    stone gripped by red, fleshy arms.
   habitat: >-
     Hot, stony hillsides and well-drained woodland.
   conservation: >-
@@ -163,7 +163,7 @@
   otherNames: [Paper Tree]
   category: plant
   family: Burseraceae
-  sizeClass: l
+  sizeClass: m
   colours: [green, yellow, tan]
   habitats: [rocky]
   similarSpecies: [velvet-corkwood, common-star-chestnut, large-leaved-rock-fig]

@@ -15,7 +15,7 @@
     Elephant and giraffe browse it, and spittlebugs tap so much sap that the tree seems to rain
     before summer.
   behaviour: >-
-    Fragrant lilac pea flowers open from September to November, followed by flat pods that stay
+    Fragrant lilac pea flowers open from September to December, followed by flat pods that stay
     closed.
   habitat: >-
     Most veld types, with the largest trees along rivers and drainage lines.
@@ -41,8 +41,8 @@
   feeding: >-
     Vervet monkeys eat the flower buds, while giraffe and duiker occasionally take leaves and pods.
   behaviour: >-
-    Briefly deciduous, flowering in September and October as the fresh leaves emerge. Narrow, papery
-    pods follow in bunches.
+    Briefly deciduous, flowering between August and January, often as the fresh leaves emerge.
+    Narrow, papery pods follow in bunches.
   habitat: >-
     Heavy clay soils in open bushveld and mopane country.
   conservation: >-
@@ -60,7 +60,7 @@
   category: plant
   family: Fabaceae
   iucn: LC
-  sizeClass: l
+  sizeClass: xl
   colours: [green, yellow, brown, orange]
   habitats: [woodland, rocky]
   similarSpecies: [round-leaved-bloodwood, large-leaved-false-thorn]
@@ -178,8 +178,8 @@
     Sunbirds, bulbuls and orioles drink the nectar, vervets eat the buds, and brown-headed parrots
     open the pods.
   behaviour: >-
-    Flowers on bare branches from July to September. Black, beaded pods later split to show shiny
-    red seeds.
+    Flowers on bare branches from June to October. Black, beaded pods later split to show shiny red
+    seeds.
   habitat: >-
     Koppies and wooded slopes with relatively high rainfall.
   conservation: >-
@@ -206,7 +206,7 @@
     Elephant, giraffe and impala browse the foliage without apparent harm, and sunbirds probe the
     flowers.
   behaviour: >-
-    Slow-growing, with clusters of mauve to violet pea flowers from October to January, then
+    Slow-growing, with clusters of mauve to violet pea flowers from October to February, then
     velvety, golden-brown pods.
   habitat: >-
     Sandy ridges and rocky hillsides in open woodland.
@@ -231,16 +231,16 @@
   feeding: >-
     Giraffe, kudu and impala like it so much that many bushes are clipped into stiff, stubby shapes.
   behaviour: >-
-    Veined, mauve-blue pea flowers open in spring and early summer, their dried petals clinging to
-    the developing pod.
+    Veined, mauve-blue pea flowers open in spring and early summer. The petals soon drop, and the
+    pods ripen without splitting.
   habitat: >-
     Stony bushveld and clay flats, often in small groups.
   conservation: >-
     Tolerates constant browsing and is of no conservation concern.
   fieldNotes: >-
-    The short pod, covered in stiff golden-brown bristles, looks just like a hairy caterpillar. Tiny
-    grey-green leaves grow in tufts along dark twigs that lack zebrawood's spines. Scan low roadside
-    bushes in the south and centre in late summer.
+    The short pod, covered in stiff golden-brown bristles, looks just like a hairy caterpillar.
+    Grey-green leaves grow in tufts on stubby side shoots, with leaflets much smaller than
+    zebrawood's. Scan low roadside bushes in the south and centre in late summer.
 
 - id: sand-camwood
   commonName: Sand Camwood
@@ -280,7 +280,8 @@
   habitats: [woodland, rocky]
   similarSpecies: [marula, apple-leaf, kiaat]
   feeding: >-
-    Elephants and antelope browse the foliage, and bees pollinate the spring blossom.
+    Elephants and antelope browse the foliage, and bees pollinate the spring blossom. The seeds are
+    reported to be poisonous.
   behaviour: >-
     Sprays of greenish-white pea flowers come with the new leaves, from about September to December.
   habitat: >-

@@ -93,8 +93,8 @@
     Caterpillars of emperor butterflies eat the leaves, and adult butterflies and sunbirds visit the
     blooms.
   behaviour: >-
-    Sprawls or climbs over other bushes, flowering from November to March. Dry pods twist open and
-    fling out their seeds.
+    Sprawls or climbs over other bushes, flowering from November and peaking in March and April. Dry
+    pods twist open and fling out their seeds.
   habitat: >-
     Bushy hillsides and stream banks in the higher-rainfall corners of the park.
   conservation: >-
@@ -139,7 +139,7 @@
   category: plant
   family: Fabaceae
   iucn: LC
-  sizeClass: l
+  sizeClass: xl
   colours: [green, red, brown]
   habitats: [riverine, woodland, camp]
   similarSpecies: [pod-mahogany, common-coral-tree]
@@ -147,8 +147,8 @@
     Sunbirds, starlings, parrots, monkeys and baboons crowd in for the nectar, and antelope browse
     the lower leaves.
   behaviour: >-
-    Drops its foliage briefly before flowering in September and October, producing so much nectar
-    that it drips, or weeps.
+    May drop its foliage briefly before flowering between August and November, producing so much
+    nectar that it drips, or weeps.
   habitat: >-
     River banks and large termite mounds throughout the bushveld.
   conservation: >-
@@ -201,8 +201,8 @@
     Giraffe, kudu and elephant browse the leaves, and brown-headed parrots and hornbills pick out
     seeds.
   behaviour: >-
-    Sweet-scented yellow flowers smother the tree in August and September, just ahead of the leaves.
-    Pods take almost a year to ripen.
+    Sweet-scented yellow flowers smother the tree between August and October, just ahead of the
+    leaves. Pods take almost a year to ripen.
   habitat: >-
     Dry, open woodland, often rooted in a termite mound.
   conservation: >-
@@ -252,7 +252,7 @@
   similarSpecies: [weeping-wattle, white-seringa, large-leaved-false-thorn]
   feeding: >-
     Emperor moth caterpillars sometimes strip it bare, but most antelope avoid the tannin-rich
-    leaves.
+    leaves. The bark is poisonous.
   behaviour: >-
     Strings of small cream flowers hang from the branch ends in spring. In autumn the foliage turns
     yellow and red.

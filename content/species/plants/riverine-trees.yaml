@@ -70,8 +70,8 @@
   feeding: >-
     Seldom browsed, but its flowers feed insects and its crown shelters roosting waterbirds.
   behaviour: >-
-    Evergreen, bearing small, scented balls of pale yellowish flowers in summer. The dust-fine seeds
-    lodge in rock cracks.
+    Evergreen, bearing small, scented balls of yellowish to pale mauve flowers in summer. The small,
+    windborne seeds lodge in rock cracks.
   habitat: >-
     At the very edge of permanent rivers, or on bedrock in midstream.
   conservation: >-
@@ -178,8 +178,8 @@
   feeding: >-
     Turacos, monkeys and bushbabies eat the berries, and the flowers hum with bees.
   behaviour: >-
-    An evergreen with reddish young growth. Fluffy cream or pinkish flowers from August to November
-    become deep purple fruits.
+    An evergreen with reddish young growth. Fluffy cream or pinkish flowers, borne mainly from
+    August to November, become deep purple fruits.
   habitat: >-
     Stream sides, seeps and swampy hollows.
   conservation: >-
