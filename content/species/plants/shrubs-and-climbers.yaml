@@ -13,7 +13,7 @@
     Birds eat the red berries, and hawkmoth caterpillars feed on the short-lived leaves.
   behaviour: >-
     Climbs by tendrils and roots from fallen pieces. Small clusters of greenish-yellow flowers
-    appear in the rainy season. Stored water keeps the stems green through drought.
+    appear with the new leaves from spring. Stored water keeps the stems green through drought.
   habitat: >-
     Dry thickets, brackish flats and rocky bush.
   conservation: >-
@@ -40,8 +40,8 @@
     Birds occasionally carry off the berry-like seeds, and caterpillars of small blue butterflies
     feed on the plant.
   behaviour: >-
-    A slender twiner with pale mauve pea flowers in summer. Clustered pods curl open in autumn and
-    display their seeds for months.
+    A slender twiner with pale mauve pea flowers in summer. Clustered pods curl open and display
+    their seeds from about June to October.
   habitat: >-
     Thickets and bush along watercourses.
   conservation: >-
@@ -149,8 +149,8 @@
   feeding: >-
     Butterflies, bees and sunbirds visit the flowers, and antelope occasionally browse the leaves.
   behaviour: >-
-    Sweetly scented, pink to purple flowers come with the young foliage from September to November.
-    The fruits spin away on the wind in autumn.
+    Sweetly scented, pink to purple flowers come with the young foliage in late spring and early
+    summer. The fruits hang from April to August, then spin away on the wind.
   habitat: >-
     Sandy soil in broad-leaved woodland.
   conservation: >-

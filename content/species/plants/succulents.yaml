@@ -45,7 +45,8 @@
     Treat every part as dangerously poisonous. The sap of its close relative, the impala lily,
     contains heart poisons. Get emergency help if any part is swallowed.
   feeding: >-
-    Long-tongued insects pollinate the flowers, while most mammals avoid the toxic stems.
+    Long-tongued insects pollinate the flowers. Impala are reported to browse it despite the toxic
+    sap.
   behaviour: >-
     Most of the plant is an underground tuber. It flowers in full leaf, from about January to April.
   habitat: >-
@@ -101,8 +102,8 @@
     Sunbirds, orioles, weavers and baboons take the winter nectar, and kudu and elephant eat the
     leaves in drought.
   behaviour: >-
-    Grows one unbranched stem, skirted with dead leaves. A branched flower head appears between June
-    and August.
+    Grows one unbranched stem, skirted with dead leaves. A branched flower head appears between May
+    and September.
   habitat: >-
     Rocky hills and warm, open slopes.
   conservation: >-
@@ -126,8 +127,8 @@
   feeding: >-
     White-bellied and scarlet-chested sunbirds probe the flowers, and bees collect the pollen.
   behaviour: >-
-    Divides into spreading colonies of rosettes, which send up much-branched flower stalks in
-    midwinter. Each flower tube is pinched just above its base.
+    Divides into spreading colonies of rosettes, which send up much-branched flower stalks in autumn
+    and winter. Each flower tube is pinched just above its base.
   habitat: >-
     Shallow pockets of soil on bare rock.
   conservation: >-
@@ -170,7 +171,7 @@
   scientificSynonyms: [Dracaena hyacinthoides]
   category: plant
   family: Asparagaceae
-  sizeClass: xs
+  sizeClass: s
   colours: [green, white, orange, grey]
   habitats: [thicket, woodland, rocky, riverine, camp]
   similarSpecies: [chabauds-aloe]

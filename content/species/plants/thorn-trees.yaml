@@ -98,9 +98,9 @@
   similarSpecies: [sweet-thorn, umbrella-thorn, red-thorn]
   feeding: >-
     Impala, nyala and kudu pick up the fallen pods in winter and spread the hard seeds in their
-    dung.
+    dung. The pods are reputed to poison goats.
   behaviour: >-
-    Yellow flower balls appear through much of summer. The pods ripen from green to black and drop
+    Yellow flower balls appear in spring and summer. The pods ripen from green to black and drop
     without opening.
   habitat: >-
     Clay and brackish flats, often on lower slopes near drainage lines.
@@ -182,8 +182,8 @@
     Impala, steenbok and duiker can reach most of its leaves and pods, feeding carefully between the
     spines.
   behaviour: >-
-    Yellow flower balls are scattered over it from spring to late summer. The small curved pods
-    carry sticky glands.
+    Yellow flower balls are scattered over it from spring to late summer. The small curved pods are
+    slightly sticky and split when ripe.
   habitat: >-
     Dry, gravelly or stony ground among bushwillows and mopane.
   conservation: >-
@@ -209,8 +209,8 @@
     Giraffe and impala browse it persistently, and heavily nibbled branches respond by growing
     longer spines.
   behaviour: >-
-    White flower balls come irregularly through summer, followed by slender, hairless, sickle-shaped
-    pods.
+    White flower balls appear from late summer into winter, followed by slender, hairless,
+    sickle-shaped pods.
   habitat: >-
     Bare, sodium-rich flats near rivers, often with magic guarri and tamboti.
   conservation: >-
@@ -266,7 +266,7 @@
     year.
   behaviour: >-
     Reverses the usual calendar, staying green in winter and often shedding leaves in summer. Cream
-    spikes open from about May.
+    spikes open between March and September.
   habitat: >-
     Deep river sand and silt on floodplains.
   conservation: >-

@@ -192,7 +192,7 @@
     Bees pollinate the scented flowers, and ants collect sugary drops from the buds.
   behaviour: >-
     Perches on trees without feeding on them, trapping fallen leaves in a basket of upright roots.
-    It flowers in late winter and spring.
+    It flowers from winter into early summer.
   habitat: >-
     Forks of large trees, living or dead, in hot river valleys.
   conservation: >-
@@ -231,20 +231,20 @@
   afrikaansName: Geelgarnaalbos
   category: plant
   family: Acanthaceae
-  sizeClass: xs
+  sizeClass: s
   colours: [yellow, green]
   habitats: [woodland, riverine, thicket, grassland, camp]
   similarSpecies: [sleepy-morning]
   feeding: >-
     Butterflies and bees come constantly for nectar, and impala and kudu browse the soft shoots.
   behaviour: >-
-    A low perennial that blooms for as long as the soil stays moist. Ripe capsules snap open to
-    throw their seeds.
+    An upright, branching perennial that blooms for as long as the soil stays moist. Ripe capsules
+    snap open to throw their seeds.
   habitat: >-
     Light shade under thorn trees, and on disturbed verges.
   conservation: >-
     Widespread in Africa and tolerant of both grazing and trampling.
   fieldNotes: >-
-    Small, two-lipped yellow flowers with dark streaks peep from a leafy, hairy spike at each stem
-    tip. Sleepy morning has tinier, regular flowers in knots along the stem. Patches are common
-    beside southern and central roads from November to May.
+    Small, two-lipped yellow flowers peep from a leafy, hairy spike at each stem tip. Sleepy morning
+    has tinier, regular flowers in knots along the stem. Patches are common beside southern and
+    central roads from November to May.
