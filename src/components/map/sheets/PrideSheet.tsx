@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Coordinate } from '../../../types/geo';
 import type { LionPride } from '../../../types/park';
-import { formatParkDate } from '../../../utils/parkTime';
 import { AppText } from '../../common/AppText';
 import { Banner } from '../../common/Banner';
 import { IconBadge } from '../../common/IconBadge';
@@ -18,6 +17,8 @@ interface PrideSheetProps {
 }
 
 export function PrideSheet({ pride, coordinate }: PrideSheetProps): ReactElement {
+  // Some sources give no month or day.
+  const year = pride.updatedAt.slice(0, 4);
   return (
     <SheetLayout
       title={pride.name}
@@ -26,10 +27,7 @@ export function PrideSheet({ pride, coordinate }: PrideSheetProps): ReactElement
     >
       <Section title="Notes">
         <AppText>{pride.notes}</AppText>
-        <SourceNote
-          detail={`As of ${formatParkDate(Date.parse(pride.updatedAt))}`}
-          url={pride.source}
-        />
+        <SourceNote detail={`As of ${year}`} url={pride.source} />
       </Section>
       <Banner
         tone="info"
