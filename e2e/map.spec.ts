@@ -1,9 +1,11 @@
+import { mapPalettes } from '../src/theme';
 import { getDistanceM } from '../src/utils/geo';
 import { JOHANNESBURG, offsetNorth, SATARA, SKUKUZA } from '../test/factories';
 import { getButton, getVisibleText, restartApp, simulateDevice } from './support/app';
 import { expect, test } from './support/fixtures';
 import {
   getCamera,
+  getMapCanvas,
   getSheet,
   listRenderedFeatures,
   locateAt,
@@ -121,4 +123,27 @@ test('keeps the camera when the system switches to dark mode', async ({ app }) =
     lon: expect.closeTo(SATARA.lon),
     zoom: 12,
   });
+});
+
+test('gives place labels the night colours in dark mode', async ({ app }) => {
+  const getLabelColor = () =>
+    getMapCanvas(app).evaluate(
+      ({ map }) => map.loaded() && map.getPaintProperty('places-restCamp', 'text-color'),
+    );
+
+  await app.emulateMedia({ colorScheme: 'dark' });
+
+  await expect(async () => expect(await getLabelColor()).toBe(mapPalettes.night.label)).toPass();
+});
+
+test('returns to the scroll position of the Nearby list', async ({ app }) => {
+  await locateAt(app, SKUKUZA);
+  await getButton(app, 'What’s near me').click();
+  const lastRow = getButton(app, /\d km$/).last();
+  await lastRow.scrollIntoViewIfNeeded();
+  await lastRow.click();
+
+  await getButton(app, 'Back').click();
+
+  await expect(lastRow).toBeInViewport();
 });
