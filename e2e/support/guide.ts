@@ -5,7 +5,8 @@ export async function openSpecies(page: Page, commonName: string) {
   await openTab(page, 'Guide');
   await page.getByRole('searchbox').fill(commonName);
   await getButton(page, new RegExp(`^${commonName},`)).click();
-  await page.getByRole('heading', { name: commonName, exact: true }).waitFor();
+  // A trial click waits until the screen accepts touches.
+  await page.getByRole('heading', { name: commonName, exact: true }).click({ trial: true });
 }
 
 export async function playFirstCall(page: Page) {
@@ -15,5 +16,5 @@ export async function playFirstCall(page: Page) {
 
 export async function openFirstPhoto(page: Page) {
   await getButton(page, /^Enlarge photo 1 /).tap();
-  await getButton(page, 'Close photo').waitFor();
+  await getButton(page, 'Close photo').click({ trial: true });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useContent } from '../context/ContentContext';
@@ -45,6 +46,12 @@ export function useMapSheets(camera: CameraController): MapSheets {
   const [stack, setStack] = useState<SheetPage[]>([]);
   const pageCount = useRef(0);
   const latestSelection = useRef<MapSelection>(null);
+
+  // The sheet holds a copy of a checklist entry, which another screen can edit or delete.
+  const isFocused = useIsFocused();
+  if (!isFocused && stack.at(-1)?.content.kind === 'checklistEntry') {
+    setStack([]);
+  }
 
   function getSheetPadding({ height }: Size): Padding {
     return {

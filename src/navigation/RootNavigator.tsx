@@ -12,6 +12,7 @@ import { PositionPickerScreen } from '../screens/PositionPickerScreen';
 import { SpeciesPickerScreen } from '../screens/SpeciesPickerScreen';
 import { SpeciesScreen } from '../screens/SpeciesScreen';
 import { colors, fonts } from '../theme';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { RootRoutes } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -38,7 +39,7 @@ const navigationTheme: Theme = {
 export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen
           name="MapSearch"

@@ -12,6 +12,7 @@ import { IdentifyScreen } from '../screens/IdentifyScreen';
 import { MapScreen } from '../screens/MapScreen';
 import { SightingsScreen } from '../screens/SightingsScreen';
 import { colors, typography } from '../theme';
+import { renderScreenLayout } from './renderScreenLayout';
 import type { TabRoutes } from './routes';
 
 const TAB_BAR_HEIGHT = 60;
@@ -37,7 +38,12 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: [styles.tabBar, { height: TAB_BAR_HEIGHT + insets.bottom }],
       }}
     >
-      <Tab.Screen name="Map" component={MapScreen} options={buildTabOptions('map')} />
+      <Tab.Screen
+        name="Map"
+        layout={renderScreenLayout}
+        component={MapScreen}
+        options={buildTabOptions('map')}
+      />
       <Tab.Screen
         name="Guide"
         component={GuideScreen}

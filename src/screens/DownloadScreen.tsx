@@ -1,6 +1,7 @@
 import { type ReactElement, useLayoutEffect } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/common/AppText';
+import { DoubleTapGuard } from '../components/common/DoubleTapGuard';
 import { DownloadFooter } from '../components/download/DownloadFooter';
 import { FailureBanner } from '../components/download/FailureBanner';
 import { PackContents } from '../components/download/PackContents';
@@ -49,6 +50,7 @@ export function DownloadScreen(): ReactElement {
         </View>
       </ScrollView>
       <DownloadFooter download={download} purpose={purpose} />
+      {download.status === 'downloading' && <DoubleTapGuard />}
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Icon, type IconName } from './Icon';
 
 interface ConfirmDialogProps {
@@ -52,6 +53,7 @@ export function ConfirmDialog({
           <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
         </View>
       </ScrollView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

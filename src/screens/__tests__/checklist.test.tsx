@@ -9,7 +9,7 @@ import {
 import { buildDraft, buildDrafts, LION, ROLLER } from '../../../test/checklistFactories';
 import { buildSpecies, SATARA } from '../../../test/factories';
 import { installTestPack } from '../../../test/fakeDevice';
-import { openTab, pressButton, renderApp, restartApp } from '../../../test/renderApp';
+import { advanceTime, openTab, pressButton, renderApp, restartApp } from '../../../test/renderApp';
 import { buildTestPack } from '../../../test/testPack';
 
 const EMPTY_STATE_TEXT = 'No sightings yet. Tap + to log one.';
@@ -65,6 +65,18 @@ describe('list', () => {
 
     expect(screen.getByText('You saw 3 on 8 January 2027 at 10:00')).toBeOnTheScreen();
     expect(device.map.cameraCommands.at(-1)?.center.lon).toBeCloseTo(SATARA.lon);
+  });
+
+  it("closes an entry's map sheet on leaving the map, where the entry can change", async () => {
+    await renderChecklist([buildDraft({ position: SATARA })]);
+    await pressButton(/^Impala/);
+    await pressButton('Show on map');
+
+    await openTab('Checklist');
+    await advanceTime(1000);
+    await openTab('Map');
+
+    expect(screen.queryByText(/^You saw/)).toBeNull();
   });
 });
 

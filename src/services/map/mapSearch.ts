@@ -1,6 +1,7 @@
 import type { Place, Road } from '../../types/park';
 import { buildAlphabeticalRows, type HeaderRow } from '../content/alphabeticalRows';
 import { buildSearchIndex, searchItems, toSearchKey } from '../content/search';
+import { FACILITY_LABELS, findFacilities } from './facilities';
 import { getPlaceLabel } from './placeLabels';
 
 /** A shorter query would match nearly every meaning. */
@@ -21,7 +22,10 @@ function buildSection(title: string, rows: MapSearchRow[]): MapSearchRow[] {
   return rows.length > 0 ? [{ kind: 'header', title }, ...rows] : [];
 }
 
-/** Returns a search over names, road numbers, kinds of place and meanings. A blank query lists all. */
+/**
+ * Returns a search over names, road numbers, kinds of place, facilities and name meanings. A blank
+ * query lists everything.
+ */
 export function createMapSearch(
   places: readonly Place[],
   roads: readonly Road[],
@@ -45,24 +49,25 @@ export function createMapSearch(
       ];
     }
     const queryKey = toSearchKey(query);
-    const wordPrefix = ` ${queryKey}`;
     const nameMatches = new Set(searchItems(placeIndex, query).map(({ place }) => place));
-    const meaningMatches =
-      queryKey.length < MIN_TEXT_QUERY_LENGTH
-        ? []
-        : meanings.filter(
-            ({ place, text }) => text.includes(wordPrefix) && !nameMatches.has(place),
-          );
-
     const placeRows = buildSection('Places', Array.from(nameMatches, toPlaceRow));
     const roadRows = buildSection('Roads', searchItems(roadIndex, query).map(toRoadRow));
-    const meaningRows = buildSection(
-      'Name meanings',
-      meaningMatches.map(({ place }) => toPlaceRow(place)),
-    );
     const isRoadNumber = /\d/.test(queryKey);
-    return isRoadNumber
-      ? roadRows.concat(placeRows, meaningRows)
-      : placeRows.concat(roadRows, meaningRows);
+    const nameRows = isRoadNumber ? roadRows.concat(placeRows) : placeRows.concat(roadRows);
+    if (queryKey.length < MIN_TEXT_QUERY_LENGTH) {
+      return nameRows;
+    }
+
+    const facilityRows = findFacilities(queryKey).flatMap(facility =>
+      buildSection(
+        FACILITY_LABELS[facility],
+        places.filter(place => place.facilities.includes(facility)).map(toPlaceRow),
+      ),
+    );
+    const wordPrefix = ` ${queryKey}`;
+    const meaningRows = meanings
+      .filter(({ place, text }) => text.includes(wordPrefix) && !nameMatches.has(place))
+      .map(({ place }) => toPlaceRow(place));
+    return nameRows.concat(facilityRows, buildSection('Name meanings', meaningRows));
   };
 }

@@ -4,7 +4,7 @@ import { createMapSearch } from '../mapSearch';
 const searchMap = createMapSearch(
   [
     buildPlace({ name: 'Lake Panic', type: 'viewpoint', label: 'Hide' }),
-    buildPlace({ name: 'Letaba', nameMeaning: 'River of sand.' }),
+    buildPlace({ name: 'Letaba', nameMeaning: 'River of sand.', facilities: ['fuel'] }),
     buildPlace({ name: "N'wanetsi", type: 'picnic' }),
     buildPlace({ name: 'Sand River Bridge', type: 'other', nameMeaning: 'Named for the sand.' }),
   ],
@@ -36,6 +36,7 @@ it('lists everything from A to Z without a query', () => {
 
 it.each([
   ['a name typed with a curly apostrophe', 'N’wanetsi ', ['Places', "N'wanetsi"]],
+  ['a facility by a synonym', 'Petrol', ['Fuel', 'Letaba']],
   ['a kind of place', 'hide', ['Places', 'Lake Panic']],
   [
     'names before meanings, each place once',
