@@ -7,6 +7,7 @@ export interface SimulatorState {
   gpsMode: 'parked' | 'driving' | 'signalLost' | 'servicesOff';
   /** The position while parked. */
   coordinate: Coordinate;
+  accuracyM: number;
   /** The answer to the permission prompt. */
   permission: PermissionResult;
   isAirplaneMode: boolean;
@@ -16,6 +17,7 @@ export interface SimulatorState {
 export const DEFAULT_SIMULATOR_STATE: SimulatorState = {
   gpsMode: 'parked',
   coordinate: { lat: -24.9805, lon: 31.6402 },
+  accuracyM: 25,
   permission: 'granted',
   isAirplaneMode: false,
   freeBytes: 8_000_000_000,

@@ -36,6 +36,8 @@ test('map search', async ({ app }) => {
   await captureState(app, 'map-search-browse');
   await app.getByRole('searchbox').fill('sabie');
   await captureState(app, 'map-search-results');
+  await app.getByRole('searchbox').fill('petrol');
+  await captureState(app, 'map-search-facility');
   await app.getByRole('searchbox').fill('zzz');
   await captureState(app, 'map-search-none');
 });

@@ -37,6 +37,14 @@ test('last known position', async ({ app }) => {
   await captureState(app, 'sheet-place-last-known');
 });
 
+test('approximate position', async ({ app }) => {
+  await simulateDevice(app, { accuracyM: 3000 });
+  await locateAt(app, NEAR_LOWER_SABIE);
+  await captureState(app, 'position-approximate');
+  await openSearchResult(app, 'Lower Sabie');
+  await captureState(app, 'sheet-place-approximate');
+});
+
 test('unusable positions', async ({ app }) => {
   await simulateDevice(app, { permission: 'denied' });
   await getButton(app, 'Locate me').click();

@@ -5,8 +5,9 @@ export async function openSpecies(page: Page, commonName: string) {
   await openTab(page, 'Guide');
   await page.getByRole('searchbox').fill(commonName);
   await getButton(page, new RegExp(`^${commonName},`)).click();
+  await page.getByRole('heading', { name: commonName, exact: true }).waitFor();
   // A trial click waits until the screen accepts touches.
-  await page.getByRole('heading', { name: commonName, exact: true }).click({ trial: true });
+  await getButton(page, 'Back').click({ trial: true });
 }
 
 export async function playFirstCall(page: Page) {

@@ -98,4 +98,5 @@ export async function getGuidePercentage(page: Page) {
 export async function openAbout(page: Page) {
   await openTab(page, 'Guide');
   await getButton(page, 'About Veldmark').click();
+  await getButton(page, 'Back').click({ trial: true });
 }

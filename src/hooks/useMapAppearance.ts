@@ -1,17 +1,18 @@
-import { useSyncExternalStore } from 'react';
 import { Appearance } from 'react-native';
+import { createStore, useStore } from 'zustand';
 import { type MapAppearance, type MapPalette, mapPalettes } from '../theme';
 
-function subscribeToAppearance(listener: () => void): () => void {
-  const subscription = Appearance.addChangeListener(listener);
-  return () => subscription.remove();
+function getSystemAppearance(): MapAppearance {
+  return Appearance.getColorScheme() === 'dark' ? 'night' : 'day';
 }
+
+// One listener for all components, so that a base style and its overlays change in the same render.
+const appearanceStore = createStore(getSystemAppearance);
+Appearance.addChangeListener(() => appearanceStore.setState(getSystemAppearance()));
 
 /** The map follows the system appearance; the rest of the app is always dark. */
 export function useMapAppearance(): MapAppearance {
-  return useSyncExternalStore(subscribeToAppearance, () =>
-    Appearance.getColorScheme() === 'dark' ? 'night' : 'day',
-  );
+  return useStore(appearanceStore);
 }
 
 export function useMapPalette(): MapPalette {

@@ -5,7 +5,6 @@ import { getBearingDeg, getDistanceM } from '../../../src/utils/geo';
 import { simulator } from '../simulator';
 
 const FIX_INTERVAL_MS = 1000;
-const ACCURACY_M = 25;
 
 /** `loadRoute` resolves to the vertices of the simulated drive; the car passes one each second. */
 export function createPreviewPositionSource(
@@ -15,10 +14,10 @@ export function createPreviewPositionSource(
   let vertexIndex = 0;
 
   async function readNextFix(): Promise<Fix> {
-    const { gpsMode, coordinate } = simulator.getState();
+    const { gpsMode, coordinate, accuracyM } = simulator.getState();
     const parkedFix = {
       ...coordinate,
-      accuracyM: ACCURACY_M,
+      accuracyM,
       headingDeg: null,
       speedMps: 0,
       timestamp: Date.now(),
