@@ -33,6 +33,7 @@ export function buildSpecies(overrides: Partial<Species> = {}): Species {
     family: 'Bovidae',
     iucnCategory: 'LC',
     sizeClass: 'm',
+    otherSizeClass: null,
     colours: ['brown'],
     habitats: ['woodland'],
     activity: overrides.category === 'plant' ? null : 'day',

@@ -23,6 +23,7 @@ export const speciesListArbitrary = fc
     fc.record({
       category: categoryArbitrary,
       sizeClass: sizeClassArbitrary,
+      otherSizeClass: fc.option(sizeClassArbitrary, { freq: 2 }),
       colours: fc.subarray(colours, { minLength: 1 }),
       habitats: fc.subarray(habitats, { minLength: 1 }),
       activity: fc.constantFrom(null, 'both', ...TIMES_OF_DAY),

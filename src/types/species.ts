@@ -46,6 +46,8 @@ export interface Species {
   family: string;
   iucnCategory: IucnCategory | null;
   sizeClass: SizeClass;
+  /** The adjacent class, for a species near the limit between the two. */
+  otherSizeClass: SizeClass | null;
   colours: Colour[];
   habitats: Habitat[];
   /** Null for plants. */

@@ -2,6 +2,7 @@ package content
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 
 	"github.com/paulmach/orb"
@@ -128,6 +129,19 @@ func (c *Content) checkScientificNames(report *validation.Report) {
 		names.addKey(strings.ToLower(species.ScientificName), species.LocateKey("scientificName"))
 		for _, synonym := range species.ScientificSynonyms {
 			names.addKey(strings.ToLower(synonym), species.LocateKey("scientificSynonyms"))
+		}
+	}
+}
+
+var adjacentSizeClasses = map[string][]string{
+	"xs": {"s"}, "s": {"xs", "m"}, "m": {"s", "l"}, "l": {"m", "xl"}, "xl": {"l"},
+}
+
+func (c *Content) checkSizeClasses(report *validation.Report) {
+	for _, species := range c.Species {
+		if species.OtherSizeClass != "" && !slices.Contains(adjacentSizeClasses[species.SizeClass], species.OtherSizeClass) {
+			report.Addf(species.LocateKey("otherSizeClass"),
+				"otherSizeClass %q is not adjacent to sizeClass %q", species.OtherSizeClass, species.SizeClass)
 		}
 	}
 }

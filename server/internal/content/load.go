@@ -35,6 +35,7 @@ func Load(directory string, report *validation.Report) *Content {
 	}
 	content.checkReferences(report)
 	content.checkScientificNames(report)
+	content.checkSizeClasses(report)
 	content.checkSensitivity(report)
 	content.checkMonths(gateTimesPath, report)
 	return content

@@ -77,6 +77,7 @@ func TestLoadReportsErrorWithFileAndLine(t *testing.T) {
 		{"unknown colour", catsFile, "[tan, brown]", "\n    - tan\n    - gold", `:12: colours[1] "gold" is not one of: black white`},
 		{"unknown habitat", catsFile, "[grassland]", "[desert]", `:11: habitats[0] "desert" is not one of`},
 		{"unknown size class", catsFile, "sizeClass: l", "sizeClass: big", `:9: sizeClass "big" is not one of`},
+		{"non-adjacent size classes", catsFile, "sizeClass: l", "sizeClass: l\n  otherSizeClass: s", `:10: otherSizeClass "s" is not adjacent`},
 		{"unknown activity", catsFile, "activity: both", "activity: dusk", `:12: activity "dusk" is not one of`},
 		{"animal without activity", catsFile, "  activity: both\n", "", ":1: activity is required"},
 		{"plant with activity", catsFile, "category: mammal", "category: plant", ":12: activity must be omitted for category plant"},

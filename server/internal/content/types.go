@@ -27,6 +27,7 @@ type Species struct {
 	IUCNCategory        string   `yaml:"iucn" validate:"omitempty,oneof=LC NT VU EN CR DD"`
 	GBIFTaxonKey        int      `yaml:"gbifTaxonKey" validate:"omitempty,gt=0"`
 	SizeClass           string   `yaml:"sizeClass" validate:"required,oneof=xs s m l xl"`
+	OtherSizeClass      string   `yaml:"otherSizeClass"`
 	Colours             []string `yaml:"colours" validate:"notblank,unique,dive,oneof=black white grey brown tan red orange yellow green blue purple pink"`
 	Habitats            []string `yaml:"habitats" validate:"notblank,unique,dive,oneof=grassland woodland thicket mopane riverine water rocky camp"`
 	Activity            string   `yaml:"activity" validate:"required_unless=Category plant,excluded_if=Category plant,omitempty,oneof=day night both"`

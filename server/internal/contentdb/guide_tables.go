@@ -49,6 +49,7 @@ func buildSpeciesTable(input Input) sqlitefile.Table {
 			"iucn_category":         encodeOptional(species.IUCNCategory),
 			"gbif_taxon_key":        encodeOptional(species.GBIFTaxonKey),
 			"size_class":            species.SizeClass,
+			"other_size_class":      encodeOptional(species.OtherSizeClass),
 			"colours":               encodeList(species.Colours),
 			"habitats":              encodeList(species.Habitats),
 			"activity":              encodeOptional(species.Activity),

@@ -12,6 +12,7 @@ CREATE TABLE species (
   iucn_category TEXT,
   gbif_taxon_key INTEGER,
   size_class TEXT NOT NULL,
+  other_size_class TEXT, -- an adjacent class that Identify also accepts
   colours TEXT NOT NULL, -- JSON array
   habitats TEXT NOT NULL, -- JSON array
   activity TEXT, -- NULL for plants

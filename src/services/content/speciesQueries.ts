@@ -12,8 +12,8 @@ export function listSpecies(database: SqlDatabase): Promise<Species[]> {
     `SELECT json_object(
       'id', id, 'commonName', common_name, 'scientificName', scientific_name,
       'afrikaansName', afrikaans_name, 'category', category, 'family', family,
-      'iucnCategory', iucn_category, 'sizeClass', size_class, 'colours', json(colours),
-      'habitats', json(habitats), 'activity', activity,
+      'iucnCategory', iucn_category, 'sizeClass', size_class, 'otherSizeClass', other_size_class,
+      'colours', json(colours), 'habitats', json(habitats), 'activity', activity,
       'isLocationSensitive', json(iif(is_location_sensitive, 'true', 'false')),
       'thumbnailPath', thumbnail_path, 'soundId', sound_id, 'sortKey', sort_key,
       'searchKeys', json(search_keys)

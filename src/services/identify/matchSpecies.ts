@@ -30,7 +30,9 @@ export function matchSpecies(allSpecies: readonly Species[], answers: Answers): 
   for (const species of allSpecies) {
     if (
       (category !== null && species.category !== category) ||
-      (sizeClass !== null && species.sizeClass !== sizeClass) ||
+      (sizeClass !== null &&
+        species.sizeClass !== sizeClass &&
+        species.otherSizeClass !== sizeClass) ||
       (activity !== null && species.activity !== activity && species.activity !== 'both')
     ) {
       continue;

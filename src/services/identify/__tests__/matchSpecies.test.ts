@@ -1,13 +1,14 @@
 import fc from 'fast-check';
 import { buildSpecies } from '../../../../test/factories';
 import { answersArbitrary, speciesListArbitrary } from '../../../../test/identifyArbitraries';
-import type { Species } from '../../../types/species';
+import { SIZE_CLASSES, type Species } from '../../../types/species';
 import { type Answers, EMPTY_ANSWERS, type Filter, listFilters } from '../answers';
 import { matchSpecies } from '../matchSpecies';
 import { listSteps } from '../wizard';
 
 function hasValue(species: Species, { step, value }: Filter) {
-  const speciesValues: unknown[] = [species[step]].flat();
+  const speciesValues: unknown[] =
+    step === 'sizeClass' ? [species.sizeClass, species.otherSizeClass] : [species[step]].flat();
   return speciesValues.includes(value) || speciesValues.includes('both');
 }
 
@@ -29,6 +30,16 @@ describe('matchSpecies', () => {
     expect(
       listMatchedSpecies([genet, owl, roller, thickKnee], { category: 'bird', activity: 'night' }),
     ).toEqual([owl, thickKnee]);
+  });
+
+  it('lists a species near a size limit under both adjacent classes, and no other', () => {
+    const drongo = buildSpecies({ sizeClass: 'm', otherSizeClass: 's' });
+
+    const matchingSizeClasses = SIZE_CLASSES.filter(sizeClass =>
+      listMatchedSpecies([drongo], { sizeClass }).includes(drongo),
+    );
+
+    expect(matchingSizeClasses).toEqual(['s', 'm']);
   });
 
   it('lists every species when no step is answered', () => {
