@@ -42,7 +42,8 @@
   similarSpecies: [lesser-candelabra-tree, lebombo-euphorbia]
   warning: >-
     The milky latex is highly poisonous, blisters skin and can cause blindness. Never cut or break
-    the stems. If any latex enters an eye, rinse with plenty of water and get medical help at once.
+    the stems. If any latex enters an eye, rinse at once with plenty of water for at least 15
+    minutes and get urgent medical help.
   feeding: >-
     Bees and flies swarm to the flowers and birds eat the seeds, but few mammals tolerate the latex.
   behaviour: >-
@@ -70,9 +71,9 @@
   habitats: [rocky, woodland]
   similarSpecies: [common-tree-euphorbia, lebombo-euphorbia]
   warning: >-
-    Its latex is among the most caustic of any euphorbia, burning skin and potentially blinding.
-    Even fumes from a damaged stem sting the eyes and throat. If any latex enters an eye, rinse with
-    plenty of water and get medical help at once.
+    Its caustic latex burns skin and can blind. Even fumes from a damaged stem sting the eyes and
+    throat. If any latex enters an eye, rinse at once with plenty of water for at least 15 minutes
+    and get urgent medical help.
   feeding: >-
     Doves and francolins pick up the seeds, and insects take the nectar; browsers mostly leave it
     alone.
@@ -101,7 +102,8 @@
   similarSpecies: [lesser-candelabra-tree, common-tree-euphorbia]
   warning: >-
     Broken stems leak a poisonous white latex that burns the skin and can seriously damage the eyes.
-    If any latex enters an eye, rinse with plenty of water and get medical help at once.
+    If any latex enters an eye, rinse at once with plenty of water for at least 15 minutes and get
+    urgent medical help.
   feeding: >-
     Flies, wasps and bees feed at the flowers, and seed-eating birds forage below the bursting
     capsules.
@@ -131,7 +133,8 @@
   similarSpecies: [common-tree-euphorbia, cactus-vine]
   warning: >-
     The copious latex is poisonous, burns skin and can blind. Twigs snap easily, so do not touch
-    them. If any latex enters an eye, rinse with plenty of water and get medical help at once.
+    them. If any latex enters an eye, rinse at once with plenty of water for at least 15 minutes and
+    get urgent medical help.
   feeding: >-
     Butterflies and bees visit the flowers and birds take the seeds, while most browsers avoid it.
   behaviour: >-
@@ -159,8 +162,7 @@
   habitats: [riverine, thicket]
   similarSpecies: [lavender-fever-berry, sycamore-fig]
   warning: >-
-    Treat the seeds and bark as poisonous. The seeds of related crotons cause violent vomiting and
-    diarrhoea.
+    Treat the seeds as poisonous: those of a related croton cause violent vomiting and diarrhoea.
   feeding: >-
     Elephants browse it, as do nyala and bushbuck, and doves eat the fallen seeds.
   behaviour: >-
@@ -186,6 +188,9 @@
   colours: [green, grey, white, orange]
   habitats: [rocky, woodland]
   similarSpecies: [large-fever-berry, silver-raisin, lebombo-ironwood]
+  warning: >-
+    The bark contains a poison, and the tree is reported to be toxic despite its pleasant scent. Do
+    not let children chew any part.
   feeding: >-
     Kudu and elephant browse the aromatic foliage, and guineafowl and doves collect the seeds.
   behaviour: >-

@@ -122,7 +122,7 @@
   habitats: [woodland, riverine, rocky]
   similarSpecies: [black-monkey-orange]
   warning: >-
-    Treat the seeds as poisonous, as those of related trees are. Keep the fruit away from children.
+    The seeds and unripe fruit are poisonous. Keep the fruit away from children.
   feeding: >-
     Monkeys, baboons, bushpigs and eland eat the fallen fruit, and duiker and kudu browse the
     foliage.

@@ -98,7 +98,7 @@
   habitats: [grassland, riverine, water, woodland]
   similarSpecies: [poison-bulb]
   warning: >-
-    The bulb and leaves contain toxic alkaloids and are poisonous if swallowed.
+    Like other crinum lilies, it should be treated as poisonous in every part, especially the bulb.
   feeding: >-
     Hawkmoths drink the nectar at dusk, and black-and-yellow lily borer caterpillars tunnel into the
     leaves.

@@ -279,6 +279,8 @@
   colours: [green, grey, white, tan]
   habitats: [woodland, rocky]
   similarSpecies: [marula, apple-leaf, kiaat]
+  warning: >-
+    The seeds are reported to be poisonous. Keep fallen pods away from children.
   feeding: >-
     Elephants and antelope browse the foliage, and bees pollinate the spring blossom. The seeds are
     reported to be poisonous.

@@ -116,6 +116,9 @@
   colours: [green, grey, brown, red, black]
   habitats: [woodland, rocky, camp]
   similarSpecies: [natal-mahogany, weeping-boer-bean, mountain-mahogany]
+  warning: >-
+    The roots are poisonous and are reported to have killed people. Get emergency help if any root
+    is swallowed.
   feeding: >-
     Hornbills take the seeds for their fleshy caps, rodents gnaw those that fall, and elephants eat
     bark and leaves.
@@ -250,6 +253,8 @@
   colours: [green, grey, red, white, orange]
   habitats: [woodland, rocky]
   similarSpecies: [weeping-wattle, white-seringa, large-leaved-false-thorn]
+  warning: >-
+    The bark is poisonous. Do not let children chew it.
   feeding: >-
     Emperor moth caterpillars sometimes strip it bare, but most antelope avoid the tannin-rich
     leaves. The bark is poisonous.

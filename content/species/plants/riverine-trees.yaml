@@ -119,8 +119,8 @@
   habitats: [riverine, water, camp]
   similarSpecies: [matumi, lowveld-toad-tree]
   warning: >-
-    Treat every part as poisonous, including the fruit and milky sap. Despite its name, the tree is
-    of no use against malaria.
+    The fruit may be poisonous, so keep it away from children. Despite its name, the tree is of no
+    use against malaria.
   feeding: >-
     Vervet monkeys eat the leaves, flowers and fruit; bushbabies and hornbills also take the
     berries.

@@ -35,7 +35,8 @@
   similarSpecies: [common-coral-tree]
   warning: >-
     The seeds contain abrin, a deadly poison: one chewed or broken seed can kill. Do not handle
-    them, and get emergency help at once if any are swallowed.
+    them, and get emergency help at once if any are swallowed, as symptoms can take hours or days to
+    appear.
   feeding: >-
     Birds occasionally carry off the berry-like seeds, and caterpillars of small blue butterflies
     feed on the plant.

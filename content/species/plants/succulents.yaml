@@ -71,7 +71,7 @@
   habitats: [rocky, camp]
   similarSpecies: [impala-lily, summer-impala-lily]
   warning: >-
-    The sap is regarded as poisonous, and the long spines cause painful wounds.
+    The plant is poisonous, and the long spines cause painful wounds.
   feeding: >-
     Moths and other insects visit the flowers; fierce spines and bitter sap put off most browsers.
   behaviour: >-
@@ -176,7 +176,8 @@
   habitats: [thicket, woodland, rocky, riverine, camp]
   similarSpecies: [chabauds-aloe]
   warning: >-
-    Chewing the leaves or berries can cause mouth irritation and vomiting.
+    Its close relative, the house plant of the same name, can cause mouth irritation and vomiting if
+    chewed. Treat this one with the same care.
   feeding: >-
     Elephants chew the leaves and spit out wads of fibre, and birds eat the orange berries.
   behaviour: >-

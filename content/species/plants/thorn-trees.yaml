@@ -233,7 +233,7 @@
   habitats: [grassland, woodland, riverine, camp]
   similarSpecies: [umbrella-thorn]
   warning: >-
-    Wilted leaves and green pods can release cyanide and are poisonous if swallowed.
+    The leaves and pods can release cyanide and are poisonous if swallowed.
   feeding: >-
     Larger antelope and elephants eat the thick, musty-smelling pods; barbets dig nest holes in the
     soft wood.

@@ -13,7 +13,8 @@
   warning: >-
     Extremely venomous: a bite causes rapid paralysis and can stop breathing in under an hour. Keep
     well away, close your windows and never block its escape. Get emergency medical help at once
-    after any bite, without waiting for symptoms.
+    after any bite, without waiting for symptoms. Keep anyone bitten calm and still. Never cut or
+    suck the wound or use a tourniquet.
   feeding: >-
     Actively hunts squirrels, rats, dassies and birds, striking quickly and waiting for the venom to
     work.
@@ -46,7 +47,8 @@
   warning: >-
     Highly venomous, and spits at the eyes from up to 3 m. Bites destroy tissue and venom in the
     eyes can blind. Keep well away. Rinse affected eyes immediately with plenty of clean water, and
-    get emergency medical help at once for a bite or for venom in the eyes.
+    get emergency medical help at once for a bite or for venom in the eyes. Keep anyone bitten calm
+    and still. Never cut or suck the wound or use a tourniquet.
   feeding: >-
     Toads are a favourite, along with rodents, lizards, eggs and other snakes.
   behaviour: >-
@@ -78,6 +80,7 @@
   warning: >-
     Highly venomous: a bite causes painful swelling and can fatally paralyse breathing. Stay well
     back, even if the snake looks dead, and get emergency medical help at once if anyone is bitten.
+    Keep anyone bitten calm and still. Never cut or suck the wound or use a tourniquet.
   feeding: >-
     Eats rodents, toads, birds' eggs and snakes, including full-grown puff adders.
   behaviour: >-
@@ -107,9 +110,10 @@
   activity: night
   similarSpecies: [snouted-cobra, eastern-tiger-snake]
   warning: >-
-    Venomous: a bite may affect the nerves, and deaths have been reported, though few are
-    substantiated. Do not approach or touch it, however lifeless it seems. Get emergency medical
-    help at once after a bite.
+    Venomous: a bite causes swelling and can, rarely, stop breathing. At least one death has been
+    reported, and there is no antivenom. Do not approach or touch it, however lifeless it seems. Get
+    emergency medical help at once after a bite. Keep anyone bitten calm and still. Never cut or
+    suck the wound or use a tourniquet.
   feeding: >-
     Catches frogs, lizards and small rodents at night, rooting some of them out of loose soil.
   behaviour: >-
@@ -139,8 +143,9 @@
   activity: night
   similarSpecies: [bibrons-stiletto-snake, common-purple-glossed-snake]
   warning: >-
-    Venomous, and its venom is little studied. Bites are painful, and antivenom does not work
-    against them. Leave it alone, and get medical help at once if bitten.
+    Venomous, and its venom is little studied. Bites can cause pain, swelling and vomiting, and
+    antivenom does not work against them. Leave it alone, and get medical help at once if bitten.
+    Keep anyone bitten calm and still. Never cut or suck the wound or use a tourniquet.
   feeding: >-
     Preys on other small snakes, as well as skinks, geckos and frogs.
   behaviour: >-
@@ -172,7 +177,8 @@
   warning: >-
     Highly venomous: bites cause severe swelling and tissue damage and can kill. It lies still and
     is easily trodden on, so wear closed shoes and use a torch at night. Keep well clear, and get
-    emergency medical help at once for any bite.
+    emergency medical help at once for any bite. Keep anyone bitten calm and still. Never cut or
+    suck the wound or use a tourniquet.
   feeding: >-
     Ambushes rodents, birds and toads, sometimes luring the toads closer by waving its tongue like a
     worm.
@@ -203,7 +209,8 @@
   similarSpecies: [snouted-night-adder, rhombic-egg-eater, puff-adder]
   warning: >-
     Venomous: a bite causes intense pain and swelling and can be serious, especially in children.
-    Keep your distance and get medical help at once if someone is bitten.
+    Keep your distance and get medical help at once if someone is bitten. Keep anyone bitten calm
+    and still. Never cut or suck the wound or use a tourniquet.
   feeding: >-
     Lives almost entirely on toads and frogs, which it tracks by smell.
   behaviour: >-
@@ -231,8 +238,9 @@
   activity: both
   similarSpecies: [rhombic-night-adder, rhombic-egg-eater, puff-adder]
   warning: >-
-    Venomous: its bite brings sharp pain and swelling, and children are most at risk. Do not go near
-    it, and get medical help at once after any bite.
+    Venomous: its bite brings sharp pain and rapid swelling. Do not go near it, and get medical help
+    at once after any bite. Keep anyone bitten calm and still. Never cut or suck the wound or use a
+    tourniquet.
   feeding: >-
     Hunts small toads, rain frogs and other amphibians on the ground.
   behaviour: >-
@@ -264,7 +272,8 @@
   warning: >-
     Extremely venomous: a bite stops blood clotting, and life-threatening bleeding may not show for
     many hours. Never approach or handle it. Get emergency medical help at once, even for a scratch
-    and even if the person feels well.
+    and even if the person feels well. Keep anyone bitten calm and still. Never cut or suck the
+    wound or use a tourniquet.
   feeding: >-
     Searches the canopy for chameleons, tree agamas, nestlings and eggs, and can spot prey that is
     keeping perfectly still.
@@ -298,7 +307,8 @@
   warning: >-
     Highly venomous: bites are rare, but cause delayed, uncontrolled bleeding that can be fatal, and
     no antivenom exists. Keep away and never touch it. Get emergency medical help at once, even if
-    there are no symptoms.
+    there are no symptoms. Keep anyone bitten calm and still. Never cut or suck the wound or use a
+    tourniquet.
   feeding: >-
     Watches from a low branch for lizards, frogs, small birds and other snakes, and often swallows
     them while hanging head down.
@@ -330,7 +340,8 @@
   warning: >-
     Venomous: bites cause severe pain, swelling and tissue loss, and there is no antivenom. It can
     stab sideways and cannot be held safely in any way, so never pick up a small dark snake. If
-    bitten, get medical help at once.
+    bitten, get medical help at once. Keep anyone bitten calm and still. Never cut or suck the wound
+    or use a tourniquet.
   feeding: >-
     Hunts burrowing reptiles, frogs and nestling rodents in their tunnels, stabbing them with one
     fang swung sideways from a closed mouth.
