@@ -57,9 +57,9 @@
 - name: Burhinidae
   commonName: Thick-knees
   notes: >-
-    Also called dikkops, these well-camouflaged relatives of the plovers have large yellow eyes for
-    feeding at night. The swollen joint that gives them their name is really the ankle. Their eggs
-    are laid on bare ground.
+    Also called dikkops, these well-camouflaged waders have large yellow eyes for feeding at night.
+    The swollen joint that gives them their name is really the ankle. Their eggs are laid on bare
+    ground.
 
 - name: Caprimulgidae
   commonName: Nightjars
@@ -205,8 +205,8 @@
   commonName: Francolins, spurfowl and quails
   notes: >-
     Ground-living relatives of the chicken that scratch for food and prefer running to flying.
-    Spurfowl are larger, with harsh voices; francolins are smaller and more musical. Chicks leave
-    the nest at once and can flutter while still tiny.
+    Spurfowl are larger, with harsh voices; francolins are smaller and, apart from the Crested
+    Francolin, more musical. Chicks leave the nest at once and can flutter while still tiny.
 
 - name: Phoenicopteridae
   commonName: Flamingos

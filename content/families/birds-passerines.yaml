@@ -219,8 +219,9 @@
   commonName: Whydahs and indigobirds
   notes: >-
     Small African finches that lay their eggs in other birds' nests. Whydahs and indigobirds use
-    waxbills and their relatives, most keeping to a single host species. Their breeding males are
-    largely black, with long tail plumes in the whydahs; in winter all are streaky brown.
+    waxbills and their relatives, most keeping to a single host species. Breeding male indigobirds
+    are black, while whydahs are boldly patterned, with long tail plumes; in winter all are streaky
+    brown.
 
 - name: Zosteropidae
   commonName: White-eyes

@@ -22,9 +22,9 @@
 - name: Chlorocyphidae
   commonName: Jewel damselflies
   notes: >-
-    Stocky damselflies of running water in the Old World tropics, with a projecting snout and wings
-    longer than the abdomen. The brilliantly coloured males perform hovering contests and courtship
-    displays. Females lay their eggs in waterlogged wood.
+    Stocky damselflies of running water in the Old World tropics, with a projecting snout and a
+    short, stout abdomen. The brilliantly coloured males perform hovering contests and courtship
+    displays. Females are mostly dull.
 
 - name: Cicadidae
   commonName: Cicadas
@@ -148,9 +148,9 @@
 - name: Pyrgomorphidae
   commonName: Gaudy grasshoppers
   notes: >-
-    Slow-moving grasshoppers with conical heads, many of which feed on poisonous plants and
-    advertise the fact with vivid colours. Some release foul froth or fluid when disturbed. They are
-    dangerous to any child or pet that eats one.
+    Slow-moving grasshoppers with conical heads. Most are camouflaged, but the best known feed on
+    poisonous plants and advertise the fact with vivid colours. These may release foul froth or
+    fluid when disturbed, and are dangerous to any child or pet that eats one.
 
 - name: Reduviidae
   commonName: Assassin bugs

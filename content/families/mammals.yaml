@@ -15,9 +15,9 @@
 - name: Cercopithecidae
   commonName: Monkeys and baboons
   notes: >-
-    Day-active primates with colour vision, grasping hands and cheek pouches for hurried meals.
-    Females stay in the troop of their birth, while males move on at maturity. Antelope often feed
-    beneath them, gaining dropped fruit and extra lookouts.
+    Day-active primates with colour vision and grasping hands. Those in Kruger have cheek pouches
+    for hurried meals, and their females stay in the troop of their birth, while males move on at
+    maturity. Antelope often feed beneath them, gaining dropped fruit and extra lookouts.
 
 - name: Elephantidae
   commonName: Elephants
@@ -42,9 +42,9 @@
 - name: Felidae
   commonName: Cats
   notes: >-
-    Strict meat eaters with short jaws, excellent night vision and, except in the cheetah, fully
-    sheathed claws. Six species live in Kruger. Most hunt alone by stealth; only lions live in
-    large, permanent family groups.
+    Strict meat eaters with short jaws and excellent night vision. Six species live in Kruger, and
+    all of these but the cheetah can fully sheathe their claws. Most hunt alone by stealth; only
+    lions live in large, permanent family groups.
 
 - name: Galagidae
   commonName: Bushbabies
@@ -133,9 +133,9 @@
 - name: Pedetidae
   commonName: Springhares
   notes: >-
-    Two species of large, jumping African rodent with no close living relatives. They dig with sharp
-    front claws, travel on greatly enlarged hind legs and balance with the tail. Females bear one
-    well-grown youngster at a time.
+    Two species of large, jumping African rodent whose nearest living relatives are the scaly-tailed
+    squirrels. They dig with sharp front claws, travel on greatly enlarged hind legs and balance
+    with the tail. Females bear one well-grown youngster at a time.
 
 - name: Procaviidae
   commonName: Hyraxes

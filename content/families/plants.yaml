@@ -212,8 +212,8 @@
   commonName: Olive family
   notes: >-
     Trees, shrubs and climbers, including the olives and jasmines, with opposite leaves and small,
-    often fragrant flowers that have only two stamens. Birds spread the fleshy fruits, and the wood
-    is typically very hard.
+    often fragrant flowers that usually have only two stamens. Olives and jasmines bear fleshy
+    fruits that birds spread; others have dry capsules or winged fruits.
 
 - name: Orchidaceae
   commonName: Orchids
