@@ -7,6 +7,7 @@
   family: Rhacophoridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [grey, white, tan, brown]
   habitats: [water, woodland, camp, mopane, riverine]
   activity: both
@@ -34,8 +35,9 @@
   family: Arthroleptidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, tan, green]
-  habitats: [woodland, riverine, water, thicket, grassland]
+  habitats: [woodland, riverine, water, thicket, grassland, camp]
   activity: night
   similarSpecies: [foam-nest-frog]
   feeding: >-
@@ -63,7 +65,7 @@
   family: Hyperoliidae
   iucn: LC
   sizeClass: xs
-  colours: [black, white, yellow, pink, tan, red]
+  colours: [black, white, yellow, pink, tan, red, brown, orange]
   habitats: [water, riverine, camp]
   activity: both
   similarSpecies: [bubbling-kassina, banded-rubber-frog]
@@ -90,8 +92,9 @@
   family: Hyperoliidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [tan, yellow, brown, grey, black]
-  habitats: [water, grassland, woodland, mopane]
+  habitats: [water, grassland, woodland, mopane, camp]
   activity: night
   similarSpecies: [painted-reed-frog]
   feeding: >-
@@ -118,6 +121,7 @@
   family: Microhylidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [black, red, orange, pink]
   habitats: [water, woodland, mopane, grassland, camp]
   activity: night
@@ -149,6 +153,7 @@
   family: Brevicipitidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, tan, orange, yellow, black]
   habitats: [woodland, grassland, mopane, camp]
   activity: night
@@ -176,8 +181,9 @@
   family: Hemisotidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, yellow, grey, green, tan]
-  habitats: [water, riverine, woodland, grassland]
+  habitats: [water, riverine, woodland, grassland, camp]
   activity: night
   similarSpecies: [bushveld-rain-frog]
   feeding: >-
@@ -204,6 +210,7 @@
   family: Pyxicephalidae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, brown, yellow, tan]
   habitats: [water, grassland, mopane, woodland]
   activity: both
@@ -233,8 +240,9 @@
   family: Pyxicephalidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, brown, tan, yellow]
-  habitats: [water, riverine]
+  habitats: [water, riverine, camp]
   activity: both
   similarSpecies: [anchietas-ridged-frog, tropical-platanna]
   feeding: >-
@@ -260,8 +268,9 @@
   family: Ptychadenidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, red, orange, tan, grey]
-  habitats: [water, riverine, grassland, woodland, mopane]
+  habitats: [water, riverine, grassland, woodland, mopane, camp]
   activity: both
   similarSpecies: [common-river-frog, red-toad]
   feeding: >-
@@ -288,7 +297,8 @@
   family: Bufonidae
   iucn: LC
   sizeClass: l
-  colours: [brown, tan, grey, yellow, red]
+  otherSizeClass: m
+  colours: [brown, tan, grey, yellow]
   habitats: [camp, water, grassland, woodland, riverine]
   activity: night
   similarSpecies: [olive-toad, red-toad]
@@ -319,8 +329,9 @@
   family: Bufonidae
   iucn: LC
   sizeClass: l
-  colours: [brown, tan, green, red, yellow]
-  habitats: [camp, water, woodland, mopane, grassland]
+  otherSizeClass: m
+  colours: [brown, tan, green, red, yellow, grey]
+  habitats: [camp, water, woodland, mopane, grassland, riverine]
   activity: night
   similarSpecies: [guttural-toad, red-toad]
   warning: >-
@@ -350,6 +361,7 @@
   family: Bufonidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [red, brown, pink, orange, tan]
   habitats: [woodland, camp, rocky, water, grassland]
   activity: both
@@ -381,8 +393,9 @@
   family: Pipidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [grey, brown, green, yellow, orange]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: both
   similarSpecies: [common-river-frog]
   feeding: >-

@@ -6,7 +6,8 @@
   family: Combretaceae
   iucn: LC
   sizeClass: xl
-  colours: [grey, green, yellow, white]
+  otherSizeClass: l
+  colours: [grey, green, white]
   habitats: [woodland, grassland, riverine, mopane, camp]
   similarSpecies: [apple-leaf, knob-thorn, russet-bushwillow]
   feeding: >-
@@ -32,8 +33,9 @@
   family: Combretaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, brown, red, yellow, grey]
-  habitats: [woodland, rocky, mopane]
+  habitats: [woodland, rocky, mopane, thicket]
   similarSpecies: [russet-bushwillow, variable-bushwillow, large-fruited-bushwillow]
   feeding: >-
     Kudu, giraffe, eland and elephant browse it, and brown-headed parrots cut the seeds from the
@@ -59,6 +61,7 @@
   family: Combretaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, brown, red, orange]
   habitats: [woodland, thicket, riverine, mopane]
   similarSpecies: [red-bushwillow, leadwood]
@@ -86,6 +89,7 @@
   family: Combretaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, brown, yellow, tan]
   habitats: [woodland, rocky]
   similarSpecies: [red-bushwillow, variable-bushwillow, velvet-bushwillow]
@@ -112,7 +116,8 @@
   family: Combretaceae
   iucn: LC
   sizeClass: l
-  colours: [green, grey, brown, yellow, red]
+  otherSizeClass: m
+  colours: [green, grey, brown, red]
   habitats: [woodland, rocky]
   similarSpecies: [red-bushwillow, large-fruited-bushwillow, velvet-bushwillow]
   feeding: >-
@@ -137,6 +142,7 @@
   family: Combretaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, yellow, brown, red, grey]
   habitats: [rocky, woodland]
   similarSpecies: [red-bushwillow, variable-bushwillow]
@@ -163,6 +169,7 @@
   family: Combretaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, yellow, red, tan, grey]
   habitats: [riverine, water]
   similarSpecies: [matumi, water-elder]
@@ -190,6 +197,7 @@
   category: plant
   family: Combretaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [red, green, pink]
   habitats: [riverine, thicket, camp]
   similarSpecies: [knobbly-creeper, pride-of-de-kaap, weeping-boer-bean]
@@ -215,6 +223,7 @@
   category: plant
   family: Combretaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [white, pink, green]
   habitats: [riverine, thicket, woodland, mopane]
   similarSpecies: [flame-creeper, woolly-caper-bush]
@@ -241,6 +250,7 @@
   family: Combretaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, green, white, pink]
   habitats: [woodland, grassland]
   similarSpecies: [lebombo-cluster-leaf, purple-pod-cluster-leaf]
@@ -267,6 +277,7 @@
   family: Combretaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, purple, red, white, grey]
   habitats: [woodland, mopane, rocky, thicket]
   similarSpecies: [silver-cluster-leaf, russet-bushwillow]
@@ -292,6 +303,7 @@
   category: plant
   family: Combretaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, yellow, pink, white]
   habitats: [rocky, woodland, riverine]
   similarSpecies: [silver-cluster-leaf, purple-pod-cluster-leaf]

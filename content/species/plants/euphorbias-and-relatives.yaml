@@ -7,6 +7,7 @@
   family: Euphorbiaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, black, red, grey, brown]
   habitats: [riverine, thicket, woodland, camp]
   similarSpecies: [jackalberry, leadwood, magic-guarri]
@@ -37,6 +38,7 @@
   family: Euphorbiaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, yellow, grey]
   habitats: [rocky, woodland, thicket, camp]
   similarSpecies: [lesser-candelabra-tree, lebombo-euphorbia]
@@ -67,6 +69,7 @@
   family: Euphorbiaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, yellow, grey, red]
   habitats: [rocky, woodland]
   similarSpecies: [common-tree-euphorbia, lebombo-euphorbia]
@@ -97,7 +100,8 @@
   category: plant
   family: Euphorbiaceae
   sizeClass: l
-  colours: [green, grey, yellow]
+  otherSizeClass: m
+  colours: [green, grey]
   habitats: [rocky]
   similarSpecies: [lesser-candelabra-tree, common-tree-euphorbia]
   warning: >-
@@ -128,7 +132,8 @@
   family: Euphorbiaceae
   iucn: LC
   sizeClass: m
-  colours: [green, yellow, brown]
+  otherSizeClass: l
+  colours: [green, brown]
   habitats: [rocky, thicket, woodland, camp]
   similarSpecies: [common-tree-euphorbia, cactus-vine]
   warning: >-
@@ -158,7 +163,8 @@
   family: Euphorbiaceae
   iucn: LC
   sizeClass: l
-  colours: [green, grey, yellow]
+  otherSizeClass: m
+  colours: [green, grey]
   habitats: [riverine, thicket]
   similarSpecies: [lavender-fever-berry, sycamore-fig]
   warning: >-
@@ -185,6 +191,7 @@
   category: plant
   family: Euphorbiaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, grey, white, orange]
   habitats: [rocky, woodland]
   similarSpecies: [large-fever-berry, silver-raisin, lebombo-ironwood]
@@ -213,6 +220,7 @@
   category: plant
   family: Picrodendraceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, grey, white]
   habitats: [rocky, thicket]
   similarSpecies: [lavender-fever-berry, tamboti]
@@ -239,7 +247,8 @@
   category: plant
   family: Phyllanthaceae
   sizeClass: m
-  colours: [green, black, brown, red]
+  otherSizeClass: s
+  colours: [green, black, brown]
   habitats: [riverine, thicket, camp]
   similarSpecies: [white-berry-bush]
   feeding: >-
@@ -265,6 +274,7 @@
   category: plant
   family: Phyllanthaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, white, brown]
   habitats: [woodland, thicket, riverine, rocky]
   similarSpecies: [potato-bush]
@@ -290,7 +300,8 @@
   category: plant
   family: Phyllanthaceae
   sizeClass: m
-  colours: [green, red, black, yellow]
+  otherSizeClass: l
+  colours: [green, red, black, purple]
   habitats: [woodland, riverine, thicket]
   similarSpecies: [wild-medlar, white-berry-bush]
   feeding: >-

@@ -7,7 +7,8 @@
   family: Capparaceae
   iucn: LC
   sizeClass: m
-  colours: [green, white, grey, yellow]
+  otherSizeClass: l
+  colours: [green, white, grey]
   habitats: [woodland, mopane, rocky]
   similarSpecies: [bead-bean, jacket-plum, bushveld-gardenia]
   feeding: >-
@@ -33,6 +34,7 @@
   category: plant
   family: Capparaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, white, yellow, grey]
   habitats: [woodland, thicket, rocky, mopane]
   similarSpecies: [shepherds-tree, woolly-caper-bush]
@@ -59,6 +61,7 @@
   family: Ebenaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey]
   habitats: [thicket, woodland, riverine, mopane]
   similarSpecies: [hairy-guarri, narrow-leaved-mustard-tree]
@@ -84,6 +87,7 @@
   category: plant
   family: Ebenaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, black, red, grey]
   habitats: [riverine, thicket, rocky, woodland]
   similarSpecies: [magic-guarri, jackalberry]
@@ -110,6 +114,7 @@
   category: plant
   family: Celastraceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, yellow]
   habitats: [woodland, thicket, riverine]
   similarSpecies: [shepherds-tree, jacket-plum]
@@ -136,6 +141,7 @@
   category: plant
   family: Salvadoraceae
   sizeClass: m
+  otherSizeClass: l
   colours: [grey, green]
   habitats: [thicket, mopane, riverine]
   similarSpecies: [magic-guarri, shepherds-tree]
@@ -162,6 +168,7 @@
   category: plant
   family: Canellaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, brown]
   habitats: [woodland, thicket, rocky, riverine]
   similarSpecies: [jackalberry]
@@ -191,7 +198,8 @@
   category: plant
   family: Oleaceae
   sizeClass: l
-  colours: [green, grey, black, white]
+  otherSizeClass: m
+  colours: [green, grey, black]
   habitats: [rocky, riverine, woodland]
   similarSpecies: [magic-guarri, water-elder]
   feeding: >-
@@ -219,6 +227,7 @@
   family: Celastraceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, white, red]
   habitats: [thicket, riverine, woodland, grassland]
   similarSpecies: [blue-sourplum, magic-guarri]
@@ -246,6 +255,7 @@
   category: plant
   family: Apocynaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, white, pink, red, purple]
   habitats: [thicket, riverine, woodland, camp]
   similarSpecies: [red-spike-thorn, woolly-caper-bush]

@@ -6,6 +6,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, white, grey, brown]
   habitats: [riverine, woodland, camp]
   similarSpecies: [bushveld-false-thorn, many-stemmed-albizia]
@@ -32,6 +33,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, white, brown]
   habitats: [woodland, grassland, mopane, riverine]
   similarSpecies: [broad-pod-albizia, weeping-wattle]
@@ -60,6 +62,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, white, red, brown]
   habitats: [woodland, riverine]
   similarSpecies: [kiaat, broad-pod-albizia]
@@ -90,7 +93,8 @@
   category: plant
   family: Fabaceae
   sizeClass: l
-  colours: [green, grey, white, red]
+  otherSizeClass: m
+  colours: [green, grey, white]
   habitats: [thicket, woodland]
   similarSpecies: [bushveld-false-thorn, delagoa-thorn]
   feeding: >-

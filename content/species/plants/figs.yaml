@@ -35,6 +35,7 @@
   family: Moraceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, grey, red, orange]
   habitats: [riverine, water, woodland]
   similarSpecies: [sycamore-fig, common-wild-fig]
@@ -61,6 +62,7 @@
   category: plant
   family: Moraceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, grey]
   habitats: [woodland, rocky, riverine, camp]
   similarSpecies: [red-leaved-fig, sycamore-fig]
@@ -89,6 +91,7 @@
   family: Moraceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, white, yellow, tan]
   habitats: [rocky]
   similarSpecies: [red-leaved-fig, paperbark-corkwood]
@@ -115,6 +118,7 @@
   family: Moraceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, red, grey]
   habitats: [rocky, riverine, woodland]
   similarSpecies: [large-leaved-rock-fig, common-wild-fig]

@@ -7,7 +7,8 @@
   family: Rhamnaceae
   iucn: LC
   sizeClass: l
-  colours: [green, brown, red, grey, yellow]
+  otherSizeClass: m
+  colours: [green, brown, red, grey]
   habitats: [woodland, riverine, thicket, grassland, camp]
   similarSpecies: [bird-plum, white-stinkwood]
   feeding: >-
@@ -35,6 +36,7 @@
   family: Rhamnaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, yellow, grey, brown]
   habitats: [riverine, woodland, mopane]
   similarSpecies: [red-ivory, jackalberry]
@@ -63,6 +65,7 @@
   family: Rhamnaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, red, yellow]
   habitats: [woodland, rocky, riverine]
   similarSpecies: [bird-plum, buffalo-thorn]
@@ -90,6 +93,7 @@
   family: Loganiaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, orange, yellow, blue]
   habitats: [woodland, rocky, thicket]
   similarSpecies: [green-monkey-orange]
@@ -118,6 +122,7 @@
   category: plant
   family: Loganiaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, yellow, grey]
   habitats: [woodland, riverine, rocky]
   similarSpecies: [black-monkey-orange]
@@ -148,6 +153,7 @@
   family: Olacaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, red, orange, grey]
   habitats: [woodland, rocky, grassland]
   similarSpecies: [blue-sourplum]
@@ -175,6 +181,7 @@
   family: Olacaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, blue, orange, yellow]
   habitats: [woodland, thicket, mopane]
   similarSpecies: [large-sourplum]
@@ -204,6 +211,7 @@
   family: Sapindaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, red, grey]
   habitats: [woodland, rocky, thicket]
   similarSpecies: [shepherds-tree, lowveld-milkberry]
@@ -230,6 +238,7 @@
   family: Chrysobalanaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, grey, yellow, brown]
   habitats: [woodland, grassland]
   similarSpecies: [live-long, jackalberry]
@@ -255,6 +264,7 @@
   category: plant
   family: Sapotaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, yellow, black]
   habitats: [woodland, thicket, riverine, mopane]
   similarSpecies: [red-milkwood, jacket-plum]
@@ -281,6 +291,7 @@
   family: Rubiaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, brown, tan, grey]
   habitats: [rocky, woodland]
   similarSpecies: [tassel-berry, velvet-bushwillow]
@@ -308,6 +319,7 @@
   family: Rubiaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, white, yellow, grey]
   habitats: [woodland, thicket, mopane, camp]
   similarSpecies: [african-mangosteen, shepherds-tree]
@@ -335,6 +347,7 @@
   family: Zygophyllaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, grey, yellow, brown]
   habitats: [woodland, riverine, thicket]
   similarSpecies: [nyala-tree, jackalberry]

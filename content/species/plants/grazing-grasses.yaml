@@ -6,6 +6,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [red, brown, green, tan]
   habitats: [grassland, woodland, mopane]
   similarSpecies: [spear-grass, yellow-thatching-grass]
@@ -59,6 +60,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, tan, brown, grey]
   habitats: [grassland, woodland, mopane, rocky]
   similarSpecies: [couch-grass, feathered-chloris]
@@ -86,6 +88,7 @@
   family: Poaceae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, purple, tan, blue]
   habitats: [grassland, woodland, mopane]
   similarSpecies: [golden-bristle-grass, nine-awned-grass, cats-tail]
@@ -111,6 +114,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, tan]
   habitats: [grassland, woodland, mopane, riverine, camp]
   similarSpecies: [guinea-grass, common-finger-grass]
@@ -136,7 +140,7 @@
   category: plant
   family: Poaceae
   sizeClass: xs
-  colours: [green, tan, purple]
+  colours: [green, tan]
   habitats: [grassland, riverine, water, camp]
   similarSpecies: [common-finger-grass, bushveld-signal-grass]
   feeding: >-
@@ -188,6 +192,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, grey, tan, blue]
   habitats: [woodland, mopane, grassland]
   similarSpecies: [nine-awned-grass, curly-leaf]
@@ -213,6 +218,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, tan, purple]
   habitats: [grassland, woodland, mopane]
   similarSpecies: [curly-leaf]
@@ -240,7 +246,8 @@
   category: plant
   family: Poaceae
   sizeClass: m
-  colours: [yellow, green, tan]
+  otherSizeClass: s
+  colours: [yellow, green, tan, brown]
   habitats: [grassland, woodland]
   similarSpecies: [red-grass, spear-grass, lowveld-reed]
   feeding: >-
@@ -265,6 +272,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, brown, tan, red, black]
   habitats: [grassland, woodland, rocky, mopane]
   similarSpecies: [red-grass, yellow-thatching-grass]

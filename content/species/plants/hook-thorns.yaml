@@ -7,6 +7,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, white, yellow, brown, grey]
   habitats: [woodland, grassland, riverine, mopane, camp]
   similarSpecies: [black-monkey-thorn, delagoa-thorn, monkey-thorn]
@@ -36,6 +37,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, white, black, brown]
   habitats: [woodland, riverine]
   similarSpecies: [knob-thorn, monkey-thorn, delagoa-thorn]
@@ -65,6 +67,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, yellow, white, brown, red]
   habitats: [riverine, woodland, camp]
   similarSpecies: [black-monkey-thorn, knob-thorn, ana-tree]
@@ -93,6 +96,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, grey, white, yellow, pink]
   habitats: [woodland, thicket, mopane, rocky]
   similarSpecies: [three-hook-thorn, flaky-thorn]
@@ -119,6 +123,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, white, grey, brown]
   habitats: [thicket, woodland]
   similarSpecies: [knob-thorn, black-monkey-thorn]
@@ -146,6 +151,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, red, white, yellow]
   habitats: [thicket, riverine, rocky]
   similarSpecies: [river-climbing-thorn]
@@ -173,6 +179,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, white, yellow]
   habitats: [riverine, thicket]
   similarSpecies: [flame-thorn, woolly-caper-bush]
@@ -199,6 +206,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, grey, white, yellow]
   habitats: [woodland, thicket, mopane, rocky]
   similarSpecies: [blue-thorn, flaky-thorn]

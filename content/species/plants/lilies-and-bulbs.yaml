@@ -37,6 +37,7 @@
   category: plant
   family: Amaryllidaceae
   sizeClass: xs
+  otherSizeClass: s
   colours: [red, pink, green]
   habitats: [riverine, woodland, thicket, rocky]
   similarSpecies: [poison-bulb, flame-lily]
@@ -94,6 +95,7 @@
   category: plant
   family: Amaryllidaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [white, pink, green]
   habitats: [grassland, riverine, water, woodland]
   similarSpecies: [poison-bulb]

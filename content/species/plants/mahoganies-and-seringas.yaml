@@ -7,6 +7,7 @@
   family: Meliaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, red, grey, black]
   habitats: [riverine, camp]
   similarSpecies: [cape-ash, sausage-tree, pod-mahogany]
@@ -36,7 +37,8 @@
   family: Meliaceae
   iucn: LC
   sizeClass: xl
-  colours: [green, grey, red, white]
+  otherSizeClass: l
+  colours: [green, grey, red]
   habitats: [riverine, camp]
   similarSpecies: [natal-mahogany, marula]
   feeding: >-
@@ -61,6 +63,7 @@
   category: plant
   family: Meliaceae
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, grey, brown, tan]
   habitats: [rocky, woodland]
   similarSpecies: [pod-mahogany, white-seringa]
@@ -86,6 +89,7 @@
   category: plant
   family: Kirkiaceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, grey, yellow, red, orange]
   habitats: [rocky, woodland, mopane]
   similarSpecies: [mountain-seringa, marula, wild-seringa]
@@ -111,6 +115,7 @@
   category: plant
   family: Kirkiaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, red, yellow, orange]
   habitats: [rocky, woodland]
   similarSpecies: [white-seringa, weeping-wattle]

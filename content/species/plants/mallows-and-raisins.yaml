@@ -34,7 +34,8 @@
   family: Malvaceae
   iucn: LC
   sizeClass: m
-  colours: [green, grey, red, yellow, tan]
+  otherSizeClass: l
+  colours: [green, grey, red, yellow, tan, brown, pink]
   habitats: [rocky, woodland, mopane]
   similarSpecies: [baobab, lowveld-chestnut, paperbark-corkwood]
   feeding: >-
@@ -59,6 +60,7 @@
   category: plant
   family: Malvaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, yellow, brown, grey]
   habitats: [rocky, woodland]
   similarSpecies: [common-star-chestnut]
@@ -85,6 +87,7 @@
   family: Malvaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [white, green, brown, pink]
   habitats: [woodland, rocky]
   similarSpecies: [velvet-bushwillow, giant-raisin]
@@ -110,6 +113,7 @@
   category: plant
   family: Malvaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, yellow, white]
   habitats: [woodland, thicket, mopane]
   similarSpecies: [silver-raisin, sandpaper-raisin, giant-raisin]
@@ -135,6 +139,7 @@
   category: plant
   family: Malvaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, yellow, white]
   habitats: [woodland, rocky, thicket]
   similarSpecies: [white-raisin, giant-raisin]
@@ -160,6 +165,7 @@
   category: plant
   family: Malvaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, yellow, white, brown]
   habitats: [woodland, thicket, riverine, rocky]
   similarSpecies: [silver-raisin, white-raisin]
@@ -186,6 +192,7 @@
   family: Malvaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, yellow, brown]
   habitats: [thicket, woodland, riverine, rocky]
   similarSpecies: [white-raisin, silver-raisin]
@@ -265,6 +272,7 @@
   family: Malvaceae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, grey, yellow]
   habitats: [grassland, woodland, mopane, camp]
   similarSpecies: [yellow-justicia, silky-burweed]

@@ -8,7 +8,8 @@
   family: Anacardiaceae
   iucn: LC
   sizeClass: l
-  colours: [green, grey, yellow, tan]
+  otherSizeClass: xl
+  colours: [green, grey, yellow, tan, brown]
   habitats: [woodland, grassland, mopane, rocky, camp]
   similarSpecies: [false-marula, live-long, white-seringa]
   feeding: >-
@@ -35,6 +36,7 @@
   category: plant
   family: Anacardiaceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, grey, red, brown]
   habitats: [woodland, riverine, mopane, camp]
   similarSpecies: [marula, live-long]
@@ -60,6 +62,7 @@
   category: plant
   family: Anacardiaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, white, purple]
   habitats: [rocky, woodland]
   similarSpecies: [false-marula, marula]
@@ -87,6 +90,7 @@
   family: Burseraceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, yellow, red]
   habitats: [woodland, mopane, rocky, thicket]
   similarSpecies: [poison-grub-corkwood, velvet-corkwood]
@@ -112,6 +116,7 @@
   category: plant
   family: Burseraceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, red, yellow]
   habitats: [woodland, mopane, thicket, rocky]
   similarSpecies: [common-corkwood, velvet-corkwood]
@@ -139,6 +144,7 @@
   family: Burseraceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, red]
   habitats: [rocky, woodland, mopane]
   similarSpecies: [common-corkwood, paperbark-corkwood, live-long]
@@ -164,6 +170,7 @@
   category: plant
   family: Burseraceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, yellow, tan]
   habitats: [rocky]
   similarSpecies: [velvet-corkwood, common-star-chestnut, large-leaved-rock-fig]

@@ -8,6 +8,7 @@
   family: Arecaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, grey, brown]
   habitats: [grassland, riverine, mopane, water, camp]
   similarSpecies: [wild-date-palm]
@@ -35,6 +36,7 @@
   family: Arecaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, orange, brown, yellow]
   habitats: [riverine, water, camp]
   similarSpecies: [lala-palm]

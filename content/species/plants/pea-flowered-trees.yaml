@@ -8,6 +8,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, grey, purple, tan]
   habitats: [woodland, riverine, mopane, grassland, camp]
   similarSpecies: [tree-wisteria, leadwood]
@@ -35,6 +36,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [purple, blue, green, brown]
   habitats: [woodland, mopane, grassland, camp]
   similarSpecies: [apple-leaf, cork-bush, violet-tree]
@@ -61,6 +63,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, yellow, brown, orange]
   habitats: [woodland, rocky]
   similarSpecies: [round-leaved-bloodwood, large-leaved-false-thorn]
@@ -87,6 +90,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, yellow, grey]
   habitats: [woodland, thicket, grassland, rocky]
   similarSpecies: [kiaat, apple-leaf]
@@ -113,6 +117,7 @@
   family: Fabaceae
   iucn: NT
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, white]
   habitats: [woodland, thicket, mopane, rocky, grassland]
   similarSpecies: [sickle-bush, hairy-caterpillar-pod]
@@ -168,6 +173,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [red, green, grey, orange]
   habitats: [rocky, woodland, camp]
   similarSpecies: [weeping-boer-bean, lucky-bean-creeper]
@@ -197,6 +203,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, purple]
   habitats: [woodland, rocky]
   similarSpecies: [tree-wisteria, violet-tree]
@@ -225,6 +232,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, grey, purple, blue, brown]
   habitats: [woodland, thicket, rocky]
   similarSpecies: [zebrawood, sickle-bush]
@@ -251,6 +259,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, white, yellow, brown]
   habitats: [thicket, woodland]
   similarSpecies: [white-berry-bush, small-copalwood]
@@ -276,6 +285,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, grey, white, tan]
   habitats: [woodland, rocky]
   similarSpecies: [marula, apple-leaf, kiaat]

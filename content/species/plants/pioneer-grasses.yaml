@@ -7,6 +7,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [pink, red, white, green]
   habitats: [grassland, woodland, rocky, camp]
   similarSpecies: [guinea-grass, feathered-chloris]
@@ -57,6 +58,7 @@
   category: plant
   family: Poaceae
   sizeClass: xs
+  otherSizeClass: s
   colours: [purple, green, tan, red]
   habitats: [woodland, grassland, rocky]
   similarSpecies: [carrot-seed-grass, blue-buffalo-grass, golden-bristle-grass]
@@ -82,6 +84,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, grey, tan]
   habitats: [woodland, mopane, grassland]
   similarSpecies: [saw-tooth-love-grass, sand-quick, herringbone-grass]
@@ -107,6 +110,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, white, tan, yellow]
   habitats: [grassland, woodland, mopane, camp]
   similarSpecies: [common-finger-grass, couch-grass]
@@ -132,6 +136,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, brown, tan, grey]
   habitats: [woodland, grassland, mopane]
   similarSpecies: [curly-leaf, bushveld-signal-grass]
@@ -157,6 +162,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [grey, green, tan, purple]
   habitats: [mopane, woodland, grassland, rocky]
   similarSpecies: [sand-quick, blue-buffalo-grass]
@@ -181,6 +187,7 @@
   category: plant
   family: Poaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, tan, purple, grey]
   habitats: [grassland, mopane, woodland]
   similarSpecies: [red-grass, common-finger-grass]
@@ -207,6 +214,7 @@
   category: plant
   family: Poaceae
   sizeClass: xs
+  otherSizeClass: s
   colours: [tan, white, green]
   habitats: [grassland, woodland, mopane, rocky]
   similarSpecies: [carrot-seed-grass, nine-awned-grass, spear-grass]

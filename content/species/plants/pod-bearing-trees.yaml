@@ -8,6 +8,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, orange, yellow, brown, grey]
   habitats: [mopane, woodland, thicket, riverine, camp]
   similarSpecies: [small-copalwood, camels-foot]
@@ -34,7 +35,8 @@
   category: plant
   family: Fabaceae
   sizeClass: l
-  colours: [green, grey, yellow, brown]
+  otherSizeClass: m
+  colours: [green, grey, brown]
   habitats: [woodland, thicket, rocky]
   similarSpecies: [mopane]
   feeding: >-
@@ -60,6 +62,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, brown, white]
   habitats: [woodland, riverine, grassland]
   similarSpecies: [pride-of-de-kaap, mopane]
@@ -86,6 +89,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [red, orange, green]
   habitats: [thicket, rocky, riverine, camp]
   similarSpecies: [camels-foot, flame-creeper]
@@ -113,6 +117,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, grey, brown, red, black]
   habitats: [woodland, rocky, camp]
   similarSpecies: [natal-mahogany, weeping-boer-bean, mountain-mahogany]
@@ -143,6 +148,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, red, brown]
   habitats: [riverine, woodland, camp]
   similarSpecies: [pod-mahogany, common-coral-tree]
@@ -170,6 +176,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, yellow, brown, grey]
   habitats: [woodland, grassland, camp]
   similarSpecies: [bushveld-false-thorn, sjambok-pod, wild-seringa]
@@ -197,6 +204,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [yellow, green, brown]
   habitats: [woodland, mopane, camp]
   similarSpecies: [monkey-pod, weeping-wattle, sausage-tree]
@@ -224,6 +232,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, yellow, brown]
   habitats: [woodland, thicket, riverine]
   similarSpecies: [sjambok-pod, weeping-wattle]
@@ -250,7 +259,8 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
-  colours: [green, grey, red, white, orange]
+  otherSizeClass: m
+  colours: [green, grey, red, white, orange, yellow]
   habitats: [woodland, rocky]
   similarSpecies: [weeping-wattle, white-seringa, large-leaved-false-thorn]
   warning: >-

@@ -7,7 +7,7 @@
   family: Ebenaceae
   iucn: LC
   sizeClass: xl
-  colours: [green, black, grey, yellow]
+  colours: [green, black, grey, yellow, brown]
   habitats: [riverine, woodland, camp]
   similarSpecies: [nyala-tree, natal-mahogany, african-mangosteen]
   feeding: >-
@@ -34,6 +34,7 @@
   family: Bignoniaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, red, grey, brown, purple]
   habitats: [riverine, woodland, camp]
   similarSpecies: [natal-mahogany, sjambok-pod]
@@ -64,7 +65,8 @@
   family: Rubiaceae
   iucn: LC
   sizeClass: xl
-  colours: [green, grey, yellow, brown]
+  otherSizeClass: l
+  colours: [green, grey, brown]
   habitats: [riverine, water]
   similarSpecies: [quinine-tree, water-elder, water-berry]
   feeding: >-
@@ -90,6 +92,7 @@
   category: plant
   family: Clusiaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, orange, grey, yellow]
   habitats: [riverine, thicket, woodland, camp]
   similarSpecies: [jackalberry, red-milkwood, bushveld-gardenia]
@@ -115,6 +118,7 @@
   category: plant
   family: Apocynaceae
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, white, grey, tan]
   habitats: [riverine, water, camp]
   similarSpecies: [matumi, lowveld-toad-tree]
@@ -146,6 +150,7 @@
   family: Apocynaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, white, orange, tan]
   habitats: [riverine, thicket, rocky, camp]
   similarSpecies: [quinine-tree]
@@ -172,6 +177,7 @@
   family: Myrtaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, white, purple, pink]
   habitats: [riverine, water]
   similarSpecies: [matumi, water-elder]
@@ -198,6 +204,7 @@
   category: plant
   family: Stilbaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, white, grey]
   habitats: [riverine, water]
   similarSpecies: [matumi, river-bushwillow, potato-bush]
@@ -226,7 +233,8 @@
   family: Cannabaceae
   iucn: LC
   sizeClass: l
-  colours: [green, grey, white, yellow]
+  otherSizeClass: xl
+  colours: [green, grey, white]
   habitats: [riverine, rocky]
   similarSpecies: [cape-ash, buffalo-thorn]
   feeding: >-
@@ -252,6 +260,7 @@
   category: plant
   family: Sapotaceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, orange, yellow, grey]
   habitats: [riverine, rocky]
   similarSpecies: [lowveld-milkberry, african-mangosteen, jackalberry]

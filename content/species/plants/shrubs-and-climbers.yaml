@@ -6,6 +6,7 @@
   category: plant
   family: Vitaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, red]
   habitats: [thicket, woodland, rocky, riverine, mopane]
   similarSpecies: [rubber-euphorbia, giant-carrion-flower]
@@ -30,6 +31,7 @@
   category: plant
   family: Fabaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [green, red, black, pink, purple]
   habitats: [thicket, riverine, woodland]
   similarSpecies: [common-coral-tree]
@@ -60,6 +62,7 @@
   category: plant
   family: Capparaceae
   sizeClass: m
+  otherSizeClass: l
   colours: [green, white, pink, orange, grey]
   habitats: [riverine, thicket, woodland]
   similarSpecies: [bead-bean, river-climbing-thorn, knobbly-creeper]
@@ -86,6 +89,7 @@
   category: plant
   family: Verbenaceae
   sizeClass: s
+  otherSizeClass: m
   colours: [pink, yellow, orange, green, red]
   habitats: [riverine, thicket, woodland]
   warning: >-
@@ -114,6 +118,7 @@
   category: plant
   family: Bignoniaceae
   sizeClass: m
+  otherSizeClass: s
   colours: [yellow, green, grey]
   habitats: [mopane, woodland, thicket, rocky]
   similarSpecies: [sjambok-pod, zebrawood]
@@ -141,6 +146,7 @@
   family: Polygalaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [purple, pink, green, grey]
   habitats: [woodland, rocky]
   similarSpecies: [tree-wisteria, cork-bush]

@@ -8,6 +8,7 @@
   family: Apocynaceae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [pink, white, red, grey, green]
   habitats: [camp, rocky, woodland, mopane]
   similarSpecies: [kudu-lily, summer-impala-lily]
@@ -37,6 +38,7 @@
   category: plant
   family: Apocynaceae
   sizeClass: xs
+  otherSizeClass: s
   colours: [pink, purple, green, grey]
   habitats: [woodland, grassland]
   similarSpecies: [impala-lily, kudu-lily]
@@ -67,6 +69,7 @@
   category: plant
   family: Apocynaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [white, pink, grey, green]
   habitats: [rocky, camp]
   similarSpecies: [impala-lily, summer-impala-lily]
@@ -95,7 +98,8 @@
   family: Asphodelaceae
   iucn: LC
   sizeClass: m
-  colours: [green, grey, orange, yellow, red]
+  otherSizeClass: s
+  colours: [green, grey, orange, yellow, red, brown]
   habitats: [rocky, woodland, camp]
   similarSpecies: [chabauds-aloe]
   feeding: >-
@@ -121,6 +125,7 @@
   category: plant
   family: Asphodelaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [grey, green, red, pink, orange]
   habitats: [rocky, camp, woodland]
   similarSpecies: [mountain-aloe]
@@ -172,6 +177,7 @@
   category: plant
   family: Asparagaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, white, orange, grey]
   habitats: [thicket, woodland, rocky, riverine, camp]
   similarSpecies: [chabauds-aloe]

@@ -8,6 +8,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, grey, white, brown]
   habitats: [grassland, woodland, riverine, camp]
   similarSpecies: [paperbark-thorn, scented-pod-thorn, horned-thorn]
@@ -36,6 +37,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [yellow, green]
   habitats: [riverine, water, camp]
   similarSpecies: [ana-tree, sycamore-fig]
@@ -65,6 +67,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [green, yellow, brown, black, white]
   habitats: [woodland, riverine, grassland]
   similarSpecies: [scented-pod-thorn, robust-thorn, flaky-thorn]
@@ -93,6 +96,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, yellow, black, brown]
   habitats: [woodland, grassland, thicket]
   similarSpecies: [sweet-thorn, umbrella-thorn, red-thorn]
@@ -121,6 +125,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [green, white, brown, grey]
   habitats: [riverine, woodland, camp]
   similarSpecies: [red-thorn, sweet-thorn, horned-thorn]
@@ -147,6 +152,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, white, red, brown, grey]
   habitats: [woodland, grassland, thicket]
   similarSpecies: [robust-thorn, scented-pod-thorn]
@@ -175,6 +181,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, yellow, brown, orange, white]
   habitats: [woodland, thicket, mopane]
   similarSpecies: [sweet-thorn, blue-thorn, horned-thorn]
@@ -202,6 +209,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, white, grey]
   habitats: [thicket, woodland, riverine]
   similarSpecies: [robust-thorn, umbrella-thorn, flaky-thorn]
@@ -229,6 +237,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
+  otherSizeClass: xl
   colours: [green, yellow, tan, white]
   habitats: [grassland, woodland, riverine, camp]
   similarSpecies: [umbrella-thorn]
@@ -285,6 +294,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, pink, yellow, purple, brown]
   habitats: [thicket, woodland, grassland, mopane]
   similarSpecies: [flaky-thorn, scented-pod-thorn]

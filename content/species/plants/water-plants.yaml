@@ -34,6 +34,7 @@
   family: Typhaceae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [green, brown, tan]
   habitats: [water, riverine]
   similarSpecies: [lowveld-reed]
@@ -61,6 +62,7 @@
   family: Poaceae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, tan, brown, yellow]
   habitats: [water, riverine]
   similarSpecies: [bulrush, yellow-thatching-grass]

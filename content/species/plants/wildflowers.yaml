@@ -5,6 +5,7 @@
   category: plant
   family: Lamiaceae
   sizeClass: s
+  otherSizeClass: m
   colours: [orange, green, brown]
   habitats: [riverine, woodland, grassland, camp]
   similarSpecies: [wild-foxglove]
@@ -30,6 +31,7 @@
   category: plant
   family: Velloziaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, brown, purple, green, white]
   habitats: [rocky, grassland, woodland]
   feeding: >-
@@ -186,6 +188,7 @@
   family: Orchidaceae
   iucn: VU
   sizeClass: s
+  otherSizeClass: xs
   colours: [yellow, green, brown]
   habitats: [riverine, woodland, mopane, camp]
   feeding: >-
@@ -209,6 +212,7 @@
   category: plant
   family: Amaranthaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [white, green, tan]
   habitats: [grassland, woodland, mopane]
   similarSpecies: [cats-tail, sleepy-morning]
@@ -232,6 +236,7 @@
   category: plant
   family: Acanthaceae
   sizeClass: s
+  otherSizeClass: xs
   colours: [yellow, green]
   habitats: [woodland, riverine, thicket, grassland, camp]
   similarSpecies: [sleepy-morning]

@@ -37,8 +37,9 @@
   family: Testudinidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [yellow, brown, black, tan, grey]
-  habitats: [grassland, woodland, mopane, thicket]
+  habitats: [grassland, woodland, mopane, thicket, camp]
   activity: day
   similarSpecies: [spekes-hinged-tortoise]
   feeding: >-
@@ -63,6 +64,7 @@
   category: reptile
   family: Testudinidae
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, tan, yellow, black]
   habitats: [woodland, thicket, rocky, mopane]
   activity: day
@@ -118,6 +120,7 @@
   category: reptile
   family: Pelomedusidae
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, grey, green, tan]
   habitats: [water, grassland, woodland, mopane]
   activity: day

@@ -87,6 +87,7 @@
   family: Gekkonidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [grey, brown, black, white, tan]
   habitats: [woodland, camp, riverine, rocky, mopane]
   activity: night
@@ -114,7 +115,7 @@
   iucn: LC
   sizeClass: xs
   colours: [brown, grey, tan, purple, pink]
-  habitats: [mopane, woodland, grassland, rocky]
+  habitats: [mopane, woodland, grassland, rocky, camp]
   activity: night
   similarSpecies: [cape-dwarf-gecko, lowveld-flat-gecko]
   feeding: >-

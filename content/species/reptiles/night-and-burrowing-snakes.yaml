@@ -8,6 +8,7 @@
   family: Lamprophiidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, tan, red, white]
   habitats: [camp, woodland, grassland, rocky, mopane]
   activity: night
@@ -37,6 +38,7 @@
   family: Lamprophiidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, green, pink, yellow, black]
   habitats: [water, riverine]
   activity: both
@@ -66,6 +68,7 @@
   family: Colubridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [grey, green, brown, black, red]
   habitats: [water, riverine, camp, grassland, woodland]
   activity: night
@@ -93,6 +96,7 @@
   family: Colubridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, tan, white, red, orange]
   habitats: [riverine, thicket, water, camp]
   activity: night
@@ -148,8 +152,9 @@
   family: Colubridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, grey, tan, black]
-  habitats: [woodland, grassland, mopane, thicket, rocky]
+  habitats: [woodland, grassland, mopane, thicket, rocky, camp]
   activity: night
   similarSpecies: [rhombic-night-adder, snouted-night-adder]
   feeding: >-
@@ -177,6 +182,7 @@
   family: Lamprophiidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, brown, purple, white, pink]
   habitats: [woodland, riverine, thicket, mopane]
   activity: night
@@ -206,6 +212,7 @@
   family: Lamprophiidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, brown, purple, pink]
   habitats: [woodland, thicket, mopane, riverine]
   activity: night
@@ -285,8 +292,9 @@
   family: Lamprophiidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [black, purple, brown]
-  habitats: [woodland, thicket, grassland, riverine]
+  habitats: [woodland, thicket, grassland, riverine, camp]
   activity: night
   similarSpecies: [bibrons-stiletto-snake, giant-legless-skink]
   feeding: >-
@@ -313,8 +321,9 @@
   family: Lamprophiidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, tan, orange, red, black]
-  habitats: [woodland, grassland, mopane, rocky]
+  habitats: [woodland, grassland, mopane, rocky, camp]
   activity: night
   similarSpecies: [red-lipped-snake, bibrons-stiletto-snake]
   feeding: >-
@@ -340,8 +349,9 @@
   family: Lamprophiidae
   iucn: LC
   sizeClass: s
-  colours: [brown, black, grey, blue, white]
-  habitats: [woodland, thicket, mopane, grassland]
+  otherSizeClass: xs
+  colours: [brown, black, grey, blue]
+  habitats: [woodland, thicket, mopane, grassland, camp]
   activity: night
   similarSpecies: [bibrons-stiletto-snake, cape-wolf-snake]
   feeding: >-
@@ -367,6 +377,7 @@
   family: Typhlopidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [yellow, brown, black, grey, blue, tan]
   habitats: [woodland, grassland, mopane]
   activity: night

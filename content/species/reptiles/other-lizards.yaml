@@ -8,7 +8,7 @@
   iucn: LC
   sizeClass: l
   colours: [green, black, yellow, grey, brown]
-  habitats: [water, riverine, camp]
+  habitats: [water, riverine, camp, rocky]
   activity: day
   similarSpecies: [rock-monitor, nile-crocodile]
   feeding: >-
@@ -36,8 +36,9 @@
   family: Varanidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, brown, tan, white, black]
-  habitats: [woodland, rocky, mopane, grassland, thicket]
+  habitats: [woodland, rocky, mopane, grassland, thicket, camp, riverine]
   activity: day
   similarSpecies: [water-monitor, giant-plated-lizard]
   feeding: >-
@@ -93,7 +94,8 @@
   family: Agamidae
   iucn: LC
   sizeClass: s
-  colours: [blue, grey, brown, green, yellow]
+  otherSizeClass: xs
+  colours: [blue, grey, brown, green, yellow, orange]
   habitats: [woodland, camp, riverine, thicket]
   activity: day
   similarSpecies: [ground-agama]
@@ -121,7 +123,8 @@
   family: Agamidae
   iucn: LC
   sizeClass: s
-  colours: [brown, tan, grey, red, blue]
+  otherSizeClass: xs
+  colours: [brown, tan, grey, red, blue, orange]
   habitats: [grassland, woodland, mopane]
   activity: day
   similarSpecies: [southern-tree-agama, bushveld-lizard]
@@ -148,8 +151,9 @@
   family: Gerrhosauridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [black, brown, yellow, grey]
-  habitats: [rocky]
+  habitats: [rocky, camp]
   activity: day
   similarSpecies: [rough-scaled-plated-lizard, rock-monitor]
   feeding: >-
@@ -176,6 +180,7 @@
   family: Gerrhosauridae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, tan, yellow, orange]
   habitats: [woodland, rocky, camp, thicket]
   activity: day
@@ -230,6 +235,7 @@
   family: Cordylidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, orange, red, black, blue, brown]
   habitats: [rocky]
   activity: day
@@ -259,7 +265,7 @@
   iucn: LC
   sizeClass: xs
   colours: [brown, tan, grey, red, black]
-  habitats: [mopane, woodland]
+  habitats: [mopane, woodland, camp]
   activity: day
   similarSpecies: [southern-tree-agama, turners-thick-toed-gecko]
   feeding: >-
@@ -284,8 +290,8 @@
   family: Lacertidae
   iucn: LC
   sizeClass: xs
-  colours: [tan, brown, black, white, yellow, red]
-  habitats: [woodland, mopane, grassland]
+  colours: [tan, brown, black, white, yellow, red, orange]
+  habitats: [woodland, mopane, grassland, camp]
   activity: day
   similarSpecies: [variable-skink, ground-agama]
   feeding: >-

@@ -9,7 +9,7 @@
   iucn: LC
   sizeClass: xl
   colours: [brown, tan, grey, green, black]
-  habitats: [riverine, water, rocky, woodland, thicket]
+  habitats: [riverine, water, rocky, woodland, thicket, mopane, grassland]
   activity: both
   similarSpecies: [puff-adder]
   feeding: >-
@@ -36,6 +36,7 @@
   family: Colubridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, black, yellow, brown, blue]
   habitats: [camp, riverine, woodland, thicket, mopane, rocky]
   activity: day
@@ -63,8 +64,9 @@
   family: Colubridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, white, yellow]
-  habitats: [water, riverine, grassland]
+  habitats: [water, riverine, grassland, camp]
   activity: day
   similarSpecies: [spotted-bush-snake, boomslang]
   feeding: >-
@@ -92,8 +94,9 @@
   family: Psammophiidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, green, grey, tan, yellow]
-  habitats: [grassland, riverine, water, woodland, mopane]
+  habitats: [grassland, riverine, water, woodland, mopane, camp]
   activity: day
   similarSpecies: [black-mamba, short-snouted-grass-snake]
   feeding: >-
@@ -119,6 +122,7 @@
   family: Psammophiidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, tan, green, white, yellow]
   habitats: [grassland, woodland, rocky]
   activity: day
@@ -146,6 +150,7 @@
   family: Psammophiidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, yellow, tan, white, black]
   habitats: [mopane, woodland, grassland, rocky, camp]
   activity: day
@@ -173,6 +178,7 @@
   family: Psammophiidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, tan, red, yellow, white]
   habitats: [woodland, mopane, grassland, thicket]
   activity: day
@@ -201,7 +207,7 @@
   iucn: LC
   sizeClass: s
   colours: [grey, brown, black, tan, orange]
-  habitats: [mopane, woodland]
+  habitats: [mopane, woodland, camp]
   activity: day
   similarSpecies: [southern-twig-snake]
   feeding: >-

@@ -10,8 +10,9 @@
   family: Scincidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [blue, black, orange, brown, green, yellow]
-  habitats: [rocky, camp]
+  habitats: [rocky, camp, riverine]
   activity: day
   similarSpecies: [common-flat-lizard, striped-skink]
   feeding: >-
@@ -38,6 +39,7 @@
   family: Scincidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, black, tan, yellow, white]
   habitats: [camp, woodland, riverine, mopane, rocky]
   activity: day
@@ -119,7 +121,7 @@
   iucn: LC
   sizeClass: xs
   colours: [brown, grey, tan]
-  habitats: [woodland, mopane, grassland, thicket]
+  habitats: [woodland, mopane, grassland, thicket, camp]
   activity: both
   similarSpecies: [wahlbergs-snake-eyed-skink, giant-legless-skink]
   feeding: >-
@@ -144,6 +146,7 @@
   family: Scincidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, grey, brown, blue]
   habitats: [thicket, riverine, woodland]
   activity: both

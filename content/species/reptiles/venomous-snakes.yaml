@@ -6,8 +6,9 @@
   family: Elapidae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [grey, brown, green, black]
-  habitats: [woodland, thicket, rocky, riverine, mopane, grassland]
+  habitats: [woodland, thicket, rocky, riverine, mopane, grassland, camp]
   activity: day
   similarSpecies: [olive-grass-snake, snouted-cobra, boomslang]
   warning: >-
@@ -40,8 +41,9 @@
   family: Elapidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, grey, pink, black, tan]
-  habitats: [woodland, riverine, rocky, camp, grassland, mopane, water]
+  habitats: [woodland, riverine, rocky, camp, grassland, mopane, water, thicket]
   activity: both
   similarSpecies: [snouted-cobra, black-mamba]
   warning: >-
@@ -73,8 +75,9 @@
   family: Elapidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [brown, yellow, black, grey, tan]
-  habitats: [woodland, grassland, mopane, thicket, rocky]
+  habitats: [woodland, grassland, mopane, thicket, rocky, camp]
   activity: both
   similarSpecies: [mozambique-spitting-cobra, black-mamba, shield-nose-snake]
   warning: >-
@@ -105,6 +108,7 @@
   family: Elapidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [orange, tan, brown, black, white, grey]
   habitats: [woodland, mopane, grassland]
   activity: night
@@ -138,6 +142,7 @@
   family: Elapidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [black, brown, white, grey, yellow]
   habitats: [woodland, grassland, mopane, riverine]
   activity: night
@@ -170,8 +175,9 @@
   family: Viperidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, yellow, tan, black, grey]
-  habitats: [grassland, woodland, mopane, rocky, thicket, camp]
+  habitats: [grassland, woodland, mopane, rocky, thicket, camp, riverine]
   activity: both
   similarSpecies: [rhombic-night-adder, snouted-night-adder, southern-african-python]
   warning: >-
@@ -203,6 +209,7 @@
   family: Viperidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, grey, tan, black, pink]
   habitats: [riverine, grassland, water, woodland, camp]
   activity: both
@@ -300,6 +307,7 @@
   family: Colubridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, brown, green, tan]
   habitats: [woodland, thicket, riverine, mopane, camp]
   activity: day
@@ -333,6 +341,7 @@
   family: Atractaspididae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, brown, purple, grey]
   habitats: [woodland, grassland, mopane, camp]
   activity: night
