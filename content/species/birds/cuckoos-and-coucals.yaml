@@ -45,13 +45,13 @@
     Flies weakly and flops into cover with its tail askew. Pairs exchange descending runs of hollow
     hoots.
   habitat: >-
-    Long grass and scrub, often further from water than other coucals.
+    Long grass, scrub and thickets, both beside rivers and away from water.
   conservation: >-
     Widespread in tropical Africa, where it does well in overgrown farmland.
   fieldNotes: >-
     Almost identical to Burchell's Coucal but a little smaller, with a plain black rump and tail
-    base; young birds are barred and cannot be safely told apart. Rare, and to be expected only in
-    the far north near the Limpopo.
+    base; young birds are barred and cannot be safely told apart. Its main range lies beyond the
+    Limpopo, so it is at most a rare stray to the far north.
 
 - id: black-coucal
   commonName: Black Coucal

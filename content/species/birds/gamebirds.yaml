@@ -262,13 +262,13 @@
   sizeClass: m
   colours: [brown, tan, black, white, yellow]
   habitats: [mopane, woodland, grassland, water]
-  activity: day
+  activity: both
   similarSpecies: [coqui-francolin]
   feeding: >-
     Lives on hard, dry seeds, especially those of legumes, picked from bare ground.
   behaviour: >-
     Pairs rest in shade by day, then fly to water after sunset, where they gather with bubbling
-    whistles.
+    whistles. Much of their feeding is done at twilight and after dark.
   habitat: >-
     Mopane and open woodland with short grass and gravelly soil.
   conservation: >-

@@ -23,9 +23,9 @@
   conservation: >-
     Once slaughtered for its lacy plumes, it recovered after the feather trade was outlawed.
   fieldNotes: >-
-    The tallest white heron, with a long kinked neck and wholly black legs and feet. The yellow bill
-    turns black when breeding. Little Egret is much smaller and has yellow toes. Seen singly all
-    year from bridges over the Sabie, Olifants and Letaba.
+    The tallest white heron, with a long kinked neck, blackish legs and feet, and a gape that runs
+    back past the eye. The yellow bill turns black when breeding. Little Egret is much smaller and
+    has yellow toes. Seen singly all year from bridges over the Sabie, Olifants and Letaba.
 
 - id: little-egret
   commonName: Little Egret
@@ -139,8 +139,8 @@
     Has profited from pastures and croplands, and often nests in the middle of towns.
   fieldNotes: >-
     The black crown and hindneck contrast with a white throat. In flight the underwing is two-toned,
-    whereas a Grey Heron's is uniform. Uncommon in the park, appearing mostly on the eastern plains
-    in rainy years.
+    whereas a Grey Heron's is uniform. An uncommon resident, thinly spread through the park; check
+    open plains and recent burns.
 
 - id: goliath-heron
   commonName: Goliath Heron
@@ -261,7 +261,7 @@
   family: Ardeidae
   iucn: LC
   gbifTaxonKey: 2480878
-  sizeClass: xl
+  sizeClass: l
   colours: [black, grey, yellow]
   habitats: [water]
   activity: day

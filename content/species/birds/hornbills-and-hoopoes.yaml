@@ -50,9 +50,9 @@
   conservation: >-
     Common, though studies in the Kalahari show that its breeding fails as summers grow hotter.
   fieldNotes: >-
-    The deep yellow bill and bare pinkish-red skin round the eye separate it from the smaller
-    red-billed species. One of the park's most visible birds, at every picnic site; please do not
-    feed it.
+    Pied, with white-spotted wings and pinkish-red skin round the eye. The deep yellow bill
+    separates it from the smaller red-billed species. One of the park's most visible birds, at every
+    picnic site; please do not feed it.
 
 - id: southern-red-billed-hornbill
   commonName: Southern Red-billed Hornbill

@@ -273,8 +273,8 @@
     Secure in the Lowveld, although its unprotected eggs are lost to fires and hooves.
   fieldNotes: >-
     Shows a pale bar across the folded wing, and white or buff running the full length of the outer
-    tail. It lacks the bright collar of the Fiery-necked Nightjar. Regularly found on gravel roads
-    during night drives, in all seasons.
+    tail. Its cheeks are grey-brown, where a Fiery-necked Nightjar's are rufous. Regularly found on
+    gravel roads during night drives, in all seasons.
 
 - id: european-nightjar
   commonName: European Nightjar
@@ -288,7 +288,7 @@
   sizeClass: m
   colours: [grey, brown]
   habitats: [woodland, mopane, riverine, camp]
-  activity: night
+  activity: both
   similarSpecies: [fiery-necked-nightjar, square-tailed-nightjar]
   feeding: >-
     Chases moths and beetles in silent, wheeling flight, spotting them against the evening sky.

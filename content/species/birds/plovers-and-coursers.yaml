@@ -69,16 +69,16 @@
   feeding: >-
     Picks termites, beetles and other small insects from ash and newly sprouting grass.
   behaviour: >-
-    Small parties track fires, arriving soon after a burn to nest on the blackened ground. Their
-    fluty calls are heard as they travel at night.
+    Small parties track fires, arriving soon after a burn and leaving when the grass grows tall.
+    They have a clear, piping call and are often active by moonlight.
   habitat: >-
     Burnt or very short grass in open woodland.
   conservation: >-
     Has a small South African range, where regular veld fires keep its habitat suitable.
   fieldNotes: >-
     A neat, slim lapwing with a grey head and chest, a small white forehead patch and dark legs. It
-    lacks the head ring of Crowned Lapwing. Nomadic; check recent burns between Crocodile Bridge,
-    Lower Sabie and Satara.
+    lacks the head ring of Crowned Lapwing. Uncommon and nomadic, but regular in summer; check short
+    grass and recent burns between Crocodile Bridge, Lower Sabie and Satara.
 
 - id: white-crowned-lapwing
   commonName: White-crowned Lapwing
@@ -134,9 +134,9 @@
     Draining and trampling of small wetlands reduce its breeding places, though it accepts irrigated
     fields.
   fieldNotes: >-
-    The largest local lapwing is grey-brown above and below, with a streaked neck, yellow legs and
-    yellow wattles with red bases. White-crowned Lapwing has a white breast. Uncommon, and mainly
-    seen in the wetter south.
+    The largest local lapwing is grey-brown on the back and breast, with a streaked neck, yellow
+    legs and yellow wattles with red bases. White-crowned Lapwing has a white breast. Uncommon, and
+    mainly seen in the wetter south.
 
 - id: three-banded-plover
   commonName: Three-banded Plover
@@ -218,9 +218,9 @@
   conservation: >-
     Fluctuating reservoirs create habitat for it, although nests are flooded or trampled there.
   fieldNotes: >-
-    A black line runs through the eye and round the nape, beneath a white one, and the breast is
-    washed with buff and unbanded. White-fronted Plover is paler. Local all year; scan exposed flats
-    along the Letaba and dams near Mopani.
+    In breeding plumage a black line runs through the eye and round the nape, beneath a white one,
+    and the breast is washed with buff and unbanded. White-fronted Plover is paler. Local all year;
+    scan exposed flats along the Letaba and dams near Mopani.
 
 - id: white-fronted-plover
   commonName: White-fronted Plover

@@ -265,7 +265,7 @@
   family: Threskiornithidae
   iucn: LC
   gbifTaxonKey: 2480773
-  sizeClass: xl
+  sizeClass: l
   colours: [brown, black, green, purple]
   habitats: [water]
   activity: day
@@ -310,8 +310,8 @@
     Africa.
   fieldNotes: >-
     White, with a naked black head and neck, a thick curved bill and black plumes over the tail.
-    Spoonbills have white necks. Surprisingly scarce in Kruger, turning up mostly on the Crocodile
-    River beside farmland.
+    Spoonbills have white necks. Scarce in Kruger, though possible at any wetland, and it may leave
+    altogether in a drought.
 
 - id: african-spoonbill
   commonName: African Spoonbill
@@ -338,5 +338,5 @@
     Makes good use of artificial dams, but abandons nesting colonies if they are disturbed.
   fieldNotes: >-
     All white, with a red face, pinkish-red legs and a flat, spoon-tipped bill. It flies with the
-    neck straight out, unlike an egret. Small numbers occur year-round at Sunset Dam and the larger
-    northern waters.
+    neck straight out, unlike an egret. An irregular visitor that can turn up in any month; try
+    Sunset Dam and other large, quiet waters.

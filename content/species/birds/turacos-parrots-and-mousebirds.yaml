@@ -71,8 +71,8 @@
   feeding: >-
     Cracks seeds and pods, and eats figs, green shoots and the flowers of aloes and coral trees.
   behaviour: >-
-    Small flocks hurtle past with piercing shrieks, then melt into the foliage. They breed in
-    autumn, in holes in old trees.
+    Small flocks hurtle past with piercing shrieks, then melt into the foliage. They breed in autumn
+    and winter, in holes in old trees.
   habitat: >-
     Woodland and riverine fringes, including baobab country.
   conservation: >-

@@ -135,5 +135,5 @@
     remaining pairs.
   fieldNotes: >-
     An angular white head, pink face and red bill with a blue base separate it from Lappet-faced.
-    The belly is white, and females have white inner wing panels. The scarcest resident vulture,
-    possible anywhere but seldom more than two together.
+    The belly is white, and females have white inner wing panels. A scarce resident, possible
+    anywhere but seldom more than two together.

@@ -22,8 +22,8 @@
     Declining in parts of Europe, but spread so thinly in Africa that no single wetland is critical.
   fieldNotes: >-
     Plain brown above, with a white wedge curling up in front of the folded wing. Wood Sandpiper is
-    spotted and longer-legged. Common singly at river crossings throughout the park from August to
-    April.
+    spotted and longer-legged. Common singly at river crossings throughout the park, mainly from
+    October to April.
 
 - id: wood-sandpiper
   commonName: Wood Sandpiper
@@ -379,9 +379,9 @@
   conservation: >-
     Rubbish tips and mine dams have boosted its numbers on the Highveld.
   fieldNotes: >-
-    The only gull likely here has a soft grey hood, pale eyes and a red bill and legs. It is bulkier
-    than the terns, and often swims. A rare visitor that may appear at a big dam or river in any
-    month.
+    The only gull likely here has pale eyes, a red bill and legs and, when breeding, a soft grey
+    hood. It is bulkier than the terns, and often swims. A rare visitor that may appear at a big dam
+    or river in any month.
 
 - id: african-skimmer
   commonName: African Skimmer

@@ -15,8 +15,8 @@
   feeding: >-
     Grazes short grass on the bank and strips seed heads, taking some water plants as well.
   behaviour: >-
-    Pairs defend their water furiously, the female honking and the male hissing. They often nest
-    high on a Hamerkop's roof, leaving the goslings to jump.
+    Pairs defend their water furiously, the female honking and the male hissing. Some nest high on a
+    Hamerkop's roof, leaving the goslings to jump.
   habitat: >-
     Nearly every river, dam and waterhole with an open shore.
   conservation: >-
@@ -51,8 +51,8 @@
     Hunted on grain farms but still plentiful; it needs safe open water during its flightless moult.
   fieldNotes: >-
     Africa's largest waterfowl is glossy greenish black with a white belly and a bare red face.
-    Knob-billed Duck has a speckled head and black bill. Rather uncommon, favouring the Letaba River
-    and the larger dams.
+    Knob-billed Duck has a speckled head and black bill. Uncommon, and sometimes missing in dry
+    years; try the larger dams and rivers after summer rain.
 
 - id: knob-billed-duck
   commonName: Knob-billed Duck
@@ -79,8 +79,8 @@
     farmland.
   fieldNotes: >-
     White below and iridescent blue-black above, with a freckled head unlike the red face of
-    Spur-winged Goose. The much larger male carries a fleshy disc on his bill. Seen mostly from
-    December into winter, especially in the north.
+    Spur-winged Goose. The much larger male carries a fleshy disc on his bill. Most arrive with the
+    summer rains, from about November, and some stay into winter.
 
 - id: white-faced-whistling-duck
   commonName: White-faced Whistling Duck
@@ -218,7 +218,8 @@
     Quickly colonises new ponds by flying at night, which keeps it common.
   fieldNotes: >-
     Far smaller than any duck, with a pointed bill and a fluffy, tailless stern. Breeding birds have
-    a chestnut neck and a pale spot at the gape. Possible on any quiet dam throughout the year.
+    a chestnut neck and a pale spot at the gape. Possible on any quiet dam in any month, but it
+    disappears during droughts.
 
 - id: reed-cormorant
   commonName: Reed Cormorant
@@ -320,7 +321,8 @@
     Fishes mostly alone, drifting quietly near cover before shooting its bill forward to scoop up
     the prey.
   behaviour: >-
-    Roosts and nests in the tops of trees, returning to the same ones until its droppings kill them.
+    Roosts and nests in the tops of trees, returning to the same ones year after year until they
+    die.
   habitat: >-
     Sheltered dams, pans and slow reaches of large rivers.
   conservation: >-
