@@ -66,7 +66,8 @@
   activity: day
   similarSpecies: [yellow-fronted-tinkerbird, black-collared-barbet]
   feeding: >-
-    Eats mistletoe berries, figs, aloe nectar and insects, and seldom needs to drink.
+    Eats mistletoe berries, figs, aloe nectar and insects, sometimes hanging upside down to reach
+    them.
   behaviour: >-
     Calls with a nasal toot like a toy trumpet, or a soft series of hoots. It sleeps in a tree hole
     throughout the year.
@@ -75,9 +76,9 @@
   conservation: >-
     Alien trees have allowed it to colonise grassland and fynbos regions.
   fieldNotes: >-
-    Black above with yellow flecks, and white below, with a red forehead, white eyebrow and black
-    bib. The tinkerbird is much smaller and has no bib. A fairly sparse resident, most regular in
-    the drier central and northern parts.
+    Black above with yellow flecks, and white below, with a red forehead, a yellow and white eyebrow
+    and a black bib. The tinkerbird is much smaller and has no bib. A fairly sparse resident, most
+    regular in the drier central and northern parts.
 
 - id: yellow-fronted-tinkerbird
   commonName: Yellow-fronted Tinkerbird
@@ -180,7 +181,7 @@
   habitat: >-
     All kinds of woodland, even low scrub.
   conservation: >-
-    The most widespread African woodpecker, able to nest in quite small dead limbs.
+    Common over much of Africa, and able to nest in quite small dead limbs.
   fieldNotes: >-
     The smallest woodpecker here, with streaked underparts, a barred back and a brown forehead.
     Males have a red hind crown and females a black one. Golden-tailed is bigger and greener. Common
@@ -259,7 +260,7 @@
   habitat: >-
     Tall woodland with large dead trunks.
   conservation: >-
-    More dependent on big, old trees than its relatives, it is the first to go when they are felled.
+    Needs big, old trees, in which its abandoned nest holes are later used by owlets and parrots.
   fieldNotes: >-
     Large and dark, with finely barred underparts and bold black stripes on a white face, unlike any
     other local woodpecker. Only males have red on the crown. Listen early in the day near dead

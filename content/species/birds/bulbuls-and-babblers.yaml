@@ -134,8 +134,8 @@
     Has a restricted South African range, tied to lowland thickets that are often cleared.
   fieldNotes: >-
     Olive above and greyish below, with a heavy, shrike-like bill and bold yellow spots on the wings
-    that no greenbul shows. Scarce; listen around Punda Maria and Pafuri on mornings from October to
-    January.
+    that no greenbul shows. An uncommon resident; listen on early summer mornings around Punda Maria
+    and Pafuri, and locally in the south.
 
 - id: arrow-marked-babbler
   commonName: Arrow-marked Babbler

@@ -187,8 +187,8 @@
     Secure in the arid interior, which is the heart of its range.
   fieldNotes: >-
     Patterned like a boubou, black with a white wing stripe, but intense scarlet from chin to tail.
-    It is a rarity this far east, with only occasional reports from dry thickets, mainly in the far
-    north. Young birds are grey-brown and finely barred, gaining the red in patches.
+    It is a rarity this far east, with only occasional reports from the driest thorn thickets. Young
+    birds are grey-brown and finely barred, gaining the red in patches.
 
 - id: brubru
   commonName: Brubru
@@ -212,7 +212,7 @@
   habitat: >-
     Open woodland with large thorn trees or mopane.
   conservation: >-
-    Widespread, although its lichen-covered nest requires mature trees for concealment.
+    Widespread and not threatened, although each pair needs a large territory with well-grown trees.
   fieldNotes: >-
     A small pied bird with a broad white eyebrow, a chequered back and a chestnut stripe along each
     flank. Chinspot Batis has a band across the breast. Resident throughout; trace the ringing call

@@ -67,9 +67,8 @@
   feeding: >-
     Finds small grasshoppers, bugs and spiders at the base of grass stems.
   behaviour: >-
-    The male bounces through the air above his territory, uttering one zit at the top of each bound,
-    and sews living grass into a bottle-shaped nest. A female that accepts it adds a lining of plant
-    down.
+    The male bounces through the air above his territory, uttering one zit with each bound, and sews
+    living grass into a bottle-shaped nest. A female that accepts it adds a lining of plant down.
   habitat: >-
     Open, preferably damp grassland.
   conservation: >-
@@ -264,9 +263,9 @@
   conservation: >-
     Near the southern end of its range here, with plenty of habitat protected in the park.
   fieldNotes: >-
-    Warm brown above, and white below with crisp dark bars from throat to vent, a pattern no other
-    small warbler in Kruger shares. Fairly common but elusive; follow the song in western bushwillow
-    woodland in early summer.
+    Warm brown above, and white below with crisp dark bars from throat to vent. Barred Wren-Warbler,
+    seldom reported here, is duller below and less sharply marked. Fairly common but elusive; follow
+    the song in western bushwillow woodland in early summer.
 
 - id: burnt-necked-eremomela
   commonName: Burnt-necked Eremomela

@@ -160,5 +160,6 @@
     Numerous overall, though shot on migration in parts of the Mediterranean.
   fieldNotes: >-
     The male is brilliant yellow, including the head, with solid black wings. Females and young are
-    greenish above and finely streaked below. Black-headed Oriole always has a dark hood. A sparse
-    visitor throughout the park from November to March.
+    greenish above and finely streaked below. Black-headed Oriole has a dark hood, and the scarcer
+    African Golden Oriole has a longer black eye stripe. A sparse visitor throughout the park from
+    November to March.

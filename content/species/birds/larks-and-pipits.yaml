@@ -76,7 +76,7 @@
   fieldNotes: >-
     Small and stubby-billed, with a white throat that bulges in song, a faint eyebrow and rufous
     wing edges. Sabota Lark has a much stronger eyebrow. Invades the centre and north after heavy
-    summer rain, and is absent in other years.
+    summer rain, and is hardly seen in dry years.
 
 - id: red-capped-lark
   commonName: Red-capped Lark
@@ -101,8 +101,8 @@
     Thrives on heavily grazed land and fallow fields elsewhere in the country.
   fieldNotes: >-
     A slim lark with a rufous cap and matching patches beside the breast. Its white underparts are
-    unstreaked, unlike those of other larks and pipits here. Scarce; check trampled ground near
-    waterholes on the northern plains from July to February.
+    unstreaked, unlike those of Sabota Lark and African Pipit. Scarce and erratic; check burns and
+    trampled ground near waterholes on the open plains.
 
 - id: dusky-lark
   commonName: Dusky Lark
@@ -154,8 +154,8 @@
     Moves freely to wherever conditions suit it, including harvested cropland.
   fieldNotes: >-
     The male is black with big white ear patches and chestnut wings. Females are mottled, with a
-    pale collar and a dark belly patch that other larks lack. Nomadic, but regular on the basalt
-    plains north of Satara and Letaba in winter.
+    pale collar and a dark belly patch. The rare Grey-backed Sparrow-Lark has no chestnut. Present
+    all year, mainly on the eastern plains, where flocks follow the seeding grass.
 
 - id: african-pipit
   commonName: African Pipit
@@ -237,8 +237,8 @@
     Needs thick grass for nesting, and retreats when drought or grazing removes it.
   fieldNotes: >-
     Streaked brown from behind but brilliant yellow in front, with a broad black necklace.
-    Golden-breasted Bunting has a striped head and no necklace. Resident near Pretoriuskop and on
-    the plains between Crocodile Bridge and Tshokwane.
+    Golden-breasted Bunting has a striped head and no necklace. Resident wherever the grass is rank;
+    try Pretoriuskop and the plains between Crocodile Bridge and Tshokwane.
 
 - id: african-pied-wagtail
   commonName: African Pied Wagtail

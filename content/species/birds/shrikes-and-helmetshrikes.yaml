@@ -50,8 +50,8 @@
     Almost restricted to southern Africa, and dependent on park-like stands of mature trees.
   fieldNotes: >-
     Thickset, with a white crown and breast, a black mask and an ashy-brown back. Helmetshrikes are
-    smaller, with yellow eyes and pied wings. A fairly common resident, most often met in the
-    central and northern regions.
+    smaller, with yellow eyes and pied wings. An uncommon but conspicuous resident, found throughout
+    the park's drier woodlands.
 
 - id: red-backed-shrike
   commonName: Red-backed Shrike
@@ -102,9 +102,9 @@
   conservation: >-
     Its European range has shrunk eastwards as large insects have become scarce on farmland.
   fieldNotes: >-
-    Clean grey above and white or faintly pink below, with a black mask that extends over the
-    forehead. It is larger and more upright than Red-backed Shrike. Look on the plains around Satara
-    from November to April.
+    Clean grey above and white or faintly pink below, with a black mask. The forehead is black in
+    breeding plumage, but often grey in young and moulting birds. It is larger and more upright than
+    Red-backed Shrike. Look on the plains around Satara from November to April.
 
 - id: southern-fiscal
   commonName: Southern Fiscal

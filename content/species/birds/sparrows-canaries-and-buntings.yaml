@@ -161,5 +161,5 @@
     Makes use of quarries and road cuttings, so disturbance does it little harm.
   fieldNotes: >-
     Cinnamon brown, with a black throat and a black head striped in white, greyer in females. It has
-    no yellow and no white in the wings. Most numerous from November to May, on koppies and along
+    no yellow and no white in the wings. Most numerous from December to May, on koppies and along
     the Lebombo hills.

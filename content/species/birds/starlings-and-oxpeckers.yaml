@@ -47,7 +47,7 @@
   habitat: >-
     Open woodland and mopane with tall trees.
   conservation: >-
-    Has a limited range in South Africa, with Kruger at its centre.
+    Has a limited range in South Africa, with Kruger as a stronghold.
   fieldNotes: >-
     Even more brilliant than Cape Starling, with a blackish patch behind the eye, a royal blue and
     violet belly and two rows of dark wing spots. Crowds round the tables at Tshokwane, Satara and
@@ -211,8 +211,8 @@
     park.
   fieldNotes: >-
     Brown with a black head and a yellow bill, eye patch and legs; big white wing patches show in
-    flight. No native starling has this pattern. Turns up at gates and camps near the boundary in
-    any month.
+    flight. No native starling has this pattern. First seen in Kruger in 2000, it is spreading
+    through the camps, with most records at Letaba, Mopani and Shingwedzi.
 
 - id: red-billed-oxpecker
   commonName: Red-billed Oxpecker

@@ -136,8 +136,8 @@
     Widespread in the tropics, but in dry country it relies on intact river vegetation.
   fieldNotes: >-
     Tiny and short-billed, metallic green above and yellow below in both sexes. The male has a green
-    throat edged by a narrow purple collar. White-eyes lack the gloss. Resident at Skukuza, Lower
-    Sabie and Pafuri.
+    throat edged by a narrow purple collar. White-eyes lack the gloss. A widespread resident, easily
+    found at Skukuza, Lower Sabie and Pafuri.
 
 - id: greater-double-collared-sunbird
   commonName: Greater Double-collared Sunbird

@@ -47,8 +47,8 @@
     Has spread wherever road building has provided sites for the swallows it evicts.
   fieldNotes: >-
     Slender, with a narrow white crescent on the rump and a deeply forked tail that looks pointed
-    when closed. Little Swift's tail is square. Present from August to May around camps and road
-    culverts.
+    when closed. Little Swift's tail is square, and the stockier Horus Swift has a shallower fork.
+    Present from August to May around camps and road culverts.
 
 - id: african-palm-swift
   commonName: African Palm Swift
@@ -131,8 +131,8 @@
     Its inaccessible breeding ledges keep it safe from most human interference.
   fieldNotes: >-
     Very like Common Swift but bulkier, with a whiter throat and inner wing feathers that look paler
-    than the black back when seen from above. Uncommon from September to April, most often near the
-    northern gorges and south-western hills.
+    than the black back when seen from above. Resident at Lanner Gorge near Pafuri, and mainly a
+    winter visitor to the rest of the park.
 
 - id: alpine-swift
   commonName: Alpine Swift
@@ -158,8 +158,8 @@
     Widespread and stable, with nesting sites that may be used for generations.
   fieldNotes: >-
     Much the largest swift, brown above with a white belly and throat divided by a dark breast band.
-    All the other swifts here are dark-bellied. An occasional visitor from the escarpment in any
-    month, flying lowest in overcast weather.
+    Böhm's Spinetail, also white below, is tiny and white-rumped. An occasional visitor from the
+    escarpment in any month, flying lowest in overcast weather.
 
 - id: barn-swallow
   commonName: Barn Swallow
@@ -211,7 +211,7 @@
   conservation: >-
     Bridges and weirs have multiplied the nesting places available to it.
   fieldNotes: >-
-    Glossy blue above and spotless white below, with a neat chestnut cap and tail streamers so fine
+    Glossy blue above and clean white below, with a neat chestnut cap and tail streamers so fine
     that they are hard to see. Lesser Striped Swallow is streaked. Perches on the edges of low-water
     bridges, often right beside the car.
 
@@ -240,7 +240,7 @@
     Lives happily alongside people, although swifts usurp many of its nests.
   fieldNotes: >-
     The only common swallow here with heavy black streaks on white underparts, set off by an orange
-    head and rump. Nests under eaves in most camps; numerous from August to April, with some
+    head and rump. Nests under eaves in most camps; numerous from August to March, with some
     remaining through the winter.
 
 - id: red-breasted-swallow
@@ -295,8 +295,8 @@
     Kruger holds most of the South African population, which relies on very large hollow trees.
   fieldNotes: >-
     A big, rufous-bellied swallow whose pale throat and cheeks and white wing linings separate it
-    from Red-breasted Swallow. Present all year, chiefly from Letaba north to Pafuri, with smaller
-    numbers further south.
+    from Red-breasted Swallow. Present all year, most commonly from Shingwedzi north to Pafuri, and
+    rare in the far south.
 
 - id: western-house-martin
   commonName: Western House Martin

@@ -20,7 +20,7 @@
   habitat: >-
     Broad-leaved woodland and shaded lawns.
   conservation: >-
-    Has become a garden bird in bushveld towns, where cats are its main enemy.
+    Has become a garden bird in bushveld towns, and is not threatened.
   fieldNotes: >-
     Grey-brown with orange flanks, a bright orange bill and bold black stripes beside the throat.
     The breast is unspotted, unlike Groundscraper Thrush's. Tame and present all year in Skukuza,
@@ -50,8 +50,8 @@
     Benefits from mowing and grazing, and often nests near drongos for protection.
   fieldNotes: >-
     Short-tailed and grey above, with heavy black teardrops on white underparts and strong black
-    face marks. Dusky Lark is much darker on the back. A patchily distributed resident, best looked
-    for on camp lawns and fresh burns.
+    face marks. Dusky Lark is much darker on the back. A widespread resident, best looked for on
+    camp lawns and fresh burns.
 
 - id: white-browed-robin-chat
   commonName: White-browed Robin-Chat
@@ -104,8 +104,8 @@
     Depends on closed evergreen cover, which is limited to narrow ribbons in the park.
   fieldNotes: >-
     The whole face and underparts are orange, with a beady black eye and slate-blue wings; there is
-    no white eyebrow. Uncommon and shy, but found along the Sabie near Skukuza and at Pafuri,
-    singing most in early summer.
+    no white eyebrow. Shy, but locally common along the Sabie near Skukuza and at Pafuri, singing
+    most in early summer.
 
 - id: white-throated-robin-chat
   commonName: White-throated Robin-Chat
@@ -132,8 +132,8 @@
     Found only in southern Africa, and vulnerable locally to firewood cutting and browsing goats.
   fieldNotes: >-
     Has a white throat and breast, a black face, a white wing stripe and an orange rump and tail.
-    The similar boubou has an all-black tail. Fairly common but retiring; try Berg-en-Dal and Punda
-    Maria at dawn.
+    The similar boubou has an all-black tail. An uncommon and retiring resident; try Berg-en-Dal and
+    Punda Maria at dawn.
 
 - id: white-browed-scrub-robin
   commonName: White-browed Scrub Robin
@@ -213,8 +213,8 @@
   habitat: >-
     Tall, mature mopane with an open understorey.
   conservation: >-
-    Northern Kruger holds nearly all of South Africa's birds, which vanish where tall mopane is
-    reduced to scrub.
+    Has a very small South African range, and loses its habitat where tall mopane is reduced to
+    scrub.
   fieldNotes: >-
     Black with a white shoulder; males have a white cap and females a white throat, unlike Southern
     Black Tit. Very local, and resident in the high mopane woodland around Punda Maria.

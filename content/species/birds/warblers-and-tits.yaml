@@ -119,8 +119,8 @@
   feeding: >-
     Hangs from buds and flowers at the top of trees to extract minute insects.
   behaviour: >-
-    Felts plant down into a soft, hanging bag with a false entrance; the real opening above it is
-    pinched shut after each visit.
+    Felts plant down into a soft, hanging bag with a false entrance; the real opening is a hidden
+    slit, pinched shut after each visit.
   habitat: >-
     Broad-leaved woodland, especially bushwillow.
   conservation: >-
@@ -183,5 +183,5 @@
     Confined to southern Africa, where it is one of the commonest garden birds.
   fieldNotes: >-
     A tiny yellow-green bird with a conspicuous ring of white feathers round the eye, which no
-    warbler or apalis has. Local in Kruger, mainly in the wetter south-west around Pretoriuskop,
-    Berg-en-Dal and Skukuza.
+    warbler or apalis has. Southern Yellow White-eye is clearer yellow below and on the forehead.
+    Local in Kruger, mainly in the wetter south-west around Pretoriuskop, Berg-en-Dal and Skukuza.

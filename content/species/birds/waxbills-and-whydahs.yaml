@@ -129,7 +129,7 @@
     Secure in the wetter east of the country, where it supports the Dusky Indigobird.
   fieldNotes: >-
     Deep red below, with a grey crown, an olive-brown back and a blue-black bill. Jameson's is paler
-    and pinker above. Uncommon in Kruger, and mostly confined to the south-west near Pretoriuskop
+    and pinker above. Easily overlooked, and most likely in the wetter south-west near Pretoriuskop
     and Berg-en-Dal.
 
 - id: green-winged-pytilia
@@ -148,7 +148,7 @@
   feeding: >-
     Eats grass seeds and many termites, breaking open their earthen runways.
   behaviour: >-
-    Pairs feed unobtrusively at the foot of thorn bushes. Their nests are the only ones used by the
+    Pairs feed unobtrusively at the foot of thorn bushes. They are the usual foster parents of the
     Long-tailed Paradise Whydah. The male's soft song opens with a note like a drop falling into
     water.
   habitat: >-

@@ -182,8 +182,8 @@
     Has expanded its range by colonising reedy ponds in towns.
   fieldNotes: >-
     Males are dark chocolate with white spots on the forehead and wing; females are heavily streaked
-    below. The buffalo weaver has a slimmer, red bill. Local along the Sabie and Crocodile rivers,
-    and nests at Lake Panic.
+    below. The buffalo weaver has a slimmer, red bill. A scarce but widespread resident; check
+    reedbeds, such as those at Lake Panic, in spring and summer.
 
 - id: red-billed-buffalo-weaver
   commonName: Red-billed Buffalo Weaver
@@ -201,16 +201,16 @@
   feeding: >-
     Walks over trampled ground with starlings, picking up insects and seeds.
   behaviour: >-
-    Colonies share huge, many-chambered heaps of thorny sticks, which they maintain all year. Two
-    males may cooperate to hold one group of chambers.
+    Colonies share huge, many-chambered heaps of thorny sticks, on which large raptors sometimes
+    nest. Two males may cooperate to hold one group of chambers.
   habitat: >-
     Dry savanna with big trees and heavily grazed grass.
   conservation: >-
     Benefits from concentrations of game or cattle, and will also build on pylons and windmills.
   fieldNotes: >-
     A large black weaver with a red bill and white flecks in the wing; females are browner and
-    mottled. Thick-billed Weaver's bill is dark. Common around Satara, and in dead trees at Sunset
-    Dam.
+    mottled. Thick-billed Weaver's bill is dark. Look around Satara and at Sunset Dam from September
+    to April; most birds disperse in winter.
 
 - id: white-browed-sparrow-weaver
   commonName: White-browed Sparrow-Weaver
@@ -235,8 +235,8 @@
     Plentiful and spreading in the drier west of the country.
   fieldNotes: >-
     Brown and white, with a very broad white eyebrow and a white rump that is obvious in flight; the
-    petronia's rump is brown. Very local in Kruger, and resident mainly in the dry country north of
-    the Luvuvhu.
+    petronia's rump is brown. Rare and very local in Kruger, and most likely in the dry country of
+    the far north.
 
 - id: red-billed-quelea
   commonName: Red-billed Quelea
@@ -290,8 +290,8 @@
     Abundant in grain-growing districts, where it is sometimes treated as a pest.
   fieldNotes: >-
     Breeding males are vivid scarlet with a black face and belly. Females and winter males are
-    streaky brown, with a horn-coloured bill unlike a quelea's. Local in the park, mainly along the
-    southern rivers from November to March.
+    streaky brown, with a horn-coloured bill unlike a quelea's. A widespread but uncommon resident,
+    noticed at reedbeds from December to March and scattering into the bush in winter.
 
 - id: yellow-crowned-bishop
   commonName: Yellow-crowned Bishop
@@ -372,8 +372,8 @@
     Common in higher-rainfall country, wherever grass is left unburnt through the summer.
   fieldNotes: >-
     Breeding males are wholly black except for a narrow red crescent on the throat, with a long,
-    floppy tail and no colour in the wing. Females are buff-breasted. Local, chiefly around
-    Pretoriuskop between November and March.
+    floppy tail and no colour in the wing. Females are buff-breasted. An uncommon but widespread
+    resident, seen most in the south and in wet summers.
 
 - id: fan-tailed-widowbird
   commonName: Fan-tailed Widowbird
