@@ -8,6 +8,7 @@
   family: Cuculidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, white, black, orange]
   habitats: [riverine, thicket, grassland, water]
   activity: day
@@ -34,6 +35,7 @@
   family: Cuculidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, white, black, orange]
   habitats: [thicket, grassland, riverine]
   activity: day
@@ -90,6 +92,7 @@
   iucn: LC
   gbifTaxonKey: 2496333
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, white, red]
   habitats: [woodland, riverine, camp, grassland, water]
   activity: day
@@ -117,6 +120,7 @@
   iucn: LC
   gbifTaxonKey: 2496316
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, white, brown]
   habitats: [riverine, woodland, camp, thicket]
   activity: day

@@ -119,6 +119,7 @@
   iucn: LC
   gbifTaxonKey: 2495342
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, brown, black, white]
   habitats: [grassland, mopane, woodland]
   activity: day
@@ -147,6 +148,7 @@
   iucn: LC
   gbifTaxonKey: 5231793
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, grey, green, pink]
   habitats: [woodland, thicket, riverine, mopane]
   activity: day
@@ -174,6 +176,7 @@
   iucn: LC
   gbifTaxonKey: 5231790
   sizeClass: s
+  otherSizeClass: m
   colours: [white, brown, grey]
   habitats: [riverine, thicket]
   activity: day

@@ -6,6 +6,7 @@
   family: Accipitridae
   iucn: VU
   sizeClass: xl
+  otherSizeClass: l
   colours: [brown, tan]
   habitats: [grassland, woodland, mopane]
   activity: day
@@ -61,6 +62,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [brown]
   habitats: [woodland, grassland, mopane]
   activity: day
@@ -91,6 +93,7 @@
   iucn: LC
   gbifTaxonKey: 5844448
   sizeClass: l
+  otherSizeClass: xl
   colours: [brown, tan, white]
   habitats: [woodland, riverine, mopane, grassland]
   activity: day
@@ -146,6 +149,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [black, white, brown]
   habitats: [woodland, mopane, riverine, rocky]
   activity: day
@@ -258,6 +262,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [black, brown, white]
   habitats: [riverine, woodland, grassland]
   activity: day
@@ -286,6 +291,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [brown, grey]
   habitats: [woodland, mopane, grassland]
   activity: day
@@ -314,6 +320,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [black, white, brown]
   habitats: [grassland, woodland, mopane]
   activity: day
@@ -341,6 +348,7 @@
   family: Accipitridae
   iucn: EN
   sizeClass: l
+  otherSizeClass: xl
   colours: [black, red, brown, grey, white]
   habitats: [woodland, grassland, mopane]
   activity: day
@@ -371,6 +379,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [white, brown, black]
   habitats: [water, riverine]
   activity: day

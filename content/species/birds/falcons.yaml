@@ -62,6 +62,7 @@
   family: Falconidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, brown, tan, white]
   habitats: [grassland, rocky, woodland, mopane]
   activity: day
@@ -89,6 +90,7 @@
   family: Falconidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [grey, black, white]
   habitats: [rocky, riverine, grassland]
   activity: day

@@ -65,6 +65,7 @@
   family: Phasianidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, tan, white]
   habitats: [woodland, thicket, riverine, mopane, camp]
   activity: day
@@ -92,6 +93,7 @@
   family: Phasianidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [tan, brown, orange, black, white]
   habitats: [woodland, grassland]
   activity: day
@@ -119,6 +121,7 @@
   family: Phasianidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, tan, white, black]
   habitats: [grassland, woodland, rocky]
   activity: day
@@ -148,6 +151,7 @@
   family: Phasianidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, orange, white, red]
   habitats: [riverine, thicket, woodland, rocky, camp]
   activity: day
@@ -178,6 +182,7 @@
   family: Phasianidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, red, black]
   habitats: [grassland, woodland, mopane]
   activity: day
@@ -204,6 +209,7 @@
   family: Phasianidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, black, white, orange]
   habitats: [grassland]
   activity: day
@@ -233,6 +239,7 @@
   iucn: LC
   gbifTaxonKey: 2475001
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, tan, orange, white]
   habitats: [grassland, woodland]
   activity: day

@@ -8,6 +8,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [grey, white, brown, orange]
   habitats: [woodland, mopane, riverine, camp]
   activity: day
@@ -36,6 +37,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, white, brown]
   habitats: [riverine, thicket, woodland, camp]
   activity: day
@@ -62,6 +64,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [grey, brown, white]
   habitats: [riverine, thicket, camp]
   activity: day
@@ -142,6 +145,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [grey, white, black, red]
   habitats: [woodland, riverine]
   activity: day
@@ -169,6 +173,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [grey, white, brown, orange]
   habitats: [riverine, woodland]
   activity: day
@@ -197,6 +202,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [grey, black, yellow, white]
   habitats: [riverine, woodland, rocky, mopane, camp]
   activity: day
@@ -280,6 +286,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [brown, white, grey]
   habitats: [woodland, riverine]
   activity: day

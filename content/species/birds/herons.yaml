@@ -36,6 +36,7 @@
   iucn: LC
   gbifTaxonKey: 2480876
   sizeClass: l
+  otherSizeClass: xl
   colours: [white, black, yellow]
   habitats: [water, riverine]
   activity: day
@@ -207,6 +208,7 @@
   iucn: LC
   gbifTaxonKey: 2480906
   sizeClass: l
+  otherSizeClass: m
   colours: [tan, brown, white]
   habitats: [water]
   activity: day
@@ -235,6 +237,7 @@
   family: Ardeidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, green, black, yellow]
   habitats: [water, riverine]
   activity: day
@@ -262,6 +265,7 @@
   iucn: LC
   gbifTaxonKey: 2480878
   sizeClass: l
+  otherSizeClass: xl
   colours: [black, grey, yellow]
   habitats: [water]
   activity: day
@@ -290,6 +294,7 @@
   family: Ardeidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, tan, black]
   habitats: [water]
   activity: day
@@ -317,6 +322,7 @@
   family: Ardeidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [grey, tan, black, orange]
   habitats: [water, thicket]
   activity: both
@@ -346,6 +352,7 @@
   iucn: LC
   gbifTaxonKey: 2480863
   sizeClass: l
+  otherSizeClass: xl
   colours: [grey, black, white, brown]
   habitats: [water, riverine]
   activity: both

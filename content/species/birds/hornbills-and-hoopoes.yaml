@@ -35,6 +35,7 @@
   family: Bucerotidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [black, white, yellow, grey]
   habitats: [woodland, mopane, camp, grassland]
   activity: day
@@ -64,6 +65,7 @@
   family: Bucerotidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [black, white, red, grey]
   habitats: [mopane, woodland, camp, grassland]
   activity: day
@@ -93,6 +95,7 @@
   family: Bucerotidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [grey, brown, white, black]
   habitats: [woodland, mopane, riverine, camp]
   activity: day
@@ -121,6 +124,7 @@
   family: Bucerotidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, black, white, red]
   habitats: [riverine, woodland, thicket]
   activity: day
@@ -148,6 +152,7 @@
   family: Bucerotidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [black, white]
   habitats: [riverine, camp]
   activity: day
@@ -177,6 +182,7 @@
   family: Upupidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [orange, brown, black, white]
   habitats: [woodland, camp, mopane, grassland]
   activity: day
@@ -231,6 +237,7 @@
   family: Phoeniculidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, blue, purple]
   habitats: [woodland, mopane]
   activity: day

@@ -7,6 +7,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [brown, yellow]
   habitats: [woodland, grassland, mopane, riverine, camp]
   activity: day
@@ -34,6 +35,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [brown, grey]
   habitats: [grassland, woodland, mopane]
   activity: day
@@ -89,6 +91,7 @@
   family: Accipitridae
   iucn: NT
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, white, brown]
   habitats: [grassland]
   activity: day
@@ -115,6 +118,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, brown, white, black]
   habitats: [grassland]
   activity: day
@@ -143,6 +147,7 @@
   family: Pandionidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [white, brown]
   habitats: [water, riverine]
   activity: day

@@ -63,6 +63,7 @@
   family: Otididae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [brown, tan, black, white]
   habitats: [grassland, woodland]
   activity: day

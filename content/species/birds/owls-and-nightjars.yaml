@@ -35,6 +35,7 @@
   family: Strigidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [grey, brown, white, pink]
   habitats: [riverine, woodland, mopane]
   activity: both
@@ -63,6 +64,7 @@
   family: Strigidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, white]
   habitats: [woodland, mopane, camp]
   activity: both
@@ -91,6 +93,7 @@
   iucn: LC
   gbifTaxonKey: 5232102
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, white]
   habitats: [riverine, woodland, thicket, camp]
   activity: both
@@ -118,6 +121,7 @@
   family: Strigidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [grey, brown]
   habitats: [woodland, mopane, camp]
   activity: both
@@ -147,6 +151,7 @@
   family: Strigidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [grey, white, black, orange]
   habitats: [woodland, mopane, grassland]
   activity: night
@@ -175,6 +180,7 @@
   family: Strigidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, white]
   habitats: [riverine, thicket]
   activity: night
@@ -203,6 +209,7 @@
   iucn: LC
   gbifTaxonKey: 2497921
   sizeClass: m
+  otherSizeClass: l
   colours: [white, tan, grey]
   habitats: [woodland, grassland, rocky, camp, mopane]
   activity: night
@@ -231,6 +238,7 @@
   iucn: LC
   gbifTaxonKey: 2496865
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, grey, orange, tan]
   habitats: [woodland, mopane, thicket, riverine, camp]
   activity: night
@@ -258,6 +266,7 @@
   family: Caprimulgidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, grey, tan, white]
   habitats: [grassland, woodland, riverine, mopane]
   activity: night
@@ -286,6 +295,7 @@
   iucn: LC
   gbifTaxonKey: 8109681
   sizeClass: m
+  otherSizeClass: s
   colours: [grey, brown]
   habitats: [woodland, mopane, riverine, camp]
   activity: both

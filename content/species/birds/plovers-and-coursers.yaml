@@ -62,6 +62,7 @@
   family: Charadriidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, brown, white, black]
   habitats: [grassland, woodland]
   activity: day
@@ -118,6 +119,7 @@
   family: Charadriidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, yellow, grey, white]
   habitats: [water, grassland]
   activity: day
@@ -148,6 +150,7 @@
   family: Charadriidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, white, black, red]
   habitats: [water, riverine]
   activity: day
@@ -175,6 +178,7 @@
   family: Charadriidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, white, black, orange]
   habitats: [water]
   activity: day
@@ -204,6 +208,7 @@
   family: Charadriidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, tan, white, black]
   habitats: [water, grassland]
   activity: day
@@ -232,6 +237,7 @@
   family: Charadriidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [tan, white, grey, brown]
   habitats: [water, riverine]
   activity: day
@@ -259,6 +265,7 @@
   family: Burhinidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, tan, yellow, white]
   habitats: [grassland, woodland, mopane, camp]
   activity: both
@@ -286,6 +293,7 @@
   family: Burhinidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, grey, tan]
   habitats: [water, riverine]
   activity: both
@@ -312,6 +320,7 @@
   family: Glareolidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [tan, brown, orange, white]
   habitats: [grassland, woodland]
   activity: day
@@ -340,6 +349,7 @@
   iucn: LC
   gbifTaxonKey: 2480735
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, white, tan, black]
   habitats: [mopane, woodland]
   activity: night
@@ -368,6 +378,7 @@
   iucn: LC
   gbifTaxonKey: 2480757
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, tan, white]
   habitats: [water, grassland]
   activity: day

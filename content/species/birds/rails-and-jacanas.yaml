@@ -36,6 +36,7 @@
   iucn: LC
   gbifTaxonKey: 9307070
   sizeClass: s
+  otherSizeClass: m
   colours: [black, yellow, red]
   habitats: [water, riverine]
   activity: day
@@ -63,6 +64,7 @@
   family: Rallidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, grey, black, white]
   habitats: [grassland, water]
   activity: day
@@ -90,6 +92,7 @@
   family: Rallidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [black, red, yellow, white]
   habitats: [water]
   activity: day
@@ -118,6 +121,7 @@
   family: Rallidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, grey, yellow, red]
   habitats: [water]
   activity: day
@@ -147,6 +151,7 @@
   iucn: LC
   gbifTaxonKey: 2474381
   sizeClass: l
+  otherSizeClass: m
   colours: [black, white, red]
   habitats: [water]
   activity: day

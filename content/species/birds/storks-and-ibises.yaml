@@ -238,6 +238,7 @@
   iucn: LC
   gbifTaxonKey: 5229203
   sizeClass: xl
+  otherSizeClass: l
   colours: [grey, brown, green, purple]
   habitats: [riverine, camp, water, grassland]
   activity: day
@@ -266,6 +267,7 @@
   iucn: LC
   gbifTaxonKey: 2480773
   sizeClass: l
+  otherSizeClass: xl
   colours: [brown, black, green, purple]
   habitats: [water]
   activity: day

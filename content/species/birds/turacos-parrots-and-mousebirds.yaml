@@ -9,6 +9,7 @@
   iucn: LC
   gbifTaxonKey: 11276653
   sizeClass: m
+  otherSizeClass: l
   colours: [grey]
   habitats: [woodland, camp, riverine, mopane]
   activity: day
@@ -37,6 +38,7 @@
   family: Musophagidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [green, purple, blue, red]
   habitats: [riverine, thicket, camp]
   activity: day
@@ -64,6 +66,7 @@
   family: Psittacidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [green, brown, yellow, grey]
   habitats: [woodland, riverine, camp, mopane]
   activity: day
@@ -90,6 +93,7 @@
   family: Coliidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, grey, tan]
   habitats: [thicket, riverine, camp, woodland]
   activity: day
@@ -117,6 +121,7 @@
   family: Coliidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, red, tan, blue]
   habitats: [woodland, thicket, mopane, riverine, camp]
   activity: day

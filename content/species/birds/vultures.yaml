@@ -62,6 +62,7 @@
   family: Accipitridae
   iucn: CR
   sizeClass: xl
+  otherSizeClass: l
   colours: [brown, pink, white]
   habitats: [riverine, woodland, mopane, grassland]
   activity: day

@@ -59,6 +59,7 @@
   family: Scolopacidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, white, black, green]
   habitats: [water, riverine]
   activity: day
@@ -85,6 +86,7 @@
   family: Scolopacidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, white]
   habitats: [water]
   activity: day
@@ -141,6 +143,7 @@
   iucn: LC
   gbifTaxonKey: 8250742
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, grey, white, orange]
   habitats: [water, grassland]
   activity: day
@@ -196,6 +199,7 @@
   family: Scolopacidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [grey, white, brown]
   habitats: [water]
   activity: day
@@ -225,6 +229,7 @@
   iucn: LC
   gbifTaxonKey: 5229126
   sizeClass: m
+  otherSizeClass: l
   colours: [black, white, red, pink]
   habitats: [water]
   activity: day
@@ -253,6 +258,7 @@
   iucn: LC
   gbifTaxonKey: 2480259
   sizeClass: l
+  otherSizeClass: m
   colours: [white, black]
   habitats: [water]
   activity: day
@@ -281,6 +287,7 @@
   family: Rostratulidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, white, tan, red]
   habitats: [water]
   activity: day
@@ -308,6 +315,7 @@
   family: Laridae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, white, black]
   habitats: [water]
   activity: day
@@ -336,6 +344,7 @@
   iucn: LC
   gbifTaxonKey: 2481120
   sizeClass: s
+  otherSizeClass: m
   colours: [white, grey, black]
   habitats: [water]
   activity: day
@@ -365,6 +374,7 @@
   iucn: LC
   gbifTaxonKey: 6065820
   sizeClass: l
+  otherSizeClass: m
   colours: [white, grey, red]
   habitats: [water]
   activity: day
@@ -392,6 +402,7 @@
   family: Laridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [black, white, red, orange]
   habitats: [water, riverine]
   activity: day

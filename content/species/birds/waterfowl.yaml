@@ -63,6 +63,7 @@
   family: Anatidae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [white, black, blue, green]
   habitats: [water, riverine]
   activity: day
@@ -119,6 +120,7 @@
   family: Anatidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, tan, red, white]
   habitats: [water]
   activity: day
@@ -202,6 +204,7 @@
   family: Podicipedidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, grey, red, black]
   habitats: [water]
   activity: day
@@ -231,6 +234,7 @@
   family: Phalacrocoracidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [black, brown, white]
   habitats: [water, riverine]
   activity: day
