@@ -79,5 +79,5 @@
     Among Africa's most widespread bats, at risk mainly when roosts are disturbed or fumigated.
   fieldNotes: >-
     A small buff-brown bat with extraordinarily long, upright ears and a groove down the middle of
-    the face. The tomb bat has short ears and a gleaming white belly. Look for one hanging under a
+    the face. The tomb bat has short ears and a grizzled grey back. Look for one hanging under a
     camp veranda or thatched shelter after dark.

@@ -137,7 +137,7 @@
   behaviour: >-
     Hunts alone from dusk into early morning, pausing for minutes at a time to listen.
   habitat: >-
-    Tall grassland, vleis and reed beds, seldom far from water.
+    Tall grassland, vleis and reed beds, and also drier savanna with enough cover.
   conservation: >-
     Secure across Africa, but Near Threatened in South Africa because wetlands are being drained and
     overgrazed.

@@ -112,8 +112,8 @@
     Common in the arid west of southern Africa; most of Kruger is too bushy and moist to suit it.
   fieldNotes: >-
     A small grizzled fox with enormous ears, a dark mask, black legs and a bushy black-tipped tail.
-    Jackals are taller, with far smaller ears. It is a great rarity here, reported from the northern
-    and central plains, and may feed by day in winter.
+    Jackals are taller, with far smaller ears. It is a great rarity here, likeliest on open plains,
+    and may feed by day in winter.
 
 - id: spotted-hyena
   commonName: Spotted Hyena
@@ -137,8 +137,8 @@
   habitat: >-
     Every habitat in the park, with dens in burrows and road culverts.
   conservation: >-
-    Kruger's most numerous large predator. Snares maim many, and animals fed at camp fences grow
-    dangerous and must be destroyed.
+    Kruger's most numerous large predator, though Near Threatened in South Africa. Snares maim many,
+    and animals fed at camp fences grow dangerous and must be destroyed.
   fieldNotes: >-
     Heavy shoulders, a sloping back, rounded ears and a short, blotched coat; the brown hyena is
     shaggy, with pointed ears. Black cubs play beside culverts on tar roads at sunrise, and adults

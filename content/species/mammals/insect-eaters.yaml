@@ -20,8 +20,8 @@
   habitat: >-
     Open woodland and grassland on soil soft enough to dig.
   conservation: >-
-    Widespread but nowhere numerous. Severe droughts starve it by reducing termites, a growing
-    concern as the climate warms.
+    Widespread but nowhere numerous, and Near Threatened in South Africa. Severe droughts starve it
+    by reducing termites, a growing concern as the climate warms.
   fieldNotes: >-
     Pig-sized, with an arched back, a tubular snout, donkey-like ears and a thick, tapering tail
     quite unlike a warthog's. It occurs throughout the park but emerges late and is very rarely

@@ -257,7 +257,7 @@
   habitat: >-
     Where open woodland meets grassy vleis.
   conservation: >-
-    Hunted out of South Africa, then reintroduced to Kruger from Malawi in the 1980s. Very few
+    Brought to Kruger from Malawi in 1985; whether it was ever resident before is debated. Very few
     remain here, though it is numerous in Zambia and Tanzania.
   fieldNotes: >-
     Tawny yellow with a rufous saddle, a pale rump and thick horns bent into a Z; the tsessebe is

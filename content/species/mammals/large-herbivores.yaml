@@ -76,8 +76,8 @@
     Draws twigs into its mouth with a grasping upper lip and clips them at a neat angle. It can eat
     tamboti and euphorbias, which poison many animals.
   behaviour: >-
-    Mostly solitary, resting through the heat and browsing at night. When startled it may charge,
-    snorting, before it knows what disturbed it.
+    Mostly solitary, resting through the heat and browsing from evening to early morning. When
+    startled it may charge, snorting, before it knows what disturbed it.
   habitat: >-
     Bush with plenty of low shrubs and shade.
   conservation: >-
@@ -266,5 +266,5 @@
     limits it in Kruger.
   fieldNotes: >-
     A shaggy reddish to dark brown pig with a whitish crest, a pale face and tufted ears. Its short
-    tusks hardly show, unlike a warthog's. Very seldom seen, with the best chance along the Luvuvhu
-    and Olifants rivers after dark.
+    tusks hardly show, unlike a warthog's. Very seldom seen, with the best chance in the riverine
+    bush at Pafuri, after dark or at first light.

@@ -84,8 +84,8 @@
   habitat: >-
     Riverine forest and dense woodland with a connected canopy.
   conservation: >-
-    Secure overall, but clearing along rivers isolates groups, and dogs and power lines kill them
-    near towns.
+    Secure overall, but Near Threatened in South Africa. Clearing along rivers isolates groups, and
+    dogs and power lines kill them near towns.
   fieldNotes: >-
     Cat-sized and woolly, with a long, thick tail, big bare ears and eyes that glow red in
     torchlight. The lesser galago is a fraction of its size. Listen after dark in the tall trees of

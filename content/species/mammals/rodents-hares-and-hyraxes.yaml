@@ -138,8 +138,8 @@
     species, the African savanna hare.
   fieldNotes: >-
     Grizzled grey-brown, with long ears, a white belly, a rusty nape and a black and white tail. The
-    scarce Cape hare is smaller, with buff-edged underparts. Almost guaranteed on verges during
-    night drives, where it zigzags ahead of the lights.
+    scarce Cape hare is very similar, but has a duller nape and keeps to open grassland. Almost
+    guaranteed on verges during night drives, where it zigzags ahead of the lights.
 
 - id: rock-hyrax
   commonName: Rock Hyrax

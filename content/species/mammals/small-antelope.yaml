@@ -19,7 +19,7 @@
     Rams roar and chase one another during the rut around May. Most lambs are born within a few
     weeks in November and December.
   habitat: >-
-    Open woodland and its edges, never far from water.
+    Open woodland and its edges, usually within reach of water.
   conservation: >-
     Well over 100,000 live in Kruger, where they are the staple prey of leopards, cheetahs and wild
     dogs.

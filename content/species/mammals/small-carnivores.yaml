@@ -111,7 +111,8 @@
     Jogs about alone, nose down; a twosome is usually a mother with her large cub. Thick, loose skin
     lets it twist round and bite an attacker.
   habitat: >-
-    Almost any terrain, sheltering in holes that it digs itself.
+    Almost any terrain, sheltering in old aardvark burrows, termite mounds or holes of its own
+    digging.
   conservation: >-
     Persecuted by beekeepers and poultry farmers, and slow to recover because females rear one cub
     at a time.
@@ -148,7 +149,7 @@
   fieldNotes: >-
     Sleek and chocolate brown, with a white chin and throat and a thick, tapering tail. The marsh
     mongoose is smaller, shaggier and dark-throated. Seldom seen: scan from bridges over the Sabie
-    and Olifants at sunrise, and look for droppings full of crab shell.
+    and Crocodile rivers at sunrise, and look for droppings full of crab shell.
 
 - id: banded-mongoose
   commonName: Banded Mongoose
@@ -279,7 +280,7 @@
     Mostly termites, dung beetles and their grubs, picked up on a zigzag walk, along with frogs,
     mice and berries.
   behaviour: >-
-    Strictly nocturnal and usually alone. If cornered it fans the long hair of its rump and tail and
+    Seldom out by day, and usually alone. If cornered it fans the long hair of its rump and tail and
     releases a foul scent.
   habitat: >-
     Well-watered woodland and grassland, resting in disused burrows.
