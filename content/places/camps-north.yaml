@@ -115,7 +115,7 @@
   nameMeaning:
     text: >-
       After the river. The name is said to join Shing-xa-goli, probably a local headman, with
-      njwetse, the sound of iron scraping on iron.
+      njwetse, the sound of iron scraping on iron. Others translate it as “place of ironstone”.
     language: Tsonga
     source: https://af.wikipedia.org/wiki/Shingwedzi
   history:

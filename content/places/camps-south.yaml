@@ -82,10 +82,11 @@
   facilities: [fuel, shop, food, toilets, braai, pool, camping]
   nameMeaning:
     text: >-
-      After the Sabie River. Its name is said to come from sabisa, “frightening”, for the slippery
-      rocks and crocodiles that made it dangerous to ford.
-    language: Swati
-    source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
+      After the Sabie River, whose crocodiles and slippery rocks made it dangerous to ford. The
+      origin is disputed: either the Swati sabisa, given as “frightening” or “be careful”, or a
+      Tsonga name meaning “fearsome river”.
+    language: Swati or Tsonga
+    source: https://4x4afrika.com/2023/05/03/lovely-lower-sabie/
 
 - id: skukuza
   name: Skukuza
@@ -99,7 +100,7 @@
     text: >-
       “He who sweeps clean”, from sikhukhuza; it is often given as Tsonga. Local people gave the
       nickname to the first warden, James Stevenson-Hamilton, in bitterness at being moved from
-      their homes to make way for the reserve.
+      their homes to make way for the reserve. Others say that it was for clearing out poachers.
     language: Zulu
     source: https://www.everand.com/article/449312693/Knp-History-History-Of-Camps
 

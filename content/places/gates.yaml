@@ -44,10 +44,9 @@
   lon: 31.24188
   nameMeaning:
     text: >-
-      “Shelter”, after the stream just inside the gate. This is disputed: another account says that
-      a Swazi chief, Phabeni, gave the stream his name.
+      “Shelter” or “cave”, after the stream just inside the gate.
     language: Sotho
-    source: https://www.krugerpark.co.za/Self_Drive_around_Skukuza-travel/explore-kruger-park-phabeni-gate.html
+    source: https://www.everand.com/article/689366784/Knp-History-History-Of-Gates
 
 - id: paul-kruger-gate
   name: Paul Kruger Gate

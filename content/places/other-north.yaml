@@ -73,7 +73,7 @@
   nameMeaning:
     text: >-
       After the river. The name is said to join Shing-xa-goli, probably a local headman, with
-      njwetse, the sound of iron scraping on iron.
+      njwetse, the sound of iron scraping on iron. Others translate it as “place of ironstone”.
     language: Tsonga
     source: https://af.wikipedia.org/wiki/Shingwedzi
 
@@ -86,7 +86,7 @@
   nameMeaning:
     text: >-
       After the river. The name is said to join Shing-xa-goli, probably a local headman, with
-      njwetse, the sound of iron scraping on iron.
+      njwetse, the sound of iron scraping on iron. Others translate it as “place of ironstone”.
     language: Tsonga
     source: https://af.wikipedia.org/wiki/Shingwedzi
 

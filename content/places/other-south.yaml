@@ -93,10 +93,11 @@
   lon: 31.92469
   nameMeaning:
     text: >-
-      After the Sabie River. Its name is said to come from sabisa, “frightening”, for the slippery
-      rocks and crocodiles that made it dangerous to ford.
-    language: Swati
-    source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
+      After the Sabie River, whose crocodiles and slippery rocks made it dangerous to ford. The
+      origin is disputed: either the Swati sabisa, given as “frightening” or “be careful”, or a
+      Tsonga name meaning “fearsome river”.
+    language: Swati or Tsonga
+    source: https://4x4afrika.com/2023/05/03/lovely-lower-sabie/
 
 - id: lubyelubye-bridge
   name: Lubyelubye Bridge
@@ -138,7 +139,7 @@
   nameMeaning:
     text: >-
       “Greedy eater”. The stream carries a nickname of L. B. Steyn, a warden of the park.
-    language: Language unconfirmed
+    language: Probably Tsonga
     source: http://www.thekruger.com/skukuza/skukuza3.htm
 
 - id: sabie-low-water-bridge
@@ -149,10 +150,11 @@
   lon: 31.60173
   nameMeaning:
     text: >-
-      After the Sabie River. Its name is said to come from sabisa, “frightening”, for the slippery
-      rocks and crocodiles that made it dangerous to ford.
-    language: Swati
-    source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
+      After the Sabie River, whose crocodiles and slippery rocks made it dangerous to ford. The
+      origin is disputed: either the Swati sabisa, given as “frightening” or “be careful”, or a
+      Tsonga name meaning “fearsome river”.
+    language: Swati or Tsonga
+    source: https://4x4afrika.com/2023/05/03/lovely-lower-sabie/
 
 - id: skukuza-golf-course
   name: Skukuza Golf Course
@@ -177,10 +179,11 @@
   otherNames: [H12 Bridge]
   nameMeaning:
     text: >-
-      After the Sabie River. Its name is said to come from sabisa, “frightening”, for the slippery
-      rocks and crocodiles that made it dangerous to ford.
-    language: Swati
-    source: https://www.getaway.co.za/travel-ideas/kruger-national-park-driving-routes-the-south/
+      After the Sabie River, whose crocodiles and slippery rocks made it dangerous to ford. The
+      origin is disputed: either the Swati sabisa, given as “frightening” or “be careful”, or a
+      Tsonga name meaning “fearsome river”.
+    language: Swati or Tsonga
+    source: https://4x4afrika.com/2023/05/03/lovely-lower-sabie/
 
 - id: mutlumuvi-bridge
   name: Mutlumuvi Bridge

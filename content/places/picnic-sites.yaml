@@ -127,7 +127,7 @@
     text: >-
       The Ba-Phalaborwa's own name for the site is Psyeni, which one of their leaders explains as
       “where iron ore is smelted”.
-    language: Sotho
+    language: Probably Sotho
     source: https://krugerpark.co.za/krugerpark-times-2-5-restored-heritage-site-19276.html
 
 - id: makhadzi
@@ -152,10 +152,9 @@
   lon: 31.44098
   facilities: [toilets, braai]
   nameMeaning:
-    text: >-
-      “Pretty farm”.
+    text: Literally “pretty farm”.
     language: Afrikaans
-    source: https://richtumb.de/tag/kruger-national-park?page=y8i8
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: babalala
   name: Babalala
@@ -166,8 +165,8 @@
   facilities: [toilets, braai]
   nameMeaning:
     text: The name of someone who once lived in this area.
-    language: Probably Tsonga
-    source: http://www.sanparks.org/parks/kruger/elephants/tuskers/unsure_deceased.php
+    language: Tsonga
+    source: https://www.nhongosafaris.com/post/northern-kruger-national-park-fourteen-day-adventure
 
 - id: punda-maria-day-visitors
   name: Punda Maria Day Visitors' Area

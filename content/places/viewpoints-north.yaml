@@ -111,7 +111,7 @@
   nameMeaning:
     text: For the great slab of red sandstone that the Shingwedzi River has laid bare.
     language: English
-    source: https://www.geocaching.com/geocache/GC2ZGG8
+    source: https://ingrids-welt.de/reise/sa/html/knp_nordbateleur.htm
 
 - id: kanniedood-lookout
   name: Kanniedood Lookout

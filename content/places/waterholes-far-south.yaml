@@ -94,7 +94,7 @@
       “Pioneer”, literally one who treks ahead. The Voortrekkers left the Cape Colony for the
       interior in the 1830s and 1840s.
     language: Afrikaans
-    source: https://sahistory.org.za/dated-event/louis-trichardt-voortrekker-leader-born-near-oudtshoorn-225-years-ago
+    source: https://www.artefacts.co.za/main/Buildings/style_det.php?styleid=379
 
 - id: nhlanganzwani-waterhole
   name: Nhlanganzwani Waterhole

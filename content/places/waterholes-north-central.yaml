@@ -13,9 +13,9 @@
   lon: 31.49514
   nameMeaning:
     text: >-
-      “At the reeds”, the name of a stream that joins the Letaba near Engelhard Dam.
-    language: Probably Tsonga
-    source: http://www.thekruger.com/letaba/letaba6.htm
+      “At the reeds”, after the Nhlanganini River.
+    language: Tsonga
+    source: http://www.thekruger.com/letaba/letaba2.htm
 
 - id: erfplaas-waterhole
   name: Erfplaas Waterhole
@@ -84,9 +84,14 @@
   lat: -23.76072
   lon: 31.49905
   nameMeaning:
-    text: The matumi, a tall evergreen tree.
+    text: The matumi, a tall tree.
     language: Afrikaans
-    source: https://pza.sanbi.org/node/11961
+    source: https://treesa.org/breonadia-salicina
+  history:
+    text: >-
+      SANParks announced that the dam would be demolished early in 2021, with the help of the
+      defence force, and the site rehabilitated.
+    source: https://atcnews.org/2021/01/14/travelcomments-com-kruger-national-park-the-mingerhout-dam-near-letaba-rest-camp-will-get-demolished/
 
 - id: malopenyana-waterhole
   name: Malopenyana Waterhole

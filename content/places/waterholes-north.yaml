@@ -12,10 +12,9 @@
   lat: -23.54102
   lon: 31.44415
   nameMeaning:
-    text: >-
-      “Pretty farm”.
+    text: Literally “pretty farm”.
     language: Afrikaans
-    source: https://richtumb.de/tag/kruger-national-park?page=y8i8
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: pioneer-dam
   name: Pioneer Dam

@@ -116,7 +116,7 @@
     text: >-
       “Elephant's drinking hole”.
     language: Afrikaans
-    source: https://www.krugerpark.co.za/Self_Drive_around_Skukuza-travel/explore-kruger-park-skukuza-to-satara.html
+    source: https://pathfinda.com/en/routes/national-parks/kruger-national-park-top-10-drives/drive-5
 
 - id: nwatindlopfu-waterhole
   name: N'watindlopfu Waterhole
