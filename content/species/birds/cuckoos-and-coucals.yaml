@@ -9,8 +9,8 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [brown, white, black, orange]
-  habitats: [riverine, thicket, grassland, water]
+  colours: [brown, white, black, orange, red]
+  habitats: [riverine, thicket, grassland, water, woodland, camp]
   activity: day
   similarSpecies: [senegal-coucal, black-coucal]
   feeding: >-
@@ -93,7 +93,7 @@
   gbifTaxonKey: 2496333
   sizeClass: s
   otherSizeClass: xs
-  colours: [green, white, red]
+  colours: [green, white, brown]
   habitats: [woodland, riverine, camp, grassland, water]
   activity: day
   similarSpecies: [klaass-cuckoo]
@@ -148,7 +148,7 @@
   family: Cuculidae
   iucn: LC
   sizeClass: m
-  colours: [grey, brown, white, tan]
+  colours: [grey, brown, white, tan, black]
   habitats: [woodland, grassland, mopane]
   activity: day
   similarSpecies: [levaillants-cuckoo, jacobin-cuckoo]

@@ -10,7 +10,7 @@
   gbifTaxonKey: 6101223
   sizeClass: m
   colours: [pink, brown, grey, blue, orange]
-  habitats: [woodland, camp, grassland, mopane]
+  habitats: [woodland, camp, grassland, mopane, water, riverine]
   activity: day
   similarSpecies: [ring-necked-dove, emerald-spotted-wood-dove]
   feeding: >-
@@ -37,7 +37,7 @@
   iucn: LC
   sizeClass: m
   colours: [grey, brown, black]
-  habitats: [woodland, mopane, grassland, camp]
+  habitats: [woodland, mopane, grassland, camp, water, riverine]
   activity: day
   similarSpecies: [african-mourning-dove, red-eyed-dove, laughing-dove]
   feeding: >-
@@ -121,7 +121,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [grey, brown, black, white]
-  habitats: [grassland, mopane, woodland]
+  habitats: [grassland, mopane, woodland, water]
   activity: day
   similarSpecies: [emerald-spotted-wood-dove, laughing-dove]
   feeding: >-
@@ -150,7 +150,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [brown, grey, green, pink]
-  habitats: [woodland, thicket, riverine, mopane]
+  habitats: [woodland, thicket, riverine, mopane, camp, water]
   activity: day
   similarSpecies: [tambourine-dove, laughing-dove, namaqua-dove]
   feeding: >-

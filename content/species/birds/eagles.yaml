@@ -8,7 +8,7 @@
   sizeClass: xl
   otherSizeClass: l
   colours: [brown, tan]
-  habitats: [grassland, woodland, mopane]
+  habitats: [grassland, woodland, mopane, riverine]
   activity: day
   similarSpecies: [steppe-eagle, wahlbergs-eagle, lesser-spotted-eagle, brown-snake-eagle]
   feeding: >-
@@ -236,7 +236,7 @@
   iucn: NT
   sizeClass: xl
   colours: [brown, black, white, orange]
-  habitats: [riverine, thicket]
+  habitats: [riverine]
   activity: day
   similarSpecies: [martial-eagle, african-hawk-eagle]
   feeding: >-
@@ -349,8 +349,8 @@
   iucn: EN
   sizeClass: l
   otherSizeClass: xl
-  colours: [black, red, brown, grey, white]
-  habitats: [woodland, grassland, mopane]
+  colours: [black, red, brown, grey, white, orange]
+  habitats: [woodland, grassland, mopane, riverine]
   activity: day
   similarSpecies: [brown-snake-eagle, jackal-buzzard]
   feeding: >-

@@ -92,7 +92,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [grey, black, white]
-  habitats: [rocky, riverine, grassland]
+  habitats: [rocky, riverine, grassland, water]
   activity: day
   similarSpecies: [lanner-falcon, eurasian-hobby]
   feeding: >-

@@ -9,7 +9,7 @@
   gbifTaxonKey: 2473341
   sizeClass: l
   colours: [grey, black, white, blue, red]
-  habitats: [grassland, woodland, mopane, riverine, camp]
+  habitats: [grassland, woodland, mopane, riverine, camp, water, thicket]
   activity: day
   similarSpecies: [southern-crested-guineafowl]
   feeding: >-
@@ -38,7 +38,7 @@
   iucn: LC
   sizeClass: l
   colours: [black, blue, white, grey]
-  habitats: [thicket, riverine]
+  habitats: [thicket, riverine, woodland, camp]
   activity: day
   similarSpecies: [helmeted-guineafowl]
   feeding: >-
@@ -67,7 +67,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [brown, tan, white]
-  habitats: [woodland, thicket, riverine, mopane, camp]
+  habitats: [woodland, thicket, riverine, mopane, camp, grassland]
   activity: day
   similarSpecies: [coqui-francolin, natal-spurfowl, shelleys-francolin]
   feeding: >-
@@ -94,7 +94,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: s
-  colours: [tan, brown, orange, black, white]
+  colours: [tan, brown, orange, black, white, yellow]
   habitats: [woodland, grassland]
   activity: day
   similarSpecies: [shelleys-francolin, crested-francolin]
@@ -152,8 +152,8 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [brown, orange, white, red]
-  habitats: [riverine, thicket, woodland, rocky, camp]
+  colours: [brown, orange, white, red, grey]
+  habitats: [riverine, thicket, woodland, rocky, camp, mopane]
   activity: day
   similarSpecies: [swainsons-spurfowl, crested-francolin]
   feeding: >-
@@ -183,7 +183,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [brown, red, black]
+  colours: [brown, red, black, grey]
   habitats: [grassland, woodland, mopane]
   activity: day
   similarSpecies: [natal-spurfowl]

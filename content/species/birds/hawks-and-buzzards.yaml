@@ -38,7 +38,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: m
-  colours: [grey, white, brown]
+  colours: [grey, white, brown, orange]
   habitats: [riverine, thicket, woodland, camp]
   activity: day
   similarSpecies: [shikra, gabar-goshawk, african-goshawk]
@@ -92,7 +92,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: m
-  colours: [grey, white, black, red]
+  colours: [grey, white, black, red, brown]
   habitats: [woodland, mopane, thicket, riverine]
   activity: day
   similarSpecies: [shikra, lizard-buzzard, dark-chanting-goshawk, little-sparrowhawk]
@@ -118,8 +118,8 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
-  colours: [grey, red, orange, white]
-  habitats: [woodland, mopane]
+  colours: [grey, red, orange, white, brown]
+  habitats: [woodland, mopane, grassland]
   activity: day
   similarSpecies: [gabar-goshawk, african-harrier-hawk, lizard-buzzard]
   feeding: >-
@@ -146,7 +146,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [grey, white, black, red]
+  colours: [grey, white, black, red, orange]
   habitats: [woodland, riverine]
   activity: day
   similarSpecies: [gabar-goshawk, shikra]
@@ -203,7 +203,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: xl
-  colours: [grey, black, yellow, white]
+  colours: [grey, black, yellow, white, brown]
   habitats: [riverine, woodland, rocky, mopane, camp]
   activity: day
   similarSpecies: [dark-chanting-goshawk]
@@ -259,7 +259,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
-  colours: [black, brown, orange, white]
+  colours: [black, brown, orange, white, red]
   habitats: [rocky, grassland]
   activity: day
   similarSpecies: [common-buzzard, bateleur]

@@ -9,7 +9,7 @@
   iucn: LC
   gbifTaxonKey: 9752617
   sizeClass: xl
-  colours: [white, yellow, black]
+  colours: [white, yellow]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [little-egret, western-cattle-egret]
@@ -67,8 +67,8 @@
   iucn: LC
   gbifTaxonKey: 4408439
   sizeClass: l
-  colours: [white, tan, yellow]
-  habitats: [grassland, water, woodland]
+  colours: [white, tan, yellow, orange]
+  habitats: [grassland, water, woodland, riverine]
   activity: day
   similarSpecies: [little-egret, great-egret, squacco-heron]
   feeding: >-
@@ -152,7 +152,7 @@
   iucn: LC
   gbifTaxonKey: 2480927
   sizeClass: xl
-  colours: [grey, brown, orange, purple]
+  colours: [grey, brown, orange, red]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [purple-heron, grey-heron]
@@ -210,7 +210,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [tan, brown, white]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [western-cattle-egret, striated-heron]
   feeding: >-
@@ -238,7 +238,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [grey, green, black, yellow]
+  colours: [grey, green, black, yellow, blue, brown]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [dwarf-bittern, little-bittern, black-crowned-night-heron]
@@ -296,7 +296,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [brown, tan, black]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [dwarf-bittern, striated-heron, squacco-heron]
   feeding: >-
@@ -323,7 +323,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: s
-  colours: [grey, tan, black, orange]
+  colours: [grey, tan, black, orange, blue]
   habitats: [water, thicket]
   activity: both
   similarSpecies: [striated-heron, little-bittern]

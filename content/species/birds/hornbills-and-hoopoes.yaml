@@ -9,7 +9,7 @@
   iucn: VU
   sizeClass: xl
   colours: [black, red]
-  habitats: [woodland, grassland, mopane]
+  habitats: [woodland, grassland, mopane, riverine]
   activity: day
   feeding: >-
     Hunts on foot for insects, snakes, frogs, tortoises and mammals up to the size of a hare.
@@ -37,7 +37,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [black, white, yellow, grey]
-  habitats: [woodland, mopane, camp, grassland]
+  habitats: [woodland, mopane, camp, grassland, thicket]
   activity: day
   similarSpecies: [southern-red-billed-hornbill, african-grey-hornbill]
   feeding: >-
@@ -66,7 +66,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [black, white, red, grey]
+  colours: [black, white, red, grey, orange]
   habitats: [mopane, woodland, camp, grassland]
   activity: day
   similarSpecies: [southern-yellow-billed-hornbill, crowned-hornbill]
@@ -125,7 +125,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [brown, black, white, red]
+  colours: [brown, black, white, red, orange]
   habitats: [riverine, woodland, thicket]
   activity: day
   similarSpecies: [southern-red-billed-hornbill, african-grey-hornbill]
@@ -154,7 +154,7 @@
   sizeClass: l
   otherSizeClass: xl
   colours: [black, white]
-  habitats: [riverine, camp]
+  habitats: [riverine, camp, woodland]
   activity: day
   similarSpecies: [crowned-hornbill]
   feeding: >-

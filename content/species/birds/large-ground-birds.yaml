@@ -65,7 +65,7 @@
   sizeClass: l
   otherSizeClass: xl
   colours: [brown, tan, black, white]
-  habitats: [grassland, woodland]
+  habitats: [grassland, woodland, mopane]
   activity: day
   similarSpecies: [red-crested-korhaan, kori-bustard]
   feeding: >-
@@ -93,7 +93,7 @@
   iucn: LC
   sizeClass: l
   colours: [brown, tan, black, grey]
-  habitats: [woodland, mopane, grassland]
+  habitats: [woodland, mopane, grassland, thicket]
   activity: day
   similarSpecies: [black-bellied-bustard]
   feeding: >-
@@ -120,7 +120,7 @@
   iucn: EN
   sizeClass: xl
   colours: [grey, black, white, orange]
-  habitats: [grassland, woodland]
+  habitats: [grassland, woodland, mopane]
   activity: day
   similarSpecies: [kori-bustard]
   feeding: >-

@@ -66,7 +66,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [brown, white]
-  habitats: [woodland, mopane, camp]
+  habitats: [woodland, mopane, camp, riverine, thicket]
   activity: both
   similarSpecies: [african-barred-owlet, african-scops-owl]
   feeding: >-
@@ -123,7 +123,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [grey, brown]
-  habitats: [woodland, mopane, camp]
+  habitats: [woodland, mopane, camp, riverine]
   activity: both
   similarSpecies: [southern-white-faced-owl, pearl-spotted-owlet]
   feeding: >-
@@ -182,7 +182,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [brown, white]
-  habitats: [riverine, thicket]
+  habitats: [riverine, thicket, camp]
   activity: night
   similarSpecies: [african-barred-owlet, spotted-eagle-owl]
   feeding: >-
@@ -210,7 +210,7 @@
   gbifTaxonKey: 2497921
   sizeClass: m
   otherSizeClass: l
-  colours: [white, tan, grey]
+  colours: [white, tan, grey, brown]
   habitats: [woodland, grassland, rocky, camp, mopane]
   activity: night
   similarSpecies: [southern-white-faced-owl]

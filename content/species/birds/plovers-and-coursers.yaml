@@ -210,7 +210,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [brown, tan, white, black]
-  habitats: [water, grassland]
+  habitats: [water, grassland, riverine]
   activity: day
   similarSpecies: [white-fronted-plover, three-banded-plover]
   feeding: >-
@@ -294,7 +294,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [brown, grey, tan]
+  colours: [brown, grey, tan, white, yellow]
   habitats: [water, riverine]
   activity: both
   similarSpecies: [spotted-thick-knee]
@@ -380,7 +380,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [brown, tan, white]
-  habitats: [water, grassland]
+  habitats: [water, grassland, riverine]
   activity: day
   similarSpecies: [whiskered-tern, temmincks-courser]
   feeding: >-

@@ -8,8 +8,8 @@
   iucn: LC
   gbifTaxonKey: 2481853
   sizeClass: m
-  colours: [brown, white, blue, orange]
-  habitats: [water]
+  colours: [brown, white, blue, orange, black, red]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [black-crake, greater-painted-snipe]
   feeding: >-

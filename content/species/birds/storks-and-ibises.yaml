@@ -124,7 +124,7 @@
   gbifTaxonKey: 2481904
   sizeClass: xl
   colours: [black, white, red, yellow]
-  habitats: [water, riverine]
+  habitats: [water, riverine, grassland]
   activity: day
   similarSpecies: [yellow-billed-stork, black-stork, marabou-stork]
   feeding: >-
@@ -297,7 +297,7 @@
   gbifTaxonKey: 2480764
   sizeClass: xl
   colours: [white, black]
-  habitats: [water, grassland]
+  habitats: [water, grassland, riverine]
   activity: day
   similarSpecies: [african-spoonbill, hadada-ibis]
   feeding: >-
@@ -325,7 +325,7 @@
   iucn: LC
   sizeClass: xl
   colours: [white, red, pink, grey]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [yellow-billed-stork, great-egret]
   feeding: >-

@@ -11,7 +11,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [grey]
-  habitats: [woodland, camp, riverine, mopane]
+  habitats: [woodland, camp, riverine, mopane, thicket, water]
   activity: day
   similarSpecies: [speckled-mousebird]
   feeding: >-
@@ -40,7 +40,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [green, purple, blue, red]
-  habitats: [riverine, thicket, camp]
+  habitats: [riverine, thicket, camp, woodland]
   activity: day
   feeding: >-
     Gulps down figs, jackalberries and other fruit, dispersing the seeds through the riverine

@@ -8,7 +8,7 @@
   iucn: CR
   sizeClass: xl
   colours: [brown, tan, white, grey]
-  habitats: [grassland, woodland, mopane, riverine]
+  habitats: [grassland, woodland, mopane, riverine, water]
   activity: day
   similarSpecies: [cape-vulture, lappet-faced-vulture, hooded-vulture]
   feeding: >-
@@ -119,7 +119,7 @@
   family: Accipitridae
   iucn: CR
   sizeClass: xl
-  colours: [black, white, pink, red]
+  colours: [black, white, pink, red, brown]
   habitats: [woodland, mopane, grassland]
   activity: day
   similarSpecies: [lappet-faced-vulture, hooded-vulture]

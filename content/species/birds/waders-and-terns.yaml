@@ -34,7 +34,7 @@
   iucn: LC
   sizeClass: s
   colours: [brown, white, grey]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [green-sandpiper, common-sandpiper, marsh-sandpiper]
   feeding: >-
@@ -60,7 +60,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: m
-  colours: [brown, white, black, green]
+  colours: [brown, white, black, grey]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [wood-sandpiper, common-sandpiper]
@@ -88,7 +88,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [grey, white]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [common-greenshank, wood-sandpiper]
   feeding: >-
@@ -115,7 +115,7 @@
   family: Scolopacidae
   iucn: LC
   sizeClass: m
-  colours: [grey, white, green]
+  colours: [grey, white]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [marsh-sandpiper, ruff]
@@ -231,7 +231,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [black, white, red, pink]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [pied-avocet]
   feeding: >-
@@ -289,7 +289,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [brown, white, tan, red]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [african-jacana, wood-sandpiper]
   feeding: >-

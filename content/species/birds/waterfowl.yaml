@@ -36,7 +36,7 @@
   gbifTaxonKey: 5232465
   sizeClass: xl
   colours: [black, white, red, pink, green]
-  habitats: [water, grassland]
+  habitats: [water, grassland, riverine]
   activity: day
   similarSpecies: [knob-billed-duck, egyptian-goose]
   feeding: >-
@@ -93,7 +93,7 @@
   iucn: LC
   sizeClass: l
   colours: [brown, white, black]
-  habitats: [water]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [red-billed-teal]
   feeding: >-
@@ -121,7 +121,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [brown, tan, red, white]
+  colours: [brown, tan, red, white, pink]
   habitats: [water]
   activity: day
   similarSpecies: [white-faced-whistling-duck, southern-pochard]
@@ -177,7 +177,7 @@
   family: Anatidae
   iucn: LC
   sizeClass: l
-  colours: [brown, black, white]
+  colours: [brown, black]
   habitats: [water]
   activity: day
   similarSpecies: [african-black-duck, red-billed-teal]
