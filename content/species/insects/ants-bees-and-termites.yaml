@@ -6,7 +6,6 @@
   scientificSynonyms: [Apis mellifera scutellata]
   category: insect
   family: Apidae
-  iucn: DD
   sizeClass: xs
   colours: [brown, yellow, black, orange]
   habitats: [woodland, riverine, camp, water, mopane, grassland]
@@ -14,9 +13,9 @@
   similarSpecies: [carpenter-bee]
   warning: >-
     Defends its nest in large numbers, and mass stings or an allergic reaction can kill. Keep away
-    from nests and swarms; if attacked, run to a closed vehicle or building. Get emergency medical
-    help at once after many stings, or for faintness, difficult breathing or a swollen face or
-    throat.
+    from nests and swarms; if attacked, cover your face and run to a closed vehicle or building,
+    never into water. Get emergency medical help at once after many stings, or for faintness,
+    difficult breathing or a swollen face or throat.
   feeding: >-
     Collects nectar and pollen from trees and herbs, relying on aloes and knob thorns at the end of
     winter.

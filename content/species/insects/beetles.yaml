@@ -6,7 +6,7 @@
   scientificSynonyms: [Scarabaeus nigroaeneus]
   category: insect
   family: Scarabaeidae
-  sizeClass: m
+  sizeClass: s
   colours: [black, brown, red, purple, orange]
   habitats: [woodland, grassland, mopane]
   activity: day
@@ -41,16 +41,16 @@
   feeding: >-
     Homes in on fresh dung of many kinds, and is also attracted to carrion and fallen fruit.
   behaviour: >-
-    Rarely makes a neat ball, instead butting rough lumps into a tunnel dug close by. Rivals are
-    flipped away with its enormous forelegs.
+    Pushes or rolls rough lumps of dung to a tunnel dug close by. Rivals are flipped away with its
+    enormous forelegs.
   habitat: >-
     Woodland on deep sand.
   conservation: >-
     Locally common, but patchily distributed because it avoids clay soils.
   fieldNotes: >-
-    Up to about 5 cm long, matt black and noticeably flat, with a very wide thorax and swollen,
-    spiny front legs that the copper dung beetle lacks. Listen for its droning flight and crash
-    landing on summer days, particularly in the sandveld around Punda Maria.
+    About 5 cm long, matt black and noticeably flat, with a very wide thorax and swollen, spiny
+    front legs that the copper dung beetle lacks. Listen for its droning flight and crash landing on
+    summer days, wherever elephant dung lies on sandy ground.
 
 - id: derbys-flower-beetle
   commonName: Derby's Flower Beetle

@@ -20,9 +20,9 @@
   conservation: >-
     Seemingly abundant, though its long life below ground ties it to undisturbed trees.
   fieldNotes: >-
-    Thickset, dark olive and frosted grey, with wide-set eyes and clear, dark-veined wings. Pointed
-    shoulders like an axe head help to separate it from other cicadas. Heard on the hottest days
-    from about October to January, and sometimes seen at lamps after dark.
+    Patterned in black and dull brown, sometimes frosted grey, with wide-set eyes and clear,
+    dark-veined wings. Pointed shoulders like an axe head help to separate it from other cicadas.
+    Heard on the hottest days from about October to January, and sometimes seen at lamps after dark.
 
 - id: millipede-assassin-bug
   commonName: Millipede Assassin Bug

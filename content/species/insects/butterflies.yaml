@@ -44,7 +44,7 @@
     flowers and wet mud.
   behaviour: >-
     Males claim a perch and chase whatever flies past. Females gain protection by imitating the
-    distasteful African monarch in both colour and flight.
+    colours of the distasteful African monarch.
   habitat: >-
     Open woodland, clearings and flower beds.
   conservation: >-
@@ -284,7 +284,6 @@
   otherNames: [Joker]
   category: insect
   family: Nymphalidae
-  iucn: LC
   sizeClass: m
   colours: [orange, black, brown, white]
   habitats: [grassland, woodland, mopane]
@@ -356,7 +355,7 @@
   fieldNotes: >-
     Slate-grey and sprinkled with black-edged white dots, just like its namesake bird, with an
     orange-brown underside. Nothing else in the park shares the pattern. Flushes from gravel roads
-    in front of the car, especially in the south and west, from midsummer into winter.
+    in front of the car, wherever bushwillows grow and in any month.
 
 - id: foxy-charaxes
   commonName: Foxy Charaxes
@@ -382,9 +381,9 @@
   conservation: >-
     Widespread in African savanna, and long treated as a race of the Mediterranean two-tailed pasha.
   fieldNotes: >-
-    Large and chestnut, with an orange band, black borders and two tails beside blue spots on each
-    hindwing. The white-lined mosaic beneath rules out other orange butterflies. Watch at hilltop
-    lookouts around midday, or under fruiting marulas in late summer.
+    Large and blackish brown, with tawny wing bases, a broad orange band and orange edging. Each
+    hindwing has two tails beside blue spots. The white-lined mosaic beneath rules out other orange
+    butterflies. Watch at hilltop lookouts around midday, or under fruiting marulas in late summer.
 
 - id: common-zebra-blue
   commonName: Common Zebra Blue

@@ -72,8 +72,8 @@
     Common, and one of the few dragonflies to benefit from heavy trampling around water.
   fieldNotes: >-
     Mature males are small and black, with a dark band across each wing that no other common
-    dragonfly here shows. Females are sandy and usually clear-winged. Scan the mud at Sunset Dam, or
-    walk across a riverside camp lawn and see whether they follow.
+    dragonfly here shows. Females are yellowish with dark markings, and clear-winged. Scan the mud
+    at Sunset Dam, or walk across a riverside camp lawn and see whether they follow.
 
 - id: wandering-glider
   commonName: Wandering Glider
@@ -147,8 +147,7 @@
   habitat: >-
     Flowing, partly shaded water with rocks and driftwood.
   conservation: >-
-    Still common, but it needs well-oxygenated streams and vanishes when they silt up or stop
-    running.
+    Common and fairly tolerant of disturbed rivers, provided that they keep flowing all year.
   fieldNotes: >-
     A short, stout damselfly. The male's sky-blue abdomen, reddish thorax and red and white legs are
     unique; females are mottled brown. Use binoculars on stones beside rapids at low bridges over

@@ -40,8 +40,9 @@
   activity: day
   similarSpecies: [elegant-grasshopper]
   warning: >-
-    Poisonous: it contains heart toxins, and children have died after eating milkweed locusts. Do
-    not touch it or its secretions. Get emergency medical help at once if any part is swallowed.
+    Poisonous: it contains heart toxins, and people have died after eating milkweed locusts. Do not
+    touch it or its secretions, and keep children away. Get emergency medical help at once if any
+    part is swallowed.
   feeding: >-
     Feeds on milkweeds and other toxic plants that most grazers leave alone.
   behaviour: >-
@@ -50,8 +51,8 @@
   habitat: >-
     Dry, open bushveld and stony slopes.
   conservation: >-
-    Has few enemies and no known threats; despite the name, it does not form crop-destroying
-    plagues.
+    Has few enemies and no known threats; milkweed locusts sometimes damage gardens and crops
+    outside the park.
   fieldNotes: >-
     A heavy, yellowish or greenish grasshopper with net-patterned wings and a thorax studded with
     red, berry-like warts. The elegant grasshopper is smaller and smooth. Look on roadside shrubs
@@ -84,7 +85,7 @@
   fieldNotes: >-
     Fat, flightless and long-legged, with a spiny shield behind the head and thread-like antennae
     much longer than a grasshopper's. Close relatives in the Lowveld look almost identical. Armoured
-    crickets gather on roads in late summer to eat those already squashed.
+    crickets gather on roads in autumn, when numbers peak, to eat those already squashed.
 
 - id: common-green-mantis
   commonName: Common Green Mantis

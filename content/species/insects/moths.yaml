@@ -49,7 +49,7 @@
     No decline is documented. The silvery, perforated cocoons are traditionally made into ankle
     rattles for dancing.
   fieldNotes: >-
-    Emerald green, about 12 cm across, with a yellow and brown eyespot on each wing and very long
+    Emerald green, about 12 cm across, with a yellow and reddish eyespot on each wing and very long
     streamers that no other moth here possesses. Check walls near camp lights at dawn from October
     to March.
 
