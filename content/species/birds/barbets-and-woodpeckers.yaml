@@ -33,6 +33,7 @@
   family: Lybiidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [yellow, black, red, white, orange]
   habitats: [woodland, camp, riverine, mopane]
   activity: day
@@ -61,6 +62,7 @@
   family: Lybiidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, white, red, yellow]
   habitats: [woodland, mopane, thicket]
   activity: day
@@ -141,6 +143,7 @@
   family: Indicatoridae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [grey, green, brown, white]
   habitats: [woodland, riverine, camp]
   activity: day
@@ -168,6 +171,7 @@
   family: Picidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, green, white, red, black]
   habitats: [woodland, mopane, riverine, camp, thicket]
   activity: day
@@ -195,8 +199,9 @@
   family: Picidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [green, brown, red, yellow, white]
-  habitats: [riverine, woodland, thicket, camp]
+  habitats: [riverine, woodland, thicket, camp, mopane]
   activity: day
   similarSpecies: [bennetts-woodpecker, cardinal-woodpecker, bearded-woodpecker]
   feeding: >-
@@ -221,6 +226,7 @@
   family: Picidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [green, yellow, brown, red]
   habitats: [woodland, mopane, camp]
   activity: day
@@ -248,8 +254,9 @@
   family: Picidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, grey, black, white, red, green]
-  habitats: [woodland, mopane, riverine]
+  habitats: [woodland, mopane, riverine, camp]
   activity: day
   similarSpecies: [golden-tailed-woodpecker, cardinal-woodpecker]
   feeding: >-

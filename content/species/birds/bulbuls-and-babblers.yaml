@@ -91,7 +91,7 @@
   iucn: LC
   sizeClass: s
   colours: [brown, white]
-  habitats: [thicket, riverine]
+  habitats: [thicket, riverine, camp]
   activity: day
   similarSpecies: [sombre-greenbul, arrow-marked-babbler]
   feeding: >-
@@ -118,8 +118,9 @@
   family: Nicatoridae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [green, yellow, grey, brown]
-  habitats: [thicket, riverine]
+  habitats: [thicket, riverine, camp]
   activity: day
   similarSpecies: [sombre-greenbul, grey-headed-bushshrike]
   feeding: >-
@@ -146,6 +147,7 @@
   iucn: LC
   gbifTaxonKey: 2493313
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, grey, white]
   habitats: [woodland, thicket, riverine, camp, mopane]
   activity: day

@@ -7,8 +7,9 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [green, yellow, grey, orange]
-  habitats: [woodland, riverine, thicket, camp]
+  habitats: [woodland, riverine, thicket, camp, mopane]
   activity: day
   similarSpecies: [orange-breasted-bushshrike]
   feeding: >-
@@ -36,8 +37,9 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [yellow, orange, green, grey]
-  habitats: [woodland, thicket, riverine, camp]
+  habitats: [woodland, thicket, riverine, camp, mopane]
   activity: day
   similarSpecies: [grey-headed-bushshrike, gorgeous-bushshrike]
   feeding: >-
@@ -90,6 +92,7 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, white, grey]
   habitats: [woodland, riverine, camp, mopane, thicket]
   activity: day
@@ -117,6 +120,7 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, white, tan, orange]
   habitats: [thicket, riverine, camp]
   activity: day
@@ -144,8 +148,9 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
-  colours: [black, white, pink]
-  habitats: [thicket, riverine]
+  otherSizeClass: m
+  colours: [black, white]
+  habitats: [thicket, riverine, camp]
   activity: day
   similarSpecies: [southern-boubou, black-backed-puffback]
   feeding: >-
@@ -172,6 +177,7 @@
   iucn: LC
   gbifTaxonKey: 2484863
   sizeClass: s
+  otherSizeClass: m
   colours: [red, black, white]
   habitats: [thicket, woodland]
   activity: day
@@ -200,6 +206,7 @@
   iucn: LC
   gbifTaxonKey: 2484835
   sizeClass: xs
+  otherSizeClass: s
   colours: [black, white, brown, orange]
   habitats: [woodland, mopane]
   activity: day
@@ -228,6 +235,7 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, tan, black, grey, orange]
   habitats: [woodland, thicket, mopane, grassland]
   activity: day
@@ -255,6 +263,7 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, tan, orange, black]
   habitats: [thicket, woodland, mopane]
   activity: day

@@ -86,6 +86,7 @@
   family: Cisticolidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, tan]
   habitats: [grassland, water]
   activity: day
@@ -276,7 +277,7 @@
   family: Cisticolidae
   iucn: LC
   sizeClass: xs
-  colours: [grey, tan, yellow]
+  colours: [grey, tan, yellow, white]
   habitats: [woodland, thicket]
   activity: day
   similarSpecies: [grey-penduline-tit, long-billed-crombec]

@@ -6,6 +6,7 @@
   family: Corvidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [black, white]
   habitats: [camp, grassland, woodland]
   activity: day
@@ -62,8 +63,9 @@
   iucn: LC
   gbifTaxonKey: 2493963
   sizeClass: m
+  otherSizeClass: s
   colours: [black]
-  habitats: [woodland, mopane, grassland, camp, riverine]
+  habitats: [woodland, mopane, grassland, camp, riverine, thicket]
   activity: day
   similarSpecies: [southern-black-flycatcher, black-cuckooshrike]
   feeding: >-
@@ -117,6 +119,7 @@
   family: Oriolidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [yellow, black, green, red]
   habitats: [woodland, riverine, camp, mopane]
   activity: day
@@ -144,6 +147,7 @@
   family: Oriolidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [yellow, black, green]
   habitats: [woodland, riverine]
   activity: day

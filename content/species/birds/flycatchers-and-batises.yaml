@@ -7,7 +7,8 @@
   family: Monarchidae
   iucn: LC
   sizeClass: s
-  colours: [orange, brown, blue, grey, black]
+  otherSizeClass: xs
+  colours: [orange, brown, blue, grey, black, red]
   habitats: [riverine, camp, woodland, thicket]
   activity: day
   feeding: >-
@@ -35,7 +36,7 @@
   gbifTaxonKey: 5231186
   sizeClass: xs
   colours: [black, white, grey, brown]
-  habitats: [woodland, mopane, thicket, camp]
+  habitats: [woodland, mopane, thicket, camp, riverine]
   activity: day
   similarSpecies: [brubru, black-throated-wattle-eye]
   feeding: >-
@@ -62,7 +63,7 @@
   iucn: LC
   sizeClass: xs
   colours: [black, white, red]
-  habitats: [riverine, thicket]
+  habitats: [riverine, thicket, camp]
   activity: day
   similarSpecies: [chinspot-batis]
   feeding: >-
@@ -87,6 +88,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [grey, brown, white]
   habitats: [woodland, mopane, riverine, camp]
   activity: day
@@ -142,6 +144,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [grey, blue, white]
   habitats: [riverine, woodland, camp, thicket]
   activity: day
@@ -198,6 +201,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, tan, grey]
   habitats: [woodland, mopane]
   activity: day

@@ -6,6 +6,7 @@
   family: Alcedinidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, white]
   habitats: [water, riverine]
   activity: day
@@ -34,6 +35,7 @@
   family: Alcedinidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [black, white, brown, orange, grey]
   habitats: [water, riverine]
   activity: day
@@ -63,6 +65,7 @@
   iucn: LC
   gbifTaxonKey: 6095338
   sizeClass: xs
+  otherSizeClass: s
   colours: [blue, orange, red, white]
   habitats: [water, riverine]
   activity: day
@@ -117,6 +120,7 @@
   family: Alcedinidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [blue, white, black, red, grey]
   habitats: [woodland, riverine, camp, mopane]
   activity: day
@@ -144,8 +148,9 @@
   family: Alcedinidae
   iucn: LC
   sizeClass: s
-  colours: [brown, blue, red, tan, black]
-  habitats: [woodland, riverine, camp, thicket]
+  otherSizeClass: m
+  colours: [brown, blue, red, tan, black, white]
+  habitats: [woodland, riverine, camp, thicket, mopane]
   activity: day
   similarSpecies: [striped-kingfisher, grey-headed-kingfisher, woodland-kingfisher]
   feeding: >-
@@ -171,7 +176,7 @@
   family: Alcedinidae
   iucn: LC
   sizeClass: s
-  colours: [grey, blue, brown, red, black]
+  colours: [grey, blue, brown, red, black, orange]
   habitats: [woodland, riverine, mopane]
   activity: day
   similarSpecies: [brown-hooded-kingfisher, woodland-kingfisher]
@@ -199,6 +204,7 @@
   iucn: LC
   gbifTaxonKey: 5228300
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, white, blue, grey]
   habitats: [woodland, mopane]
   activity: day

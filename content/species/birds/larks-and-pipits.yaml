@@ -7,6 +7,7 @@
   family: Alaudidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, tan, white]
   habitats: [woodland, mopane, grassland, rocky]
   activity: day
@@ -34,6 +35,7 @@
   family: Alaudidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, tan, orange]
   habitats: [grassland, woodland]
   activity: day
@@ -86,6 +88,7 @@
   family: Alaudidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, tan, white, orange]
   habitats: [grassland]
   activity: day
@@ -139,7 +142,7 @@
   family: Alaudidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, black, white]
+  colours: [brown, black, white, tan]
   habitats: [grassland, mopane]
   activity: day
   similarSpecies: [red-capped-lark]
@@ -167,6 +170,7 @@
   family: Motacillidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, tan, white]
   habitats: [grassland, water]
   activity: day
@@ -250,6 +254,7 @@
   iucn: LC
   gbifTaxonKey: 2490308
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, white]
   habitats: [water, riverine, camp]
   activity: day

@@ -66,6 +66,7 @@
   iucn: LC
   gbifTaxonKey: 2475375
   sizeClass: m
+  otherSizeClass: l
   colours: [purple, brown, white, pink]
   habitats: [woodland, mopane]
   activity: day
@@ -147,6 +148,7 @@
   family: Meropidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, yellow, blue, green, orange]
   habitats: [woodland, grassland, mopane, riverine]
   activity: day
@@ -175,6 +177,7 @@
   family: Meropidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [red, pink, blue]
   habitats: [grassland, woodland, mopane, riverine]
   activity: day
@@ -203,7 +206,8 @@
   family: Meropidae
   iucn: LC
   sizeClass: s
-  colours: [green, red, white, tan, blue]
+  otherSizeClass: m
+  colours: [green, red, white, tan, blue, orange]
   habitats: [riverine, water]
   activity: day
   similarSpecies: [little-bee-eater, southern-carmine-bee-eater]
@@ -229,6 +233,7 @@
   family: Meropidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [green, yellow, orange, black]
   habitats: [grassland, woodland, riverine, water]
   activity: day
@@ -257,7 +262,8 @@
   iucn: LC
   gbifTaxonKey: 2475419
   sizeClass: m
-  colours: [green, blue, yellow, brown]
+  otherSizeClass: s
+  colours: [green, blue, yellow]
   habitats: [water, riverine, grassland]
   activity: day
   similarSpecies: [european-bee-eater]

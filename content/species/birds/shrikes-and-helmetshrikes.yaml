@@ -8,6 +8,7 @@
   family: Laniidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [black, white]
   habitats: [grassland, woodland, mopane]
   activity: day
@@ -35,6 +36,7 @@
   family: Laniidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [white, brown, grey, black]
   habitats: [woodland, mopane]
   activity: day
@@ -61,7 +63,8 @@
   family: Laniidae
   iucn: LC
   sizeClass: s
-  colours: [brown, grey, white, black, pink]
+  otherSizeClass: xs
+  colours: [brown, grey, white, black, orange]
   habitats: [woodland, grassland, thicket, mopane]
   activity: day
   similarSpecies: [lesser-grey-shrike, southern-fiscal]
@@ -89,7 +92,7 @@
   iucn: LC
   sizeClass: s
   colours: [grey, black, white]
-  habitats: [grassland, woodland]
+  habitats: [grassland, woodland, mopane]
   activity: day
   similarSpecies: [red-backed-shrike, southern-fiscal, southern-white-crowned-shrike]
   feeding: >-
@@ -142,7 +145,7 @@
   iucn: LC
   sizeClass: s
   colours: [white, black, grey, yellow]
-  habitats: [woodland, mopane]
+  habitats: [woodland, mopane, thicket, riverine, camp]
   activity: day
   similarSpecies: [retzs-helmetshrike, southern-white-crowned-shrike]
   feeding: >-
@@ -169,6 +172,7 @@
   family: Vangidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, brown, red, white]
   habitats: [riverine, woodland, mopane]
   activity: day

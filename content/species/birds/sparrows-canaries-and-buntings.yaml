@@ -118,6 +118,7 @@
   family: Emberizidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [yellow, orange, brown, black, white]
   habitats: [woodland, mopane]
   activity: day

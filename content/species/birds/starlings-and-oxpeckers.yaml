@@ -7,7 +7,8 @@
   family: Sturnidae
   iucn: LC
   sizeClass: s
-  colours: [blue, green, black]
+  otherSizeClass: m
+  colours: [blue, green, black, purple]
   habitats: [woodland, camp, mopane, grassland, riverine]
   activity: day
   similarSpecies: [greater-blue-eared-starling, burchells-starling]
@@ -34,6 +35,7 @@
   family: Sturnidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [blue, green, purple, black]
   habitats: [camp, woodland, mopane, riverine]
   activity: day
@@ -63,7 +65,7 @@
   iucn: LC
   sizeClass: m
   colours: [blue, purple, green, black]
-  habitats: [woodland, grassland, camp]
+  habitats: [woodland, grassland, camp, riverine]
   activity: day
   similarSpecies: [mevess-starling, cape-starling]
   feeding: >-
@@ -89,8 +91,9 @@
   family: Sturnidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [blue, purple, black, green]
-  habitats: [riverine, mopane, woodland]
+  habitats: [riverine, mopane, woodland, camp]
   activity: day
   similarSpecies: [burchells-starling]
   feeding: >-
@@ -117,7 +120,8 @@
   family: Sturnidae
   iucn: LC
   sizeClass: s
-  colours: [purple, white, brown]
+  otherSizeClass: xs
+  colours: [purple, white, brown, black]
   habitats: [woodland, riverine, camp]
   activity: day
   feeding: >-
@@ -142,6 +146,7 @@
   family: Sturnidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, white, black, yellow, tan]
   habitats: [grassland, woodland, mopane]
   activity: day
@@ -195,6 +200,7 @@
   family: Sturnidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, black, yellow, white]
   habitats: [camp, grassland]
   activity: day
@@ -224,7 +230,7 @@
   family: Buphagidae
   iucn: LC
   sizeClass: s
-  colours: [brown, red, yellow, tan]
+  colours: [brown, red, yellow, tan, grey]
   habitats: [woodland, grassland, mopane, riverine]
   activity: day
   similarSpecies: [yellow-billed-oxpecker]

@@ -7,6 +7,7 @@
   family: Nectariniidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [black, red, green, brown]
   habitats: [camp, woodland, riverine]
   activity: day
@@ -35,6 +36,7 @@
   family: Nectariniidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [black, purple, green, brown]
   habitats: [woodland, camp, riverine]
   activity: day
@@ -65,7 +67,7 @@
   iucn: LC
   gbifTaxonKey: 7340700
   sizeClass: xs
-  colours: [green, black, purple, red, grey]
+  colours: [green, black, purple, red, grey, brown]
   habitats: [woodland, camp, riverine]
   activity: day
   similarSpecies: [white-bellied-sunbird, scarlet-chested-sunbird, greater-double-collared-sunbird]
@@ -94,7 +96,7 @@
   family: Nectariniidae
   iucn: LC
   sizeClass: xs
-  colours: [green, white, blue, purple, grey]
+  colours: [green, white, blue, purple, grey, brown]
   habitats: [woodland, camp, mopane, thicket, riverine]
   activity: day
   similarSpecies: [marico-sunbird, collared-sunbird]
@@ -121,7 +123,7 @@
   family: Nectariniidae
   iucn: LC
   sizeClass: xs
-  colours: [green, yellow, purple]
+  colours: [green, yellow]
   habitats: [riverine, thicket, camp]
   activity: day
   similarSpecies: [white-bellied-sunbird, cape-white-eye]
@@ -148,7 +150,7 @@
   family: Nectariniidae
   iucn: LC
   sizeClass: xs
-  colours: [green, red, grey, blue]
+  colours: [green, red, grey, brown]
   habitats: [rocky, camp, riverine]
   activity: day
   similarSpecies: [marico-sunbird, scarlet-chested-sunbird]

@@ -6,8 +6,9 @@
   family: Apodidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [black, white]
-  habitats: [riverine, camp, rocky, water, grassland]
+  habitats: [riverine, camp, rocky, water, grassland, woodland]
   activity: day
   similarSpecies: [white-rumped-swift]
   feeding: >-
@@ -32,8 +33,9 @@
   family: Apodidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [black, white]
-  habitats: [camp, riverine, grassland, woodland, rocky]
+  habitats: [camp, riverine, grassland, woodland, rocky, water]
   activity: day
   similarSpecies: [little-swift]
   feeding: >-
@@ -60,7 +62,8 @@
   iucn: LC
   gbifTaxonKey: 2477093
   sizeClass: s
-  colours: [brown, grey]
+  otherSizeClass: xs
+  colours: [brown, grey, black]
   habitats: [camp, riverine]
   activity: day
   similarSpecies: [common-swift, little-swift]
@@ -89,6 +92,7 @@
   iucn: LC
   gbifTaxonKey: 5228676
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, brown]
   habitats: [grassland, woodland, mopane]
   activity: day
@@ -116,6 +120,7 @@
   family: Apodidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, brown]
   habitats: [rocky, grassland, woodland]
   activity: day
@@ -143,6 +148,7 @@
   family: Apodidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [brown, white]
   habitats: [rocky, grassland, woodland]
   activity: day
@@ -170,6 +176,7 @@
   family: Hirundinidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [blue, black, white, red]
   habitats: [grassland, woodland, mopane, water, riverine]
   activity: day
@@ -197,7 +204,8 @@
   family: Hirundinidae
   iucn: LC
   sizeClass: xs
-  colours: [blue, white, orange, brown]
+  otherSizeClass: s
+  colours: [blue, white, orange, brown, black]
   habitats: [water, riverine, camp]
   activity: day
   similarSpecies: [barn-swallow, lesser-striped-swallow]
@@ -224,7 +232,8 @@
   family: Hirundinidae
   iucn: LC
   sizeClass: s
-  colours: [blue, orange, white, black]
+  otherSizeClass: xs
+  colours: [blue, orange, white, black, brown]
   habitats: [camp, riverine, woodland, water, rocky]
   activity: day
   similarSpecies: [wire-tailed-swallow, red-breasted-swallow]
@@ -253,7 +262,7 @@
   family: Hirundinidae
   iucn: LC
   sizeClass: s
-  colours: [blue, orange, red]
+  colours: [blue, orange, red, black, brown]
   habitats: [grassland, woodland, mopane]
   activity: day
   similarSpecies: [mosque-swallow, lesser-striped-swallow]
@@ -280,7 +289,8 @@
   family: Hirundinidae
   iucn: LC
   sizeClass: s
-  colours: [blue, orange, white]
+  otherSizeClass: m
+  colours: [blue, orange, white, black, red]
   habitats: [mopane, woodland, riverine]
   activity: day
   similarSpecies: [red-breasted-swallow]

@@ -7,6 +7,7 @@
   family: Turdidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, orange, brown, white]
   habitats: [woodland, camp, riverine]
   activity: day
@@ -35,6 +36,7 @@
   family: Turdidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, white, black, brown]
   habitats: [woodland, camp, grassland, mopane]
   activity: day
@@ -62,7 +64,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: s
-  colours: [orange, grey, black, white]
+  colours: [orange, grey, black, white, brown]
   habitats: [riverine, thicket, camp]
   activity: day
   similarSpecies: [red-capped-robin-chat, white-throated-robin-chat]
@@ -89,6 +91,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [orange, blue, grey, brown]
   habitats: [riverine, thicket, camp]
   activity: day
@@ -117,6 +120,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, white, orange, grey]
   habitats: [thicket, woodland, riverine, camp]
   activity: day
@@ -145,6 +149,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, white, tan, orange]
   habitats: [woodland, thicket, mopane]
   activity: day
@@ -173,6 +178,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, orange, white, black]
   habitats: [thicket, riverine, camp]
   activity: day
@@ -201,6 +207,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, white]
   habitats: [mopane]
   activity: day
@@ -229,6 +236,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, grey, orange]
   habitats: [rocky, woodland, camp]
   activity: day
@@ -258,7 +266,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: s
-  colours: [black, orange, brown, white, grey]
+  colours: [black, orange, brown, white, grey, red]
   habitats: [rocky, camp]
   activity: day
   similarSpecies: [familiar-chat, white-throated-robin-chat]

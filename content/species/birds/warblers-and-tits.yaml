@@ -58,6 +58,7 @@
   family: Acrocephalidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [grey, white, brown]
   habitats: [thicket, woodland]
   activity: day
@@ -140,8 +141,9 @@
   family: Paridae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, white, grey]
-  habitats: [woodland, mopane, riverine, camp]
+  habitats: [woodland, mopane, riverine, camp, thicket]
   activity: day
   similarSpecies: [southern-black-flycatcher, arnots-chat]
   feeding: >-

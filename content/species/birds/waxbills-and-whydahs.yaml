@@ -8,7 +8,7 @@
   iucn: LC
   sizeClass: xs
   colours: [blue, brown]
-  habitats: [woodland, thicket, camp, mopane, grassland]
+  habitats: [woodland, thicket, camp, mopane, grassland, riverine, water]
   activity: day
   feeding: >-
     Pecks tiny grass seeds from bare ground, takes a few termites and drinks often.
@@ -34,7 +34,7 @@
   iucn: LC
   sizeClass: xs
   colours: [brown, red, grey, pink]
-  habitats: [water, riverine, grassland]
+  habitats: [water, riverine, grassland, camp]
   activity: day
   similarSpecies: [red-billed-firefinch, red-billed-quelea]
   feeding: >-
@@ -87,7 +87,7 @@
   iucn: LC
   sizeClass: xs
   colours: [red, pink, brown]
-  habitats: [thicket, woodland, grassland, mopane, riverine]
+  habitats: [thicket, woodland, grassland, mopane, riverine, water]
   activity: day
   similarSpecies: [african-firefinch, red-billed-firefinch]
   feeding: >-
@@ -142,7 +142,7 @@
   iucn: LC
   sizeClass: xs
   colours: [green, red, grey, yellow, white]
-  habitats: [thicket, woodland, mopane, grassland]
+  habitats: [thicket, woodland, mopane, grassland, water]
   activity: day
   similarSpecies: [jamesons-firefinch]
   feeding: >-
@@ -170,7 +170,7 @@
   iucn: LC
   sizeClass: xs
   colours: [brown, tan, red, white]
-  habitats: [woodland, mopane, grassland, camp]
+  habitats: [woodland, mopane, grassland, camp, water]
   activity: day
   similarSpecies: [red-billed-quelea]
   feeding: >-
@@ -224,6 +224,7 @@
   family: Viduidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [black, white, red, brown]
   habitats: [grassland, woodland, camp, water]
   activity: day
@@ -251,6 +252,7 @@
   family: Viduidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [black, yellow, orange, brown, tan]
   habitats: [woodland, grassland, mopane]
   activity: day

@@ -7,6 +7,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [yellow, black, green, brown]
   habitats: [woodland, camp, riverine, grassland, mopane, water]
   activity: day
@@ -60,6 +61,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [yellow, black, brown, green]
   habitats: [riverine, camp, water, woodland]
   activity: day
@@ -86,6 +88,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [yellow, green, black]
   habitats: [riverine, thicket, camp]
   activity: day
@@ -113,6 +116,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [yellow, green]
   habitats: [water, riverine]
   activity: day
@@ -140,7 +144,8 @@
   family: Ploceidae
   iucn: LC
   sizeClass: xs
-  colours: [red, white, yellow, grey, brown]
+  otherSizeClass: s
+  colours: [red, white, yellow, grey, brown, orange]
   habitats: [woodland, mopane, camp, riverine]
   activity: day
   similarSpecies: [black-collared-barbet, red-billed-quelea]
@@ -167,6 +172,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, black, white]
   habitats: [water, riverine]
   activity: day
@@ -194,8 +200,9 @@
   family: Ploceidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [black, red, white, brown]
-  habitats: [woodland, grassland, camp]
+  habitats: [woodland, grassland, camp, mopane]
   activity: day
   similarSpecies: [thick-billed-weaver]
   feeding: >-
@@ -220,6 +227,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, white]
   habitats: [woodland, mopane]
   activity: day
@@ -247,7 +255,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, tan, red, black, pink]
+  colours: [brown, tan, red, black, pink, yellow]
   habitats: [grassland, woodland, mopane, water]
   activity: day
   similarSpecies: [southern-red-bishop, pin-tailed-whydah]
@@ -276,7 +284,7 @@
   gbifTaxonKey: 2494088
   sizeClass: xs
   colours: [red, black, orange, brown]
-  habitats: [water, grassland]
+  habitats: [water, grassland, riverine]
   activity: day
   similarSpecies: [yellow-crowned-bishop, red-billed-quelea]
   feeding: >-
@@ -329,6 +337,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, white, yellow, brown]
   habitats: [grassland, water]
   activity: day
@@ -357,6 +366,7 @@
   iucn: LC
   gbifTaxonKey: 2494098
   sizeClass: xs
+  otherSizeClass: s
   colours: [black, red, brown]
   habitats: [grassland, woodland]
   activity: day
@@ -384,6 +394,7 @@
   family: Ploceidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, red, orange, brown]
   habitats: [grassland, water]
   activity: day
