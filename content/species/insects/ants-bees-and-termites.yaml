@@ -7,6 +7,7 @@
   category: insect
   family: Apidae
   sizeClass: xs
+  otherSizeClass: s
   colours: [brown, yellow, black, orange]
   habitats: [woodland, riverine, camp, water, mopane, grassland]
   activity: day
@@ -67,6 +68,7 @@
   category: insect
   family: Formicidae
   sizeClass: s
+  otherSizeClass: xs
   colours: [black]
   habitats: [woodland, grassland, mopane, riverine, camp]
   activity: day
@@ -121,6 +123,7 @@
   category: insect
   family: Mutillidae
   sizeClass: s
+  otherSizeClass: xs
   colours: [black, red, white, brown]
   habitats: [woodland, grassland, mopane, camp]
   activity: day
@@ -148,7 +151,8 @@
   category: insect
   family: Termitidae
   sizeClass: xs
-  colours: [white, tan, brown, red, orange]
+  otherSizeClass: s
+  colours: [white, tan, brown, red, orange, black]
   habitats: [woodland, grassland, mopane, camp, riverine]
   activity: both
   similarSpecies: [harvester-termite]
@@ -176,8 +180,8 @@
   category: insect
   family: Hodotermitidae
   sizeClass: xs
-  colours: [brown, tan, black, white]
-  habitats: [grassland, woodland, mopane]
+  colours: [brown, tan, black, white, red]
+  habitats: [grassland, woodland, mopane, camp]
   activity: both
   similarSpecies: [fungus-growing-termite, pugnacious-ant]
   feeding: >-

@@ -7,8 +7,9 @@
   category: insect
   family: Scarabaeidae
   sizeClass: s
-  colours: [black, brown, red, purple, orange]
-  habitats: [woodland, grassland, mopane]
+  otherSizeClass: m
+  colours: [black, brown, red, purple]
+  habitats: [woodland, grassland, mopane, camp]
   activity: day
   similarSpecies: [flattened-giant-dung-beetle]
   feeding: >-
@@ -35,7 +36,7 @@
   family: Scarabaeidae
   sizeClass: m
   colours: [black, grey]
-  habitats: [woodland, grassland, mopane]
+  habitats: [woodland, grassland, mopane, camp]
   activity: day
   similarSpecies: [copper-dung-beetle, armoured-darkling-beetle]
   feeding: >-
@@ -60,7 +61,8 @@
   category: insect
   family: Scarabaeidae
   sizeClass: m
-  colours: [green, white, red, black]
+  otherSizeClass: s
+  colours: [green, white, red]
   habitats: [woodland, riverine, camp]
   activity: day
   feeding: >-
@@ -85,6 +87,7 @@
   category: insect
   family: Tenebrionidae
   sizeClass: m
+  otherSizeClass: s
   colours: [black, grey, brown]
   habitats: [woodland, mopane, grassland, camp]
   activity: both
@@ -142,6 +145,7 @@
   category: insect
   family: Meloidae
   sizeClass: s
+  otherSizeClass: m
   colours: [black, yellow, red, orange]
   habitats: [woodland, grassland, camp, mopane]
   activity: day
@@ -173,6 +177,7 @@
   category: insect
   family: Cerambycidae
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, grey, black, red, tan]
   habitats: [woodland, riverine, camp, mopane]
   activity: night

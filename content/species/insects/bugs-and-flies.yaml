@@ -6,6 +6,7 @@
   category: insect
   family: Cicadidae
   sizeClass: m
+  otherSizeClass: s
   colours: [black, grey, brown, green]
   habitats: [woodland, mopane, riverine, camp]
   activity: both
@@ -31,7 +32,7 @@
   category: insect
   family: Reduviidae
   sizeClass: s
-  colours: [black, yellow, tan, red]
+  colours: [black, yellow, tan, red, orange]
   habitats: [woodland, grassland, mopane, camp, rocky]
   activity: both
   similarSpecies: [oogpister-beetle]
@@ -59,7 +60,7 @@
   family: Culicidae
   sizeClass: xs
   colours: [brown, grey, tan, black]
-  habitats: [water, camp, riverine, woodland, mopane, grassland]
+  habitats: [water, camp, riverine]
   activity: night
   warning: >-
     Its bite can transmit malaria, which can kill quickly. Ask a doctor about preventive medicine

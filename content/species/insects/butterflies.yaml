@@ -64,7 +64,8 @@
   family: Papilionidae
   iucn: LC
   sizeClass: xl
-  colours: [black, yellow, blue, red]
+  otherSizeClass: l
+  colours: [black, yellow, white]
   habitats: [riverine, camp, woodland, water]
   activity: day
   feeding: >-
@@ -90,8 +91,9 @@
   family: Pieridae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [white, yellow, green]
-  habitats: [woodland, grassland, mopane, camp, riverine]
+  habitats: [woodland, grassland, mopane, camp, riverine, water]
   activity: day
   similarSpecies: [brown-veined-white, broad-bordered-grass-yellow]
   feeding: >-
@@ -118,7 +120,8 @@
   family: Pieridae
   iucn: LC
   sizeClass: m
-  colours: [white, brown, black]
+  otherSizeClass: l
+  colours: [white, brown, black, yellow]
   habitats: [grassland, woodland, mopane, camp, water]
   activity: day
   similarSpecies: [african-migrant, scarlet-tip]
@@ -147,6 +150,7 @@
   family: Pieridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [yellow, black]
   habitats: [grassland, woodland, camp, mopane, water]
   activity: day
@@ -175,8 +179,9 @@
   family: Pieridae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [white, red, black, grey, orange]
-  habitats: [woodland, thicket, grassland, mopane]
+  habitats: [woodland, thicket, grassland, mopane, camp, riverine]
   activity: day
   similarSpecies: [brown-veined-white]
   feeding: >-
@@ -203,7 +208,8 @@
   family: Nymphalidae
   iucn: LC
   sizeClass: m
-  colours: [black, blue, white, red, purple]
+  otherSizeClass: l
+  colours: [black, blue, white, purple, brown]
   habitats: [camp, woodland, riverine, grassland]
   activity: day
   similarSpecies: [yellow-pansy, common-diadem]
@@ -230,6 +236,7 @@
   family: Nymphalidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [yellow, black, blue, orange, brown]
   habitats: [grassland, woodland, mopane, camp]
   activity: day
@@ -258,6 +265,7 @@
   family: Nymphalidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [orange, black, white, brown, pink]
   habitats: [grassland, woodland, camp, mopane, rocky]
   activity: day
@@ -285,8 +293,9 @@
   category: insect
   family: Nymphalidae
   sizeClass: m
-  colours: [orange, black, brown, white]
-  habitats: [grassland, woodland, mopane]
+  otherSizeClass: l
+  colours: [orange, black, brown]
+  habitats: [grassland, woodland, mopane, camp]
   activity: day
   similarSpecies: [painted-lady, dancing-acraea]
   feeding: >-
@@ -312,7 +321,8 @@
   family: Nymphalidae
   iucn: LC
   sizeClass: m
-  colours: [orange, black, brown, yellow]
+  otherSizeClass: l
+  colours: [orange, black, brown, yellow, tan]
   habitats: [grassland, woodland, riverine, camp]
   activity: day
   similarSpecies: [spotted-joker, african-monarch]
@@ -341,7 +351,7 @@
   iucn: LC
   sizeClass: l
   colours: [grey, white, brown, orange, black]
-  habitats: [woodland, mopane, thicket, grassland]
+  habitats: [woodland, mopane, thicket, grassland, camp]
   activity: day
   feeding: >-
     Caterpillars, fringed with feathery spines, lie flat on the leaves of bushwillows and
@@ -394,6 +404,7 @@
   family: Lycaenidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [blue, purple, brown, white, grey]
   habitats: [woodland, grassland, camp, water, riverine]
   activity: day

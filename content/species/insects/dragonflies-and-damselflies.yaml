@@ -6,8 +6,9 @@
   family: Libellulidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [red, tan, brown, yellow]
-  habitats: [water, riverine, grassland]
+  habitats: [water, riverine, grassland, camp]
   activity: day
   similarSpecies: [red-veined-dropwing]
   feeding: >-
@@ -32,6 +33,7 @@
   family: Libellulidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [red, orange, black, yellow, brown]
   habitats: [water, riverine, camp]
   activity: day
@@ -58,8 +60,9 @@
   family: Libellulidae
   iucn: LC
   sizeClass: m
-  colours: [black, brown, tan]
-  habitats: [water, riverine, grassland]
+  otherSizeClass: s
+  colours: [black, brown, tan, yellow]
+  habitats: [water, riverine, grassland, camp]
   activity: day
   feeding: >-
     Catches tiny insects flushed from the grass by the feet of large animals.
@@ -83,6 +86,7 @@
   family: Libellulidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [orange, yellow, tan, brown, red]
   habitats: [grassland, woodland, water, mopane, camp]
   activity: day
@@ -109,6 +113,7 @@
   family: Gomphidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [yellow, black, green]
   habitats: [water, riverine]
   activity: day
@@ -136,6 +141,7 @@
   family: Chlorocyphidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [blue, red, white, black, brown]
   habitats: [water, riverine, rocky]
   activity: day

@@ -7,7 +7,7 @@
   family: Pyrgomorphidae
   sizeClass: m
   colours: [green, yellow, orange, black, red, blue]
-  habitats: [grassland, woodland, camp]
+  habitats: [grassland, woodland, camp, thicket, mopane]
   activity: day
   similarSpecies: [milkweed-locust]
   warning: >-
@@ -35,8 +35,9 @@
   category: insect
   family: Pyrgomorphidae
   sizeClass: l
-  colours: [yellow, green, red, black, blue, tan]
-  habitats: [grassland, woodland, rocky, thicket]
+  otherSizeClass: m
+  colours: [yellow, green, red, black, tan]
+  habitats: [grassland, woodland, rocky, thicket, camp]
   activity: day
   similarSpecies: [elegant-grasshopper]
   warning: >-
@@ -67,8 +68,9 @@
   family: Tettigoniidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, grey, black, green, tan]
-  habitats: [grassland, woodland, mopane, thicket]
+  habitats: [grassland, woodland, mopane, thicket, camp]
   activity: both
   similarSpecies: [milkweed-locust]
   feeding: >-
@@ -94,6 +96,7 @@
   category: insect
   family: Mantidae
   sizeClass: l
+  otherSizeClass: m
   colours: [green, brown]
   habitats: [woodland, camp, riverine, thicket]
   activity: both
@@ -146,6 +149,7 @@
   category: insect
   family: Mantidae
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, grey, tan, black]
   habitats: [woodland, thicket, mopane, camp]
   activity: both

@@ -7,6 +7,7 @@
   category: insect
   family: Saturniidae
   sizeClass: xl
+  otherSizeClass: l
   colours: [brown, tan, orange, red, black, yellow]
   habitats: [mopane, woodland, camp]
   activity: both
@@ -60,7 +61,8 @@
   category: insect
   family: Notodontidae
   sizeClass: m
-  colours: [white, brown, tan, grey]
+  otherSizeClass: l
+  colours: [white, brown, tan, grey, black]
   habitats: [woodland, thicket, camp, riverine]
   activity: both
   feeding: >-
@@ -85,8 +87,9 @@
   category: insect
   family: Erebidae
   sizeClass: l
+  otherSizeClass: m
   colours: [brown, tan, grey, black]
-  habitats: [camp, woodland, riverine, mopane]
+  habitats: [camp, woodland]
   activity: night
   feeding: >-
     Adults drink from overripe and fermenting fruit, such as fallen marulas and figs. Caterpillars

@@ -7,7 +7,7 @@
   family: Pteropodidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, tan, grey, white]
+  colours: [brown, tan, grey]
   habitats: [camp, riverine, woodland]
   activity: both
   similarSpecies: [mauritian-tomb-bat, egyptian-slit-faced-bat]
@@ -64,7 +64,7 @@
   iucn: LC
   sizeClass: xs
   colours: [brown, grey, tan]
-  habitats: [camp, woodland, riverine, rocky, mopane]
+  habitats: [camp, woodland, riverine]
   activity: night
   similarSpecies: [mauritian-tomb-bat, wahlbergs-epauletted-fruit-bat]
   feeding: >-

@@ -8,6 +8,7 @@
   family: Felidae
   iucn: VU
   sizeClass: l
+  otherSizeClass: m
   colours: [tan, brown, yellow, black]
   habitats: [grassland, woodland, thicket, mopane, riverine, water]
   activity: both
@@ -68,7 +69,7 @@
   family: Felidae
   iucn: VU
   sizeClass: m
-  colours: [tan, yellow, black, brown, white]
+  colours: [tan, yellow, black, brown, orange]
   habitats: [grassland, woodland, mopane]
   activity: day
   similarSpecies: [leopard, serval]
@@ -98,7 +99,7 @@
   family: Felidae
   iucn: LC
   sizeClass: s
-  colours: [tan, red, brown, orange, black]
+  colours: [tan, red, brown, orange]
   habitats: [woodland, grassland, thicket, rocky, mopane]
   activity: both
   similarSpecies: [serval, african-wildcat]
@@ -127,7 +128,7 @@
   family: Felidae
   iucn: LC
   sizeClass: s
-  colours: [yellow, tan, black, brown]
+  colours: [yellow, tan, black, brown, orange]
   habitats: [grassland, water, riverine, woodland]
   activity: both
   similarSpecies: [cheetah, leopard, caracal]

@@ -8,6 +8,7 @@
   family: Canidae
   iucn: EN
   sizeClass: m
+  otherSizeClass: s
   colours: [black, tan, white, brown, yellow]
   habitats: [woodland, grassland, thicket, mopane, riverine]
   activity: day
@@ -40,7 +41,7 @@
   iucn: LC
   sizeClass: s
   colours: [tan, red, black, brown, grey, orange]
-  habitats: [grassland, woodland, mopane]
+  habitats: [grassland, woodland, mopane, water]
   activity: both
   similarSpecies: [side-striped-jackal, bat-eared-fox]
   feeding: >-
@@ -124,8 +125,9 @@
   family: Hyaenidae
   iucn: LC
   sizeClass: m
-  colours: [brown, tan, grey, black]
-  habitats: [grassland, woodland, mopane, thicket, riverine, camp]
+  otherSizeClass: s
+  colours: [brown, tan, grey, black, yellow]
+  habitats: [grassland, woodland, mopane, thicket, riverine, camp, water]
   activity: both
   similarSpecies: [brown-hyena, african-wild-dog, aardwolf]
   feeding: >-
@@ -154,6 +156,7 @@
   family: Hyaenidae
   iucn: NT
   sizeClass: m
+  otherSizeClass: s
   colours: [brown, black, tan, grey]
   habitats: [woodland, mopane, grassland, rocky]
   activity: night

@@ -7,6 +7,7 @@
   family: Orycteropodidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [grey, pink, tan, brown]
   habitats: [grassland, woodland, mopane]
   activity: night
@@ -66,7 +67,7 @@
   family: Macroscelididae
   iucn: LC
   sizeClass: xs
-  colours: [grey, brown, tan, white]
+  colours: [grey, brown, tan]
   habitats: [rocky]
   activity: day
   similarSpecies: [four-toed-sengi]
@@ -93,7 +94,7 @@
   family: Macroscelididae
   iucn: LC
   sizeClass: xs
-  colours: [brown, tan, grey, orange, white]
+  colours: [brown, tan, grey, orange]
   habitats: [thicket, riverine, woodland]
   activity: both
   similarSpecies: [eastern-rock-sengi]

@@ -8,8 +8,9 @@
   family: Bovidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: m
   colours: [grey, brown, tan, white]
-  habitats: [woodland, thicket, mopane, riverine, rocky]
+  habitats: [woodland, thicket, mopane, riverine, rocky, water]
   activity: both
   similarSpecies: [nyala, common-eland]
   feeding: >-
@@ -38,8 +39,9 @@
   family: Bovidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: l
   colours: [brown, grey, red, orange, white, black]
-  habitats: [riverine, thicket, woodland, water]
+  habitats: [riverine, thicket, woodland, water, camp]
   activity: both
   similarSpecies: [bushbuck, greater-kudu]
   feeding: >-
@@ -67,8 +69,9 @@
   family: Bovidae
   iucn: LC
   sizeClass: xl
+  otherSizeClass: l
   colours: [tan, brown, grey]
-  habitats: [mopane, grassland, woodland]
+  habitats: [mopane, grassland, woodland, water]
   activity: both
   similarSpecies: [greater-kudu, roan-antelope]
   feeding: >-
@@ -98,7 +101,7 @@
   iucn: LC
   sizeClass: l
   colours: [black, brown, white, red]
-  habitats: [woodland, grassland, mopane]
+  habitats: [woodland, grassland, mopane, water]
   activity: day
   similarSpecies: [roan-antelope]
   feeding: >-
@@ -128,7 +131,7 @@
   iucn: LC
   sizeClass: l
   colours: [tan, brown, grey, red, black, white]
-  habitats: [grassland, mopane, woodland]
+  habitats: [grassland, mopane, woodland, water]
   activity: day
   similarSpecies: [sable-antelope, common-eland]
   feeding: >-
@@ -185,6 +188,7 @@
   family: Bovidae
   iucn: LC
   sizeClass: l
+  otherSizeClass: xl
   colours: [grey, black, brown, blue]
   habitats: [grassland, woodland, mopane, water]
   activity: both
@@ -215,8 +219,9 @@
   family: Bovidae
   iucn: LC
   sizeClass: l
-  colours: [brown, red, purple, black, tan]
-  habitats: [grassland, mopane]
+  otherSizeClass: m
+  colours: [brown, red, black, tan]
+  habitats: [grassland, mopane, water]
   activity: day
   similarSpecies: [lichtensteins-hartebeest, blue-wildebeest]
   feeding: >-

@@ -130,7 +130,7 @@
   iucn: VU
   sizeClass: xl
   colours: [brown, tan, orange, yellow, white]
-  habitats: [woodland, grassland, thicket, riverine, mopane]
+  habitats: [woodland, grassland, thicket, riverine, mopane, water]
   activity: both
   feeding: >-
     Strips leaves from knob thorns, bushwillows and buffalo thorns with a long, dark tongue, and
@@ -221,7 +221,8 @@
   family: Suidae
   iucn: LC
   sizeClass: m
-  colours: [grey, brown, black]
+  otherSizeClass: s
+  colours: [grey, brown, black, tan]
   habitats: [grassland, woodland, mopane, water, camp, riverine]
   activity: day
   similarSpecies: [bushpig]
@@ -250,7 +251,8 @@
   family: Suidae
   iucn: LC
   sizeClass: m
-  colours: [brown, red, grey, black, white]
+  otherSizeClass: s
+  colours: [brown, red, grey, black, white, orange]
   habitats: [thicket, riverine, water]
   activity: night
   similarSpecies: [common-warthog]

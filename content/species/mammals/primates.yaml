@@ -8,8 +8,9 @@
   family: Cercopithecidae
   iucn: LC
   sizeClass: m
+  otherSizeClass: s
   colours: [grey, brown, black]
-  habitats: [woodland, riverine, rocky, grassland, mopane, camp, thicket]
+  habitats: [woodland, riverine, rocky, grassland, mopane, camp, thicket, water]
   activity: day
   similarSpecies: [vervet-monkey]
   feeding: >-
@@ -42,8 +43,9 @@
   family: Cercopithecidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [grey, black, white, tan]
-  habitats: [riverine, camp, woodland, thicket]
+  habitats: [riverine, camp, woodland, thicket, mopane]
   activity: day
   similarSpecies: [chacma-baboon, brown-greater-galago]
   feeding: >-
@@ -71,6 +73,7 @@
   family: Galagidae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [grey, brown, tan]
   habitats: [riverine, camp, thicket, woodland]
   activity: night

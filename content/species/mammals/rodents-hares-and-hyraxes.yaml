@@ -35,6 +35,7 @@
   family: Thryonomyidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, grey, tan]
   habitats: [water, riverine, grassland]
   activity: both
@@ -63,7 +64,8 @@
   family: Pedetidae
   iucn: LC
   sizeClass: s
-  colours: [tan, brown, orange, red, black]
+  otherSizeClass: xs
+  colours: [tan, brown, orange, black]
   habitats: [grassland, mopane, woodland]
   activity: night
   similarSpecies: [scrub-hare]
@@ -122,8 +124,9 @@
   family: Leporidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [grey, brown, tan, white]
-  habitats: [grassland, woodland, thicket, mopane]
+  habitats: [grassland, woodland, thicket, mopane, camp]
   activity: night
   similarSpecies: [springhare]
   feeding: >-
@@ -151,6 +154,7 @@
   family: Procaviidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, grey, tan]
   habitats: [rocky]
   activity: day
@@ -180,6 +184,7 @@
   family: Procaviidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [grey, brown, white, tan]
   habitats: [rocky]
   activity: day

@@ -9,7 +9,7 @@
   iucn: LC
   sizeClass: m
   colours: [tan, brown, red, orange, white]
-  habitats: [woodland, grassland, mopane, thicket, riverine, water]
+  habitats: [woodland, grassland, mopane, thicket, riverine, water, camp]
   activity: both
   similarSpecies: [steenbok, southern-reedbuck, bushbuck]
   feeding: >-
@@ -41,7 +41,7 @@
   family: Bovidae
   iucn: LC
   sizeClass: m
-  colours: [brown, red, tan, white]
+  colours: [brown, red, tan, white, orange]
   habitats: [riverine, thicket, camp, woodland]
   activity: both
   similarSpecies: [nyala, common-duiker]
@@ -126,7 +126,7 @@
   family: Bovidae
   iucn: NT
   sizeClass: m
-  colours: [grey, brown, white]
+  colours: [grey, brown]
   habitats: [rocky, grassland]
   activity: day
   similarSpecies: [mountain-reedbuck, klipspringer]
@@ -155,6 +155,7 @@
   family: Bovidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [tan, orange, red, brown, white]
   habitats: [grassland, woodland, mopane]
   activity: both
@@ -185,6 +186,7 @@
   family: Bovidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [red, brown, tan, orange]
   habitats: [mopane, thicket, rocky, woodland]
   activity: both
@@ -215,8 +217,9 @@
   family: Bovidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, brown, tan]
-  habitats: [thicket, woodland, mopane, riverine]
+  habitats: [thicket, woodland, mopane, riverine, camp]
   activity: both
   similarSpecies: [steenbok, sharpes-grysbok]
   feeding: >-
@@ -245,6 +248,7 @@
   family: Bovidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: m
   colours: [grey, brown, tan, yellow]
   habitats: [rocky]
   activity: day

@@ -9,7 +9,7 @@
   iucn: LC
   sizeClass: s
   colours: [grey, black, white]
-  habitats: [riverine, thicket, woodland, mopane, grassland]
+  habitats: [riverine, thicket, woodland, mopane, grassland, camp]
   activity: night
   similarSpecies: [large-spotted-genet, common-genet, honey-badger]
   feeding: >-
@@ -38,8 +38,9 @@
   family: Viverridae
   iucn: LC
   sizeClass: xs
-  colours: [grey, black, white, tan]
-  habitats: [woodland, mopane, grassland, thicket, rocky, camp]
+  otherSizeClass: s
+  colours: [grey, black, white, tan, brown]
+  habitats: [woodland, mopane, grassland, thicket, rocky, camp, riverine]
   activity: night
   similarSpecies: [large-spotted-genet, african-civet]
   feeding: >-
@@ -72,6 +73,7 @@
   family: Viverridae
   iucn: LC
   sizeClass: xs
+  otherSizeClass: s
   colours: [grey, tan, black, brown, white]
   habitats: [riverine, thicket, woodland, camp, mopane]
   activity: night
@@ -159,7 +161,8 @@
   family: Herpestidae
   iucn: LC
   sizeClass: xs
-  colours: [grey, brown, black]
+  otherSizeClass: s
+  colours: [grey, brown, black, tan]
   habitats: [woodland, riverine, thicket, grassland, camp, mopane]
   activity: day
   similarSpecies: [common-dwarf-mongoose, slender-mongoose]
@@ -245,6 +248,7 @@
   family: Herpestidae
   iucn: LC
   sizeClass: s
+  otherSizeClass: xs
   colours: [brown, black]
   habitats: [water, riverine]
   activity: night
