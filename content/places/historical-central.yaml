@@ -61,9 +61,8 @@
   history:
     text: >-
       This hut was the way into the central park until 1954. The boundary then moved west to take in
-      seven farms that James and Eileen Orpen had bought and donated. It is now a small museum,
-      largely in their memory.
-    source: https://www.pathfinda.com/fr/kruger-national-park/central-region/activites-divertissement/rabelais-hut
+      seven farms that James and Eileen Orpen had bought and donated. The hut is now a small museum.
+    source: https://www.sanparks.org/forums/viewtopic.php?t=17484
 
 - id: william-lloyd-grave
   name: William Lloyd's Grave

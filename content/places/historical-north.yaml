@@ -22,7 +22,7 @@
   nameMeaning:
     text: >-
       The Ba-Phalaborwa's own name for the site is Psyeni, which one of their leaders explains as
-      “where iron ore is smelted”.
+      “where iron ore is melted”.
     language: Sotho
     source: https://krugerpark.co.za/krugerpark-times-2-5-restored-heritage-site-19276.html
   history:
@@ -41,10 +41,10 @@
   accessNote: Inside Letaba. Its position on this map is approximate.
   history:
     text: >-
-      Seven bulls whose tusks each weighed more than 50 kg once roamed the park, and warden U. de V.
+      Seven bulls, each with a tusk of more than 50 kg, once roamed the park, and warden U. de V.
       Pienaar made them famous as the Magnificent Seven. The tusks of six are displayed here:
       Dzombo, Kambaku, Mafunyane, Ndlulamithi, Shawu and Shingwedzi.
-    source: https://www.nhongosafaris.com/post/the-big-tuskers-of-the-kruger-national-park
+    source: https://www.countrylife.co.za/conservation/krugers-hall-of-elephants
 
 - id: anna-ledeboer-grave
   name: Anna Ledeboer's Grave
@@ -131,10 +131,11 @@
   lon: 31.20359
   history:
     text: >-
-      This hill stands on the old ivory route through the Crooks' Corner country. The district could
-      be reached only by ox wagon or on horseback, so it was almost impossible to police, and
-      poachers and labour recruiters worked it freely.
-    source: https://www.archaetnos.co.za/the-archaetnos-passion-2/
+      The baobab on this hill was a landmark for hunters carrying ivory and hides along the old
+      Ivory Trail. After gold was found on the Witwatersrand, recruiters led mineworkers the same
+      way from Crooks' Corner to the railway at Soekmekaar. A spring made the hill their first
+      overnight stop.
+    source: http://www.pathfinda.com/en/kruger-national-park/far-north-region/attractions/baobab-hill
 
 - id: thulamela
   name: Thulamela
@@ -146,7 +147,7 @@
   nameMeaning:
     text: >-
       Disputed. It is often translated as “place of giving birth”, but may join words for “mound”
-      and “growing”, after the tall termite mounds nearby. One account makes the name Shona.
+      and “growing”, after the tall termite mounds nearby.
     language: Probably Venda
     source: https://a.osmarks.net/content/wikipedia_en_all_maxi_2020-08/A/Thulamela
   history:

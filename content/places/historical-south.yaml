@@ -35,11 +35,11 @@
   lon: 31.84702
   history:
     text: >-
-      A trader known as Sardelli the Greek sold fierce home-made liquor from a store at this
-      junction. He is said to have led a gang that robbed mineworkers on their way home to
-      Mozambique. In the Anglo-Boer War he served with Steinaecker's Horse. Another account puts his
-      store in the Lebombo hills.
-    source: https://www.krugerpark.co.za/Self_Drive_in_the_South_East-travel/explore-kruger-park-crocodile-bridge-skukuza.html
+      Dimitri Sardelli, known as the Greek, kept a corrugated-iron store here at Gomondwane from
+      1892 to 1899, and planted the gum trees that mark the site. He had two more, at Sabie Poort
+      and near the Crocodile River. In the Anglo-Boer War he joined Steinaecker's Horse, which made
+      this store an outpost.
+    source: https://www.archaetnos.co.za/01912v/2019/
 
 - id: thomas-hart-grave
   name: Thomas Hart's Grave
@@ -106,13 +106,14 @@
   lat: -25.15223
   lon: 31.30015
   accessNote: >-
-    Beside the H1-1 between Pretoriuskop and Shitlhave Dam. Its position on this map is approximate.
+    Beside the H1-1 near Pretoriuskop: watch for the marker. Its position on this map is
+    approximate.
   history:
     text: >-
-      Willem Pretorius caught malaria on an expedition to find a trade route to Delagoa Bay and was
-      sent home with two companions. He died on the way, under a marula, and they fetched help from
-      João Albasini's homestead to bury him. One researcher doubts that the marked grave is really
-      his.
+      The story goes that Willem Pretorius caught malaria on an expedition to find a trade route to
+      Delagoa Bay and was sent home with two companions. He died on the way, under a marula, and
+      they fetched help from João Albasini's homestead to bury him. One researcher doubts that the
+      marked grave is really his.
     source: https://4x4afrika.com/2023/03/23/the-story-of-pretoriuskop/
 
 - id: stevenson-hamilton-memorial
@@ -162,10 +163,10 @@
   accessNote: Inside Skukuza. Its position on this map is approximate.
   history:
     text: >-
-      The museum here displays the knife with which ranger Harry Wolhuter killed a lion that was
-      dragging him away, and the lion's skin. Outside, small memorial stones remember pets that
-      served with the park's staff.
-    source: https://www.krugerpark.co.za/kruger-park-history-harry-wolhuter.html
+      The library opened in 1961. Its museum displays the knife with which ranger Harry Wolhuter
+      killed a lion that was dragging him away, and the lion's skin. Outside, small memorial stones
+      remember pets that served with the park's staff.
+    source: https://pathfinda.com/fr/skukuza/attractions/stevenson-hamilton-knowledge-resource-centre-museum
 
 - id: selati-station
   name: Selati Station
@@ -184,8 +185,8 @@
   history:
     text: >-
       Up to 250 trains a week once crossed the park, killing so many animals that a new line was
-      built around it. In 1978 the railways presented steam locomotive 3638, named Skukuza, for
-      display at this replica station.
+      built around it. In 1978 the railways presented steam locomotive 3638, named Skukuza, to the
+      park. It stood on a short length of track until this replica station was built.
     source: https://dewetswild.com/2013/07/06/nostalgic-the-selati-line/
 
 - id: campbell-hut
@@ -236,4 +237,4 @@
     text: >-
       Coert Steynberg sculpted this huge head of Paul Kruger, president of the Transvaal Republic.
       It is a contested monument, and has outlasted calls for its removal.
-    source: https://www.krugerpark.co.za/Self_Drive_around_Skukuza-travel/explore-kruger-park-paul-kruger-gate.html
+    source: https://www.krugernationalparksafaris.com/paul-kruger-gate
