@@ -43,25 +43,28 @@
   name: Shishangaan Pride
   notes: >-
     Known to guides as the Shish Pride, these lions hold the south of the Singita concession, where
-    the N'wanetsi and Sweni rivers enter the Lebombo. Late in 2023 they numbered 24, counting 15
-    cubs and the two Trichardt males.
-  source: https://wildfact.com/forum/topic-coalitions-of-kruger-national-park?mode=threaded&pid=199203
-  updatedAt: 2023-12-13
+    the N'wanetsi and Sweni rivers enter the Lebombo. Early in 2024 they numbered seven lionesses
+    and 14 cubs, and were seen on the H6 near the S41. They can vanish into the hills for weeks: in
+    May 2025 guides found them on the ridges near the lodges after more than a month.
+  source: https://singita.com/2025/05/singita-kruger-national-park-may-2025/
+  updatedAt: 2025-05-01 # the source gives only the month
+  # Source of the count and the H6 anchor (an undated new-year post that follows December 2023's):
+  # https://wildfact.com/forum/showthread.php?mode=threaded&pid=201032&tid=483
   anchors:
     - { name: Singita Lebombo, lat: -24.452, lon: 31.978 }
-    - { name: S41 at the N'wanetsi River, lat: -24.40141, lon: 31.95298 }
+    - { name: H6 at the S41, lat: -24.45644, lon: 31.97354 }
 
 - id: mananga
   name: Mananga Pride
   notes: >-
-    A big pride centred on Gudzani Dam, near the eastern end of the S100. In July 2022 it moved in
-    two parts: two lionesses with six cubs stayed close to the dam, while 17 others hunted south and
-    east into the Singita concession, once as far as the Mozambican border.
-  source: https://singita.com/2022/07/kruger-national-park-july-2022/
-  updatedAt: 2022-07-01 # the source gives only the month
+    A big pride that moves between the eastern end of the S100 and the middle of the Singita
+    concession. In January 2025 it had ten cubs, and killed two adult buffalo in a week. Gudzani Dam
+    was long its favourite ground, but by then the Chava Pride was using the dam too.
+  source: https://singita.com/2025/01/singita-kruger-national-park-january2025/
+  updatedAt: 2025-01-01 # the source gives only the month
+  # Anchor source (November 2024): https://singita.com/2024/11/singita-kruger-national-park-november2024/
   anchors:
-    - { name: Gudzani Dam, lat: -24.364, lon: 31.923 }
-    - { name: S41 at the Gudzani stream, lat: -24.37762, lon: 31.93377 }
+    - { name: S100 at the S41, lat: -24.37308, lon: 31.92753 }
 
 - id: boyela
   name: Boyela Pride
@@ -72,19 +75,20 @@
     the heaviest then recorded in the park.
   source: https://docsbay.net/northern-kruger-lions
   updatedAt: 2004-10-13
+  # The first anchor is the source's territory centre. The second is inferred: it lies inside a
+  # circle of the source's area (601 km²) around that centre.
   anchors:
     - { name: Plains north-east of Babalala, lat: -22.837, lon: 31.299 }
     - { name: Boyela Waterhole, lat: -22.943, lon: 31.285 }
-    - { name: N'warihlangari Waterhole, lat: -22.993, lon: 31.318 }
 
 - id: jock
   name: Jock Pride
   notes: >-
-    The pride best known to the guides of the Jock concession, though this record is an old one. In
-    March 2013 rival prides had pushed it into country without roads. Seven of its cubs were nearly
-    a year old, the survivors of 13 counted four months earlier.
-  source: http://www.jocksafarilodge.com/propertyblogarticle.asp?id=263&categoryid=23
-  updatedAt: 2013-03-01 # the source gives only the month
+    The pride best known to the guides of the Jock concession, though this record is an old one. It
+    had ten cubs in 2014, and the six males among them were still on the concession in December
+    2017. By late 2019 four of them held ground of their own around Malelane and Berg-en-Dal.
+  source: https://www.bigonwild.co.za/2020/01/16/young-jock-males/
+  updatedAt: 2017-12-01 # the month in which the source last has the six males on the concession
   anchors:
     - { name: Jock Safari Lodge, lat: -25.216, lon: 31.564 }
     - { name: Fitzpatrick's Lodge, lat: -25.224, lon: 31.567 }
