@@ -15,8 +15,8 @@
   title: Summer at Leeupan
   body: >-
     By late winter this natural pan may be only cracked mud. Good summer rain turns it into a grassy
-    lake, and knob-billed and white-faced whistling ducks soon arrive. Very wet years bring two
-    tropical visitors, the lesser moorhen and the dwarf bittern. White blobs like meringue on
+    lake, worth checking for knob-billed and white-faced whistling ducks. Very wet years may bring
+    two tropical visitors, the lesser moorhen and the dwarf bittern. White blobs like meringue on
     branches over the water are the nests of foam-nest frogs.
   lat: -24.83866
   lon: 31.81436
@@ -101,7 +101,7 @@
 - id: tamboti-groves-on-the-nwaswitsontso
   title: Tamboti groves on the N'waswitsontso
   body: >-
-    The S125 winds beside a sandy riverbed through groves of tamboti, recognisable by dark bark
+    The S125 winds beside a sandy riverbed. Look for groves of tamboti, recognisable by dark bark
     cracked into neat rectangles and by leaves that turn red in winter. Its milky sap is poisonous.
     Crested francolins scratch underneath for the seeds, and bushbuck stand in the shade. The bigger
     jackalberries on the bank are worth checking for a resting leopard.
@@ -115,8 +115,8 @@
   body: >-
     The Sweni is dry for most of the year, but the fan-leaved lala palms on its banks show that
     water lies near the surface. Slim, fork-tailed palm swifts circle them, and glue their eggs to
-    the hanging fronds with saliva. Game collects at the last pools in winter. Lions here take even
-    giraffe, so look carefully into the shade.
+    the hanging fronds with saliva. Game collects at the last pools in winter. Lions are often
+    reported along this road, so look carefully into the shade.
   lat: -24.49164
   lon: 31.74104
   radiusM: 3500
@@ -153,22 +153,22 @@
   speciesIds: [blue-wildebeest, plains-zebra, black-backed-jackal, cheetah, crowned-lapwing]
 
 - id: euphorbias-above-the-nwanetsi
-  title: Euphorbias above the N'wanetsi
+  title: Euphorbias at N'wanetsi
   body: >-
     Rain runs straight off these stony ridges, so many of their plants store water. The trees like
     giant candelabras are Lebombo euphorbias, which are not cacti and have a caustic milky sap.
-    Impala lilies flower pink and white on bare stems in midwinter. Walk up to the lookout, watching
-    for rainbow skinks, and scan the cliffs for klipspringers.
+    Impala lilies flower pink and white on bare stems in midwinter. The picnic shelter overlooks the
+    gorge of the Sweni. Watch for rainbow skinks on the walk up to the lookout.
   lat: -24.45699
   lon: 31.97132
   radiusM: 1200
   placeId: nwanetsi-picnic-site
-  speciesIds: [lebombo-euphorbia, impala-lily, klipspringer, rainbow-skink]
+  speciesIds: [lebombo-euphorbia, impala-lily, rainbow-skink]
 
 - id: knob-thorns-in-flower
   title: Knob-thorns in flower
   body: >-
-    In August and September, before the rains and while still leafless, the knob-thorns on these
+    Between July and September, before the rains and while still leafless, the knob-thorns on these
     plains turn creamy white with blossom. It comes at the hungriest time of year, and giraffes
     spend whole days eating it. The bare crowns also reveal big stick nests on top: white-backed
     vultures and tawny eagles both raise their chicks through the winter.

@@ -70,9 +70,9 @@
 - id: tall-mopane-near-punda-maria
   title: Tall mopane near Punda Maria
   body: >-
-    On deep, well-drained soil the mopane that is a mere shrub on the plains becomes a tall,
-    straight tree, forming woodland with an open floor. This is the home of Arnot's chat, a small
-    black bird with white shoulders that forages low on the trunks; the male has a white cap.
+    On this deep soil, weathered from shale, the mopane that is a mere shrub on the plains becomes a
+    tall, straight tree, forming woodland with an open floor. This is the home of Arnot's chat, a
+    small black bird with white shoulders that forages low on the trunks; the male has a white cap.
     Parties of helmetshrikes drift through, and elephants are common.
   lat: -22.73034
   lon: 31.08441
@@ -118,10 +118,10 @@
 - id: water-at-klopperfontein
   title: Water at Klopperfontein
   body: >-
-    This is the main drinking place between Punda Maria and the Luvuvhu, where the mopane plains
-    meet the sandveld. Elephants and buffalo visit daily in winter, and shy eland occasionally join
-    them. Watch the water's edge when flocks of queleas come down: terrapins lie in wait in the
-    shallows and sometimes pull a drinking bird under.
+    This dam lies between Punda Maria and the Luvuvhu, where the mopane plains meet the sandveld.
+    Elephants and buffalo come to drink in winter, and shy eland occasionally join them. Watch the
+    water's edge when flocks of queleas come down: terrapins lie in wait in the shallows and
+    sometimes pull a drinking bird under.
   lat: -22.63339
   lon: 31.17238
   radiusM: 1500
@@ -150,10 +150,10 @@
 - id: nyala-drive
   title: Nyala Drive
   body: >-
-    The road runs between the river forest and sandstone ridges topped with baobabs. Nyala are
-    commoner here than anywhere else in the park: the bulls shaggy and slate-grey, the ewes chestnut
-    with white stripes. They follow baboons for fruit dropped from the huge, dark nyala trees.
-    Crested guineafowl scratch in the leaf litter underneath.
+    The road runs between the river forest and rocky ridges topped with baobabs. Few roads in the
+    park are better for nyala: the bulls shaggy and slate-grey, the ewes chestnut with white
+    stripes. They follow baboons for fruit dropped from the huge, dark nyala trees. Crested
+    guineafowl scratch in the leaf litter underneath.
   lat: -22.43728
   lon: 31.21110
   radiusM: 2500
@@ -226,13 +226,13 @@
     - crowned-eagle
 
 - id: dry-sandveld-on-the-pafuri-gate-road
-  title: Dry sandveld on the Pafuri Gate road
+  title: Dry country on the Pafuri Gate road
   body: >-
     North of the Luvuvhu lies the land of the Makuleke community, and some of the driest country in
     the park. Baobabs and white seringas stand above the mopane, the seringas turning gold and red
-    in autumn. Game is thin, though eland pass through. Look carefully at every roller: purple
-    rollers are regular, and the rare racket-tailed roller is sometimes found here.
+    in autumn. Game is thin until the road nears the river. Look carefully at every roller, because
+    the rare racket-tailed roller is sometimes found in this district.
   lat: -22.39357
   lon: 31.12737
   radiusM: 5000
-  speciesIds: [baobab, white-seringa, racket-tailed-roller, purple-roller, common-eland, mopane]
+  speciesIds: [baobab, white-seringa, racket-tailed-roller, mopane]

@@ -14,10 +14,11 @@
 - id: malelane-mountains
   title: The Malelane mountains
   body: >-
-    These granite hills are the highest ground in the park, rising to about 840 m at Khandzalive,
-    and they catch more rain than the plains. Pale roots of large-leaved rock figs pour down the
-    boulders. Search the skyline for klipspringers and the grassy slopes for the scarce mountain
-    reedbuck. Kudu browse the valleys, where leopards are seen regularly.
+    These hills of granite and other ancient rock are the highest ground in the park, rising to
+    about 840 m at Khandzalive, and they catch more rain than the plains. Pale roots of large-leaved
+    rock figs pour down the boulders. Search the skyline for klipspringers and the grassy slopes for
+    mountain reedbuck, which are seldom seen. Kudu browse the valleys, where leopards are seen
+    regularly.
   lat: -25.45276
   lon: 31.46326
   radiusM: 3000
@@ -26,10 +27,10 @@
 - id: aloes-on-the-steilberg-road
   title: Aloes on the Steilberg road
   body: >-
-    The road climbs steeply here, with long views over the Crocodile valley. In midwinter, mountain
-    aloes on the rocky slopes put up slanting orange flower spikes when little else is in bloom.
-    Switch off beside one: scarlet-chested and white-bellied sunbirds come for the nectar, and so do
-    black-headed orioles, which leave with faces dusted in pollen.
+    The road climbs steeply here, with long views over the Crocodile valley. In midwinter, search
+    the rocky slopes for mountain aloes, which put up slanting orange flower spikes when little else
+    is in bloom. Switch off beside one: scarlet-chested and white-bellied sunbirds come for the
+    nectar, and so do black-headed orioles, which leave with faces dusted in pollen.
   lat: -25.40039
   lon: 31.49884
   radiusM: 2000
@@ -42,8 +43,8 @@
     park's southern boundary. On this bank it is the surest water in winter, and elephants cross the
     road to reach it from late morning. Waterbuck stay close all year. At the sandy stream
     crossings, check the banks for the nest holes of white-fronted bee-eaters.
-  lat: -25.39402
-  lon: 31.63828
+  lat: -25.38889
+  lon: 31.68750
   radiusM: 4000
   speciesIds: [african-elephant, waterbuck, white-fronted-bee-eater]
 
@@ -115,7 +116,7 @@
     Ship Mountain, shaped like an upturned hull, is made of gabbro and looks darker and rougher than
     the smooth granite domes to the west. The same rock lies under the road and grows red grass and
     stunted knob-thorns. Zebra and buffalo prefer this grazing to the sourveld on either side, which
-    makes it the best game road near Pretoriuskop.
+    makes it one of the better game roads near Pretoriuskop.
   lat: -25.20963
   lon: 31.35753
   radiusM: 3000
@@ -126,22 +127,22 @@
   title: The pool at Ntandanyathi
   body: >-
     The hide overlooks a quiet pool in otherwise dry plains, so the later in winter you come, the
-    busier it is. Hippos often lie up here, and buffalo come in off the grassland to drink. Sit
-    still for ten minutes and a black crake may step out of the reeds. Village weavers build over
-    the water in summer.
+    busier it is. Elephants and buffalo come in off the grassland to drink, and crocodiles may be
+    lying in wait. Sit still for ten minutes and a black crake may step out of the reeds. Village
+    weavers build over the water in summer.
   lat: -25.20701
   lon: 31.95569
   radiusM: 1000
   placeId: ntandanyathi-hide
-  speciesIds: [hippopotamus, african-buffalo, black-crake, village-weaver]
+  speciesIds: [african-elephant, african-buffalo, nile-crocodile, black-crake, village-weaver]
 
 - id: pretoriuskop-sourveld
   title: Pretoriuskop sourveld
   body: >-
-    With more than 700 mm of rain a year, this is the wettest corner of the park. The rain leaches
-    the sandy soil, so yellow thatching grass grows taller than a car but makes poor winter grazing.
-    Silver cluster-leaf is everywhere, with kiaat recognisable by its round, bristly, winged pods.
-    Game is sparse, but sable and reedbuck like long grass.
+    With more than 700 mm of rain a year, this is one of the wettest corners of the park. The rain
+    leaches the sandy soil, so yellow thatching grass grows taller than a car but is too coarse for
+    most grazers. Silver cluster-leaf is everywhere, with kiaat recognisable by its round, bristly,
+    winged pods. Game is sparse, but sable and reedbuck like long grass.
   lat: -25.19399
   lon: 31.28504
   radiusM: 3000

@@ -22,9 +22,9 @@
   title: Waterbirds at Engelhard Dam
   body: >-
     The dam spreads the Letaba into reed beds, sandbanks and backwaters. African openbills hunt
-    snails and mussels in the shallows, jacanas walk the floating plants, and collared pratincoles
-    sometimes hawk over the sand like brown terns. Hippos and waterbuck are nearly always in view.
-    From this northern bank the sun is behind you for most of the day.
+    snails and mussels in the shallows, jacanas walk the floating plants, and hippos and waterbuck
+    are often in view. From this northern bank the sun is behind you for most of the day. In summer,
+    try the S46 on the far bank for collared pratincoles, which fly like brown terns.
   lat: -23.83519
   lon: 31.61355
   radiusM: 2000
@@ -35,9 +35,9 @@
   title: The sand river
   body: >-
     The Letaba's bed is hundreds of metres wide, shaped by floods that come only once in many years.
-    In winter a thin stream wanders across it, and most of the district's animals come to the banks.
-    Elephant herds cross the open sand in the heat of the day. Look between the apple-leaf trees for
-    waterbuck, marabous and saddle-billed storks.
+    In winter a thin stream wanders across it, and game gathers along the banks. Elephant herds
+    cross the open sand in the heat of the day. Look between the apple-leaf trees for waterbuck,
+    marabous and saddle-billed storks.
   lat: -23.78390
   lon: 31.55590
   radiusM: 4000
@@ -101,10 +101,10 @@
 - id: nshawu-marsh
   title: The Nshawu marsh
   body: >-
-    The road follows one of the park's largest wetlands, a long ribbon of grass, reeds and lala
-    palms through stunted mopane. It stays green well into winter. Reedbuck lie up in the rank
-    growth, tsessebe graze the edges, and buffalo and elephant bulls come to wallow. Check bare
-    ground near the water for collared pratincoles.
+    The road follows a wetland, a long ribbon of grass, reeds and lala palms through stunted mopane.
+    It stays green well into winter. Reedbuck lie up in the rank growth, tsessebe graze the edges,
+    and buffalo and elephant bulls come to wallow. In summer, check bare ground near the water for
+    collared pratincoles.
   lat: -23.54987
   lon: 31.47895
   radiusM: 4500
@@ -121,10 +121,10 @@
 - id: pioneer-dam-from-the-shore
   title: Pioneer Dam from the shore
   body: >-
-    This dam on the Tsendze is the largest water for a long way, and can be watched from the hide or
-    from the deck at Mopani. Fish eagles and darters perch on drowned trees, whistling ducks crowd
-    the edge and waterbuck graze the shore. The camp is built on a rocky hill around a large baobab,
-    which is worth the short walk.
+    This dam on the Tsendze is permanent water in dry mopane country, and can be watched from the
+    hide or from the deck at Mopani. Fish eagles and darters perch on drowned trees, whistling ducks
+    crowd the edge and waterbuck graze the shore. Several baobabs grow in and around the camp on the
+    hill above.
   lat: -23.52955
   lon: 31.40090
   radiusM: 1200

@@ -49,10 +49,10 @@
 - id: open-plains-on-the-old-main-road
   title: Open plains on the Old Main Road
   body: >-
-    Few cars come this way, across some of the most treeless country in the park. Zebra spread over
-    it after rain and leave as the pans dry. On burnt or trampled ground, look for chestnut-backed
-    sparrow-larks and Temminck's coursers. From December to March, European rollers sit on the
-    scattered bushes and Amur falcons, all the way from eastern Asia, hawk insects.
+    Few cars come this way, across open grassland on basalt. Zebra spread over it after rain and
+    leave as the pans dry. On burnt or trampled ground, look for chestnut-backed sparrow-larks and
+    Temminck's coursers. From December to March, European rollers sit on the scattered bushes and
+    Amur falcons, all the way from eastern Asia, hawk insects.
   lat: -24.15904
   lon: 31.83269
   radiusM: 5000

@@ -64,7 +64,7 @@
 - id: reading-the-granite-slopes
   title: Reading the granite slopes
   body: >-
-    Each rise and dip of the Napi Road repeats one pattern. Red bushwillow grows on the sandy
+    The granite slopes along the Napi Road repeat one pattern. Red bushwillow grows on the sandy
     crests. A line of silver cluster-leaf marks the level where rainwater seeps out over clay. Below
     it come knob-thorn and magic guarri, then tamboti along the stream. The grass is sweetest low
     down, so slow down in the dips.
@@ -89,10 +89,10 @@
 - id: view-from-mathekenyane
   title: The view from Mathekenyane
   body: >-
-    You can drive to the top of this granite dome for a view in every direction over red bushwillow
-    and marula woodland. On a clear day the escarpment shows blue in the west. Come at mid-morning,
-    when the air begins to rise: white-backed vultures spiral upwards, and bateleurs rock past low
-    down, sometimes almost level with you.
+    You can drive to the top of this granite dome for a view in every direction over thorn thickets,
+    with red bushwillow and marula on the higher ground. On a clear day the escarpment shows blue in
+    the west. Come at mid-morning, when the air begins to rise: white-backed vultures spiral
+    upwards, and bateleurs rock past low down, sometimes almost level with you.
   lat: -25.06230
   lon: 31.55456
   radiusM: 1200
