@@ -155,6 +155,10 @@
   otherNames: [Tamboti Tented Camp]
   facilities: [toilets, braai]
   accessNote: Overnight guests only. Check in at Orpen.
+  nameMeaning:
+    text: The name of a tree, which is umThombothi in Zulu.
+    language: English
+    source: https://pza.sanbi.org/spirostachys-africana
 
 - id: satara
   name: Satara

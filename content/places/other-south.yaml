@@ -39,6 +39,10 @@
   lat: -25.33559
   lon: 31.58085
   otherNames: [Glen Leary]
+  nameMeaning:
+    text: Appears to join fihla, “hide”, and amanzi, “water”.
+    language: Probably Zulu
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Zulu-English%20Wiktionary%20dictionary.tsv
 
 - id: vurhami-bridge
   name: Vurhami Bridge

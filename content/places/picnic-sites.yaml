@@ -80,6 +80,10 @@
   lat: -24.71011
   lon: 31.65653
   facilities: [toilets, braai]
+  nameMeaning:
+    text: Appears to be a form of Mhlanguleni, “place of the magic guarri bushes”.
+    language: Probably Tsonga
+    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: muzandzeni
   name: Muzandzeni

@@ -100,6 +100,10 @@
   label: Lookout
   lat: -23.22682
   lon: 31.23338
+  nameMeaning:
+    text: The word means “kraal”, a pen for livestock.
+    language: Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: red-rocks
   name: Red Rocks

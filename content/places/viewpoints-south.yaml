@@ -141,6 +141,10 @@
   lat: -24.45513
   lon: 31.40326
   accessNote: Inside Tamboti camp, for its overnight guests only.
+  nameMeaning:
+    text: The name of a tree, which is umThombothi in Zulu.
+    language: English
+    source: https://pza.sanbi.org/spirostachys-africana
 
 - id: bobbejaankrans
   name: Bobbejaankrans

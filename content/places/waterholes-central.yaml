@@ -4,6 +4,10 @@
   label: Waterhole, may be dry
   lat: -24.44492
   lon: 31.92973
+  nameMeaning:
+    text: The word means “sunrise”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: shishangani-waterhole
   name: Shishangani Waterhole
@@ -31,6 +35,10 @@
   label: Waterhole, may be dry
   lat: -24.39206
   lon: 31.90635
+  nameMeaning:
+    text: The word is a name for the umbrella thorn.
+    language: Tsonga
+    source: https://treesa.org/vachellia-tortilis
 
 - id: nsemani-dam
   name: Nsemani Dam
@@ -66,6 +74,10 @@
   label: Waterhole, may be dry
   lat: -24.32406
   lon: 31.57721
+  nameMeaning:
+    text: Literally “lion spring”.
+    language: Afrikaans
+    source: https://github.com/freedict/fd-dictionaries/blob/master/afr-eng/afr-eng.tei
 
 - id: mavumbye-waterhole
   name: Mavumbye Waterhole
@@ -80,6 +92,10 @@
   label: Dam
   lat: -24.23208
   lon: 31.63412
+  nameMeaning:
+    text: Piet Grobler was the Minister of Lands who introduced the National Parks Act of 1926.
+    language: Afrikaans
+    source: https://www.krugerpark.co.za/kruger-park-history-kruger-memorial.html
 
 - id: ngotso-south-waterhole
   name: Ngotso South Waterhole

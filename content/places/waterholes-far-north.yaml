@@ -18,6 +18,10 @@
   lon: 31.17123
   otherNames: [Rooibosrant]
   accessNote: On a road reserved for guests of Bateleur camp.
+  nameMeaning:
+    text: Appears to join rooibos, a name for the red bushwillow, and rand, “edge”.
+    language: Afrikaans
+    source: https://scientificlib.com/en/Biology/Plants/Magnoliophyta/CombretumApiculatum01.html
 
 - id: nkokodzi-waterhole
   name: Nkokodzi Waterhole
@@ -34,6 +38,10 @@
   lon: 31.22165
   otherNames: [Silvervis]
   accessNote: On a track reserved for guests of Bateleur camp, about 1 km from the public road.
+  nameMeaning:
+    text: Literally “silver fish”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: joao-waterhole
   name: João Waterhole
@@ -118,6 +126,10 @@
   label: Waterhole
   lat: -22.66670
   lon: 30.99244
+  nameMeaning:
+    text: Literally “white sand”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: klopperfontein-waterhole
   name: Klopperfontein Waterhole
@@ -154,6 +166,10 @@
   label: Waterhole, may be dry
   lat: -22.59581
   lon: 31.17922
+  nameMeaning:
+    text: The word is a name for the baobab.
+    language: Afrikaans
+    source: https://phylogame.org/?p=24585
 
 - id: mashikiri-waterhole
   name: Mashikiri Waterhole
@@ -176,3 +192,7 @@
   label: Waterhole
   lat: -22.53025
   lon: 31.19149
+  nameMeaning:
+    text: Appears to join nkova, “valley”, and kulu, “big”.
+    language: Probably Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json

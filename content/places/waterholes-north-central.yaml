@@ -58,6 +58,10 @@
   label: Waterhole
   lat: -23.85790
   lon: 31.23940
+  nameMeaning:
+    text: Appears to mean “place of the crocodile”, from ngwenya, a crocodile.
+    language: Probably Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: engelhard-dam
   name: Engelhard Dam
@@ -76,6 +80,10 @@
   label: Waterhole
   lat: -23.83277
   lon: 31.28941
+  nameMeaning:
+    text: The word means “caracal”.
+    language: Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: mingerhout-dam
   name: Mingerhout Dam
@@ -106,6 +114,10 @@
   label: Waterhole, may be dry
   lat: -23.67713
   lon: 31.54300
+  nameMeaning:
+    text: Literally “middle marsh”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: tsale-waterhole
   name: Tsale Waterhole

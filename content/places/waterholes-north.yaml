@@ -4,6 +4,10 @@
   label: Dam
   lat: -23.59477
   lon: 31.25543
+  nameMeaning:
+    text: Appears to join stapel, “heap”, and kop, “head” or “hilltop”.
+    language: Afrikaans
+    source: https://github.com/freedict/fd-dictionaries/blob/master/afr-eng/afr-eng.tei
 
 - id: mooiplaas-waterhole
   name: Mooiplaas Waterhole
@@ -50,6 +54,10 @@
   label: Waterhole
   lat: -23.48233
   lon: 31.31159
+  nameMeaning:
+    text: “Frazer's rest”, probably after Major A. A. Frazer, the ranger of this district from 1904.
+    language: Afrikaans
+    source: https://krugerhistory.com/category/camps/punda-maria/
 
 - id: shidlayengwenya-waterhole
   name: Shidlayengwenya Waterhole
@@ -57,6 +65,10 @@
   label: Waterhole, may be dry
   lat: -23.47892
   lon: 31.34574
+  nameMeaning:
+    text: Appears to join dlaya, “kill”, and ngwenya, “crocodile”.
+    language: Probably Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: grysbok-waterhole
   name: Grysbok Waterhole
@@ -75,6 +87,10 @@
   label: Pan
   lat: -23.43738
   lon: 31.22001
+  nameMeaning:
+    text: Appears to mean “place of the jackalberry”, from ntoma, the name of that tree.
+    language: Probably Tsonga
+    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: tihongonyeni-waterhole
   name: Tihongonyeni Waterhole
@@ -83,6 +99,10 @@
   lat: -23.43694
   lon: 31.43556
   otherNames: [Tinhongonyeni]
+  nameMeaning:
+    text: “Place of the wildebeest”.
+    language: Tsonga
+    source: https://nandzana.co.za/2023/09/12/tropic-of-capricorn-s143/
 
 - id: nwambu-pan
   name: N'wambu Pan
@@ -90,6 +110,10 @@
   label: Pan
   lat: -23.41543
   lon: 31.36682
+  nameMeaning:
+    text: The word is the name of a tree, the lowveld milkberry.
+    language: Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: eendrag-waterhole
   name: Eendrag Waterhole
@@ -116,6 +140,10 @@
   label: Waterhole
   lat: -23.37003
   lon: 31.31983
+  nameMeaning:
+    text: The word is the name of a tree, the lowveld milkberry.
+    language: Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: grootvlei-dam
   name: Grootvlei Dam
@@ -123,6 +151,10 @@
   label: Dam
   lat: -23.34488
   lon: 31.51571
+  nameMeaning:
+    text: Literally “big marsh”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: olifantsbad-pan
   name: Olifantsbad Pan

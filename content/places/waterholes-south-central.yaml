@@ -15,6 +15,10 @@
   label: Waterhole, may be dry
   lat: -24.74296
   lon: 31.74086
+  nameMeaning:
+    text: The word means “life”.
+    language: Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: lugmag-dam
   name: Lugmag Dam
@@ -22,6 +26,10 @@
   label: Dam
   lat: -24.72771
   lon: 31.67069
+  nameMeaning:
+    text: The word means “air force”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: mazithi-dam
   name: Mazithi Dam
@@ -36,6 +44,10 @@
   label: Dam
   lat: -24.62104
   lon: 31.67159
+  nameMeaning:
+    text: Appears to mean “place of the crocodile”, from ngwenya, a crocodile.
+    language: Probably Tsonga
+    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: kumana-dam
   name: Kumana Dam
@@ -90,6 +102,10 @@
   label: Pan
   lat: -24.53155
   lon: 31.75697
+  nameMeaning:
+    text: Appears to be the name of the knob thorn, as in Nkayanini, “place of the knob thorns”.
+    language: Probably Tsonga
+    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: shimangwaneni-dam
   name: Shimangwaneni Dam

@@ -98,6 +98,10 @@
   label: Waterhole, may be dry
   lat: -24.89920
   lon: 31.91522
+  nameMeaning:
+    text: Literally “reed pan”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: mantimahle-dam
   name: Mantimahle Dam
@@ -105,6 +109,10 @@
   label: Dam
   lat: -24.89850
   lon: 31.73000
+  nameMeaning:
+    text: Appears to join emanti, “water”, and mahle, “beautiful”.
+    language: Probably Swati
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Swazi-English%20Wiktionary%20dictionary.tsv
 
 - id: olifantdrinkgat
   name: Olifantdrinkgat
@@ -132,6 +140,10 @@
   lat: -24.85677
   lon: 31.75291
   otherNames: [Jones's Dam]
+  nameMeaning:
+    text: Literally “Jones's dam”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: manzimhlophe-waterhole
   name: Manzimhlophe Waterhole
@@ -139,6 +151,10 @@
   label: Waterhole
   lat: -24.84305
   lon: 31.73529
+  nameMeaning:
+    text: Appears to join amanzi, “water”, and mhlophe, “white”.
+    language: Probably Zulu
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Zulu-English%20Wiktionary%20dictionary.tsv
 
 - id: leeupan
   name: Leeupan
@@ -147,6 +163,10 @@
   lat: -24.83708
   lon: 31.80934
   otherNames: [Leeu Pan]
+  nameMeaning:
+    text: Literally “lion pan”.
+    language: Afrikaans
+    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
 
 - id: silolweni
   name: Silolweni
