@@ -5,7 +5,7 @@
   lat: -24.05398
   lon: 31.73302
   facilities: [toilets, braai, camping]
-  accessNote: Overnight guests only. Check in at Olifants.
+  accessNote: Overnight guests only. Check in at Olifants or Satara.
   nameMeaning:
     text: A short form of the Tsonga name for the Olifants River.
     language: Tsonga
@@ -35,7 +35,7 @@
   label: Rest camp
   lat: -23.85430
   lon: 31.57451
-  facilities: [fuel, shop, food, toilets, braai, pool, camping, atm]
+  facilities: [fuel, shop, food, toilets, braai, pool, camping]
   nameMeaning:
     text: >-
       “Sand river”, from lehlaba.

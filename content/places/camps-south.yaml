@@ -35,7 +35,10 @@
   lat: -25.35833
   lon: 31.89391
   otherNames: [Krokodilbrug, Croc Bridge]
-  facilities: [fuel, shop, toilets, braai, camping]
+  facilities: [fuel, shop, food, toilets, braai, camping]
+  accessNote: >-
+    Food is takeaway only. The filling station has been reported closed for maintenance, so ask
+    before you rely on it. Komatipoort and Lower Sabie also sell fuel.
   nameMeaning:
     text: After the bridge that carried the Selati railway over the Crocodile River.
     language: English

@@ -43,7 +43,7 @@
   label: Picnic site
   lat: -24.99692
   lon: 31.76912
-  facilities: [shop, food, toilets, braai]
+  facilities: [shop, toilets, braai]
   nameMeaning:
     text: >-
       The Natal mahogany, the tree that shades the picnic site. Another account gives the word as
