@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { WORKER_COUNT } from '../src/services/pack/downloadFiles';
 import {
   DOWNLOAD_TIMEOUT_MS,
   getButton,
@@ -18,18 +19,27 @@ import {
 
 const IDLE_OBSERVATION_MS = 1000;
 
+/** Media files are named by hash and downloaded in order, so these follow the first eighth. */
+const SUSPENDED_PATH_PREFIX = 'media/2';
+
 async function waitForPercentageAbove(page: Page, percentage: number) {
   await expect
     .poll(() => getGuidePercentage(page), { timeout: DOWNLOAD_TIMEOUT_MS })
     .toBeGreaterThan(percentage);
 }
 
-/** Starts a download that cannot pass its midpoint until the returned function is called. */
+/**
+ * Starts a download and waits until every worker has a suspended request. Each file is then either
+ * stored or not started, and stays so until the returned function is called.
+ */
 async function startPartialDownload(page: Page) {
-  const resumeRequests = await suspendRequests(page, getPackFileUrl('media/{8,9}*'));
+  const resumeRequests = await suspendRequests(page, getPackFileUrl(`${SUSPENDED_PATH_PREFIX}*`));
+  const requestedPaths = recordPackRequests(page);
+  const countSuspendedFiles = () =>
+    new Set(requestedPaths.filter(path => path.startsWith(SUSPENDED_PATH_PREFIX))).size;
   await page.goto('/');
   await getButton(page, /^Download/).click();
-  await waitForPercentageAbove(page, 10);
+  await expect.poll(countSuspendedFiles, { timeout: DOWNLOAD_TIMEOUT_MS }).toBe(WORKER_COUNT);
   return resumeRequests;
 }
 
