@@ -23,7 +23,7 @@
     text: >-
       The Ba-Phalaborwa's own name for the site is Psyeni, which one of their leaders explains as
       “where iron ore is melted”.
-    language: Sotho
+    language: Probably Sotho
     source: https://krugerpark.co.za/krugerpark-times-2-5-restored-heritage-site-19276.html
   history:
     text: >-

@@ -81,9 +81,9 @@
   lon: 31.65653
   facilities: [toilets, braai]
   nameMeaning:
-    text: Appears to be a form of Mhlanguleni, “place of the magic guarri bushes”.
+    text: Appears to mean “place of the magic guarri”, from nhlangula, the name of that shrub.
     language: Probably Tsonga
-    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
+    source: http://www.plantzafrica.com/plantefg/eucleadiv.html
 
 - id: muzandzeni
   name: Muzandzeni
@@ -130,7 +130,7 @@
   nameMeaning:
     text: >-
       The Ba-Phalaborwa's own name for the site is Psyeni, which one of their leaders explains as
-      “where iron ore is smelted”.
+      “where iron ore is melted”.
     language: Probably Sotho
     source: https://krugerpark.co.za/krugerpark-times-2-5-restored-heritage-site-19276.html
 

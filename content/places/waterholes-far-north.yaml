@@ -19,7 +19,7 @@
   otherNames: [Rooibosrant]
   accessNote: On a road reserved for guests of Bateleur camp.
   nameMeaning:
-    text: Appears to join rooibos, a name for the red bushwillow, and rand, “edge”.
+    text: Appears to join rooibos, a name for the red bushwillow, and rand, “ridge” or “edge”.
     language: Afrikaans
     source: https://scientificlib.com/en/Biology/Plants/Magnoliophyta/CombretumApiculatum01.html
 

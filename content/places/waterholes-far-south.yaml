@@ -128,12 +128,6 @@
   label: Waterhole
   lat: -25.20571
   lon: 31.59138
-  nameMeaning:
-    text: >-
-      The second half appears to come from lidvube, “zebra”. The first may be hlamba, which is
-      “wash” in the related Zulu.
-    language: Probably Swati
-    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Swazi-English%20Wiktionary%20dictionary.tsv
 
 - id: mpondo-dam
   name: Mpondo Dam
@@ -149,9 +143,9 @@
   lat: -25.14503
   lon: 31.55869
   nameMeaning:
-    text: Literally “quagga's pan”.
+    text: Literally “zebra's pan”. Kwagga is a word for living zebras as well as the extinct quagga.
     language: Afrikaans
-    source: https://github.com/Vuizur/Wiktionary-Dictionaries/blob/master/Afrikaans-English%20Wiktionary%20dictionary.tsv
+    source: http://kwagga.de/zebra/quagga_e.htm
 
 - id: shitlhave-dam
   name: Shitlhave Dam

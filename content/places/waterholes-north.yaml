@@ -55,9 +55,9 @@
   lat: -23.48233
   lon: 31.31159
   nameMeaning:
-    text: “Frazer's rest”, probably after Major A. A. Frazer, the ranger of this district from 1904.
+    text: Literally “Frazer's rest”.
     language: Afrikaans
-    source: https://krugerhistory.com/category/camps/punda-maria/
+    source: https://github.com/freedict/fd-dictionaries/blob/master/afr-eng/afr-eng.tei
 
 - id: shidlayengwenya-waterhole
   name: Shidlayengwenya Waterhole
@@ -65,10 +65,6 @@
   label: Waterhole, may be dry
   lat: -23.47892
   lon: 31.34574
-  nameMeaning:
-    text: Appears to join dlaya, “kill”, and ngwenya, “crocodile”.
-    language: Probably Tsonga
-    source: https://github.com/MrMaceke/Xitsonga-Web-maste/blob/master/Xitsonga-Web/open/data.json
 
 - id: grysbok-waterhole
   name: Grysbok Waterhole

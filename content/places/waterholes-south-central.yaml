@@ -102,10 +102,6 @@
   label: Pan
   lat: -24.53155
   lon: 31.75697
-  nameMeaning:
-    text: Appears to be the name of the knob thorn, as in Nkayanini, “place of the knob thorns”.
-    language: Probably Tsonga
-    source: https://singita.com/2021/10/the-road-names-of-singita-kruger-national-park/
 
 - id: shimangwaneni-dam
   name: Shimangwaneni Dam

@@ -196,8 +196,7 @@
   habitats: [rocky, woodland]
   similarSpecies: [large-fever-berry, silver-raisin, lebombo-ironwood]
   warning: >-
-    The bark contains a poison, and the tree is reported to be toxic despite its pleasant scent. Do
-    not let children chew any part.
+    The bark contains a poison. Do not let children chew any part of the tree.
   feeding: >-
     Kudu and elephant browse the aromatic foliage, and guineafowl and doves collect the seeds.
   behaviour: >-
