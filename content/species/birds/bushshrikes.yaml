@@ -80,8 +80,8 @@
     Bush clearing and browsing that opens up the understorey make its haunts unsuitable.
   fieldNotes: >-
     Olive green above, with a scarlet throat, a broad black chest band and a yellow belly. No other
-    bushshrike has the red throat. Local; listen in spring and summer near Punda Maria, Pafuri and
-    Berg-en-Dal, and watch gaps low in the bush.
+    bushshrike has the red throat. Local; listen in spring and summer near Pafuri and Pretoriuskop,
+    and watch gaps low in the bush.
 
 - id: black-backed-puffback
   commonName: Black-backed Puffback

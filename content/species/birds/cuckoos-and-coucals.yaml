@@ -53,7 +53,7 @@
   fieldNotes: >-
     Almost identical to Burchell's Coucal but a little smaller, with a plain black rump and tail
     base; young birds are barred and cannot be safely told apart. Its main range lies beyond the
-    Limpopo, so it is at most a rare stray to the far north.
+    Limpopo, but a few are found in the far north, in damp ground around Punda Maria.
 
 - id: black-coucal
   commonName: Black Coucal
@@ -80,7 +80,7 @@
   fieldNotes: >-
     Breeding birds are black with chestnut wings, lacking the white underparts of Burchell's Coucal;
     at other times they are streaky buff. Seen mainly in wet summers, perched on grass stems in
-    vleis north of Lower Sabie and on the northern plains.
+    vleis north and south of Lower Sabie and on the northern plains.
 
 - id: diederik-cuckoo
   commonName: Diederik Cuckoo
@@ -163,8 +163,8 @@
     Stable overall, its local fortunes following those of the starlings it parasitises.
   fieldNotes: >-
     Large and long-tailed, with a grey crest, creamy throat and dark wings covered in white spots,
-    which the other crested cuckoos lack. Juveniles have black caps and rusty wing patches. Listen
-    for its harsh chatter in the central region from October to March.
+    which the other crested cuckoos lack. Juveniles have black caps and rusty wing patches.
+    Widespread but scarce; listen for its harsh chatter from October to March.
 
 - id: jacobin-cuckoo
   commonName: Jacobin Cuckoo
@@ -220,8 +220,8 @@
     Can breed only where babbler groups flourish, as they do throughout the park.
   fieldNotes: >-
     Bigger and longer-tailed than Jacobin Cuckoo, with heavy black streaks on the white throat and
-    chest. A loud kreeu-kreeu followed by a chatter gives it away. Fairly common from October to
-    April, particularly in the wooded south and west.
+    chest. A loud kreeu-kreeu followed by a chatter gives it away. A fairly common visitor from
+    October to April, in well-wooded parts of the park.
 
 - id: red-chested-cuckoo
   commonName: Red-chested Cuckoo
@@ -249,8 +249,8 @@
     Wooded gardens full of robin-chats have given it new breeding grounds.
   fieldNotes: >-
     Dark grey above with a barred belly and a broad rusty breast, which African Cuckoo lacks. It is
-    maddeningly hard to see, sitting still within the canopy. Heard from October to January along
-    the southern rivers and in Skukuza.
+    maddeningly hard to see, sitting still within the canopy. A common visitor from September to
+    April; follow the call in leafy camps such as Skukuza.
 
 - id: black-cuckoo
   commonName: Black Cuckoo

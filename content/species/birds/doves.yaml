@@ -135,8 +135,8 @@
     A nomad of arid country that gains from fallow fields and livestock watering points.
   fieldNotes: >-
     Very small, with a long, pointed tail that no other dove shares, and chestnut wings in flight.
-    Males have a black face and bib and a yellow-tipped bill. Commonest on the northern and central
-    plains in dry years.
+    Males have a black face and bib and a yellow-tipped bill. A nomad that favours the drier west,
+    plentiful in dry years and rare in wet ones.
 
 - id: emerald-spotted-wood-dove
   commonName: Emerald-spotted Wood Dove

@@ -50,8 +50,8 @@
     Numbers have fallen steeply through the ploughing of steppe and electrocution on power lines.
   fieldNotes: >-
     Large and usually darker than a Tawny Eagle, with a thick yellow gape reaching the back of the
-    eye. Young birds show a white band along the underwing. Present from October to April, most
-    often near quelea colonies on the eastern plains.
+    eye. Young birds show a white band along the underwing. An uncommon visitor from October to
+    April, worth looking for near quelea colonies.
 
 - id: lesser-spotted-eagle
   commonName: Lesser Spotted Eagle
@@ -251,8 +251,8 @@
     Forest clearance and competition with bushmeat hunters are reducing it across Africa.
   fieldNotes: >-
     Dark and massive, with a ragged crest, heavily blotched underparts and chestnut wing linings.
-    The whitish juvenile differs from a young Martial Eagle by its spotted legs. Rare here, and most
-    likely along the Luvuvhu River near Pafuri.
+    The whitish juvenile differs from a young Martial Eagle by its spotted legs. A scarce and local
+    resident of riverine forest, most likely along the Luvuvhu near Pafuri.
 
 - id: long-crested-eagle
   commonName: Long-crested Eagle
@@ -280,8 +280,8 @@
     traffic.
   fieldNotes: >-
     No other small, blackish eagle has such a long, floppy crest. White wing patches and a barred
-    tail show in flight. Most of Kruger is too dry for it, so try the Sabie and Crocodile rivers in
-    the south-west.
+    tail show in flight. Most of Kruger is too dry for it, and the few reports are scattered, with
+    no dependable site.
 
 - id: brown-snake-eagle
   commonName: Brown Snake Eagle

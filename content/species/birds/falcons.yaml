@@ -108,8 +108,8 @@
     scarce here.
   fieldNotes: >-
     Compact and deep-chested, with a blackish helmet and finely barred underparts; there is no
-    rufous on the crown as in Lanner. Rarely seen, with the Luvuvhu and Olifants gorges the most
-    suitable country.
+    rufous on the crown as in Lanner. Rarely seen but possible anywhere, and known to breed in the
+    far north.
 
 - id: eurasian-hobby
   commonName: Eurasian Hobby

@@ -245,5 +245,5 @@
     Adapts to gardens and plantation edges, and is drawn to recently burnt ground.
   fieldNotes: >-
     Glossy black, with dark brown eyes, a slender bill and a nearly square tail. Fork-tailed Drongo
-    has red eyes and a fishtail. A fairly common resident, regular in the grounds of Pretoriuskop
-    and Berg-en-Dal.
+    has red eyes and a fishtail. A common and widespread resident, regular in the grounds of
+    Pretoriuskop and Berg-en-Dal.

@@ -109,8 +109,8 @@
     Vanishes where heavy grazing or frequent burning strips the grass.
   fieldNotes: >-
     The smallest francolin. Males have a plain mustard head above a closely barred body; females
-    have a pinkish breast without the chestnut blotches of Shelley's. More often heard than seen,
-    mainly in the western woodlands and around Pretoriuskop.
+    have a pinkish breast without the chestnut blotches of Shelley's. An uncommon resident of long
+    grass, and much more often heard than seen.
 
 - id: shelleys-francolin
   commonName: Shelley's Francolin
@@ -138,8 +138,8 @@
     Patchily distributed and sensitive to poor grassland management, it fares best in reserves.
   fieldNotes: >-
     A white throat is framed in black, above chestnut-blotched flanks and a belly barred black and
-    white. Crested Francolin has red legs rather than yellowish ones. Uncommon; listen in the
-    sourveld around Pretoriuskop at sunrise.
+    white. Crested Francolin has red legs rather than yellowish ones. Rare; listen at sunrise around
+    Pretoriuskop and in the grassland north of Lower Sabie.
 
 - id: natal-spurfowl
   commonName: Natal Spurfowl
@@ -282,5 +282,5 @@
     Boreholes and dams have opened up dry country that it could not otherwise use.
   fieldNotes: >-
     Shaped like a short-legged pigeon, unlike any francolin. The male has a black and white forehead
-    and two thin chest bands; the female is finely barred. Frequently crouches on gravel roads,
-    especially from Olifants northwards in winter.
+    and two thin chest bands; the female is finely barred. A fairly common resident that frequently
+    crouches on gravel roads, especially in mopane.

@@ -80,8 +80,8 @@
     Copes well in wooded suburbs, but in dry country depends on unbroken riverine forest.
   fieldNotes: >-
     Males are slate above with rufous barring, and the much bigger females are brown. Grey skin
-    above the bill separates it from Little Sparrowhawk and Shikra, in which this is yellow. Listen
-    over Skukuza and the Sabie River at sunrise.
+    above the bill separates it from Little Sparrowhawk and Shikra, in which this is yellow. Scarce;
+    listen over Skukuza and the Sabie River at sunrise.
 
 - id: gabar-goshawk
   commonName: Gabar Goshawk
@@ -190,8 +190,8 @@
     threat.
   fieldNotes: >-
     Grey above, with a small pointed crest, bulging eyes and broad rusty bars across a white belly.
-    African Goshawk is crestless and more finely barred. An uncommon resident, worth seeking along
-    the Sabie and Luvuvhu rivers and around Punda Maria.
+    African Goshawk is crestless and more finely barred. An uncommon resident, worth seeking in tall
+    woodland around Pretoriuskop and in the far north.
 
 - id: african-harrier-hawk
   commonName: African Harrier-Hawk

@@ -82,8 +82,8 @@
     Favoured by heavy grazing, so long as trees with nest holes remain.
   fieldNotes: >-
     A small hornbill with white-spotted wings, a grey-streaked face and a slim red bill. Crowned
-    Hornbill is also red-billed but has a plain dark back. Very common on roads all year,
-    particularly in the northern mopane.
+    Hornbill is also red-billed but has a plain dark back. Very common on roads throughout the park,
+    in every month of the year.
 
 - id: african-grey-hornbill
   commonName: African Grey Hornbill

@@ -192,8 +192,8 @@
     Uncommon at this end of its range, where flash floods can destroy its burrows.
   fieldNotes: >-
     The plain ash-grey head, chestnut belly and wholly red bill separate it from Brown-hooded
-    Kingfisher, and the wings are a deeper cobalt. Sparse from September to April, with the best
-    chances around Punda Maria and Pafuri.
+    Kingfisher, and the wings are a deeper cobalt. A sparse summer visitor, seen from the southern
+    rivers north to Pafuri.
 
 - id: striped-kingfisher
   commonName: Striped Kingfisher
@@ -221,5 +221,5 @@
     felled.
   fieldNotes: >-
     Small and rather drab, with a streaked cap, a black line through the eye and a white collar. The
-    bill is dark above and red below, the reverse of Woodland Kingfisher's. Resident and thinly
-    spread through the western bushveld.
+    bill is dark above and red below, the reverse of Woodland Kingfisher's. A fairly common resident
+    of open woodland across the park, easily missed until it calls.

@@ -24,8 +24,8 @@
     Thrives near people, but scavenging puts it in the way of vehicles and poison.
   fieldNotes: >-
     A brown raptor with angled wings, a shallowly forked tail and an all-yellow bill. Black Kite has
-    a dark bill and greyer head. Common across the park from about August until March, when it heads
-    north again.
+    a dark bill and greyer head. Common across the park, arriving from July and heading north again
+    in March.
 
 - id: black-kite
   commonName: Black Kite
@@ -164,5 +164,5 @@
     Has recovered strongly in the northern hemisphere since DDT was banned and persecution eased.
   fieldNotes: >-
     Dark brown above and white below, with a black band through the eye and long wings kinked like a
-    gull's. A young fish eagle is heavier and blotchier. An uncommon summer visitor, best sought at
-    the bigger dams.
+    gull's. A young fish eagle is heavier and blotchier. An uncommon visitor, mainly in summer but
+    also reported in winter; try the Crocodile River near Malelane and the bigger dams.

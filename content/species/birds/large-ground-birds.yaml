@@ -79,8 +79,8 @@
     Loses its cover where grassland is overgrazed or converted to sugar cane and timber.
   fieldNotes: >-
     Longer in neck and leg than Red-crested Korhaan, and without white chevrons on the back. A black
-    line runs up the male's throat; the female's belly is white. Best found in summer, around Lower
-    Sabie and Pretoriuskop.
+    line runs up the male's throat; the female's belly is white. Present all year, mainly in the
+    south and centre; try Lower Sabie, Satara and Pretoriuskop.
 
 - id: red-crested-korhaan
   commonName: Red-crested Korhaan
@@ -107,7 +107,7 @@
     Tolerates dense bush better than other bustards, and remains common on game and cattle ranches.
   fieldNotes: >-
     Both sexes have a black belly and cream V marks on the back, which Black-bellied Bustard lacks.
-    The red crest is raised only in courtship. Common at roadsides in the centre and north,
+    The red crest is raised only in courtship. Common at roadsides through most of the park,
     displaying from spring.
 
 - id: secretarybird

@@ -77,8 +77,8 @@
     Its nomadic life makes it hard to count, and requires large areas of natural savanna.
   fieldNotes: >-
     Small and stubby-billed, with a white throat that bulges in song, a faint eyebrow and rufous
-    wing edges. Sabota Lark has a much stronger eyebrow. Invades the centre and north after heavy
-    summer rain, and is hardly seen in dry years.
+    wing edges. Sabota Lark has a much stronger eyebrow. Arrives unpredictably and in numbers after
+    heavy summer rain, and is hardly seen in dry years.
 
 - id: red-capped-lark
   commonName: Red-capped Lark

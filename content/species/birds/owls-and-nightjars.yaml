@@ -109,8 +109,8 @@
     Depends on natural holes in mature trees, which floods and woodcutting remove.
   fieldNotes: >-
     A dumpy little owl with a finely barred head, a row of white shoulder spots and a boldly spotted
-    belly. It has no false eyes behind. Listen all year along the Sabie River and around Punda
-    Maria.
+    belly. It has no false eyes behind. Uncommon; listen all year along wooded rivers such as the
+    Sabie and the Crocodile.
 
 - id: african-scops-owl
   commonName: African Scops Owl
@@ -169,7 +169,7 @@
   fieldNotes: >-
     Pale grey, with ear tufts and fiery orange eyes in a white face framed by black brackets.
     African Scops Owl is much smaller and grey-faced. An uncommon resident, met now and then on
-    night drives in the central thornveld.
+    night drives through thornveld.
 
 - id: african-wood-owl
   commonName: African Wood Owl

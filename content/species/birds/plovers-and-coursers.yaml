@@ -50,8 +50,8 @@
     Benefits from heavy grazing and mowing, and leaves when the grass grows tall.
   fieldNotes: >-
     Sandy brown with a white belly, red legs and a black cap encircled by a white halo. Senegal
-    Lapwing has dark legs and a grey head. Resident on clearings around Satara and Orpen, and more
-    widespread in dry years.
+    Lapwing has dark legs and a grey head. A common resident of short grass and burns, and most
+    numerous in winter.
 
 - id: senegal-lapwing
   commonName: Senegal Lapwing
@@ -366,7 +366,7 @@
   fieldNotes: >-
     Lapwing-sized, with a boldly patterned brown and white face, a narrow dark band below the brown
     chest and dull purplish-red legs. Crowned Lapwing has a ringed cap. Seen mainly on night drives,
-    most frequently in the northern mopane.
+    in the south as well as the northern mopane.
 
 - id: collared-pratincole
   commonName: Collared Pratincole

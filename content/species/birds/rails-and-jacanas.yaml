@@ -109,8 +109,8 @@
     habitat.
   fieldNotes: >-
     Sooty black with a white flank line, a red shield and a red bill tipped with yellow. Lesser
-    Moorhen's bill is mainly yellow. Uncommon, and found mostly on well-vegetated dams in the south
-    at any time of year.
+    Moorhen's bill is mainly yellow. Uncommon and nomadic, and possible on well-vegetated water
+    anywhere in the park, in any month.
 
 - id: lesser-moorhen
   commonName: Lesser Moorhen
@@ -138,8 +138,8 @@
     Breeding success rises and falls with rainfall, so trends are difficult to measure.
   fieldNotes: >-
     A small, greyish-black moorhen whose yellow bill is red only along the top and on the pointed
-    shield. Absent in drought years, but from January to March of a wet summer it can occupy many
-    pans in the centre and north.
+    shield. Rare and erratic; check flooded pans in wet summers, including those near Lower Sabie
+    and Tshokwane.
 
 - id: red-knobbed-coot
   commonName: Red-knobbed Coot

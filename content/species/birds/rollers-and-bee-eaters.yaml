@@ -52,8 +52,8 @@
     helping in the south.
   fieldNotes: >-
     The whole head and underparts are pale blue, set against a chestnut back, and the tail is
-    square, without streamers. Arrives in force in December and may outnumber Lilac-breasted Rollers
-    on the eastern plains until March.
+    square, without streamers. Arrives in force from late November, and may outnumber Lilac-breasted
+    Rollers across the park until March.
 
 - id: purple-roller
   commonName: Purple Roller
@@ -195,8 +195,8 @@
     once.
   fieldNotes: >-
     Brilliant pinkish red, with a turquoise crown and long central tail feathers; juveniles are
-    browner. White-fronted Bee-eater is red only on the throat. Plentiful from December to March,
-    especially along roads from Satara northwards.
+    browner. White-fronted Bee-eater is red only on the throat. A common visitor from December to
+    April, gathering along roads and at veld fires.
 
 - id: white-fronted-bee-eater
   commonName: White-fronted Bee-eater

@@ -188,5 +188,5 @@
     Within South Africa it is largely a Lowveld bird, with much of its habitat inside reserves.
   fieldNotes: >-
     Black with a browner back, a white vent and tail tips, and a red bill, legs and eye wattles.
-    White-crested Helmetshrike is white below. Uncommon but resident along the Sabie and Luvuvhu and
-    around Punda Maria.
+    White-crested Helmetshrike is white below. An uncommon, wandering resident; try tall trees along
+    the Sabie and Luvuvhu and at Pretoriuskop.

@@ -139,8 +139,8 @@
     flowing.
   fieldNotes: >-
     Very tall and pied, with a huge red and black bill topped by a yellow saddle that no other stork
-    has. Females have yellow eyes; males have dark eyes and small wattles. Scan riverbeds from
-    bridges in any season.
+    has. Females have yellow eyes; males have dark eyes and small wattles. Few in number but
+    conspicuous; scan riverbeds from bridges in any season.
 
 - id: marabou-stork
   commonName: Marabou Stork
@@ -168,8 +168,8 @@
     Flourishes on rubbish dumps further north in Africa, but very rarely breeds in South Africa.
   fieldNotes: >-
     A giant stork with a bald, scabby pink head, a wedge of a bill and a slate cloak over white
-    underparts. Trailing legs distinguish it from vultures overhead. Gathers all year along the
-    Letaba and Sabie rivers.
+    underparts. Trailing legs distinguish it from vultures overhead. Widespread, often along the big
+    rivers, and reported far more in summer than in winter.
 
 - id: yellow-billed-stork
   commonName: Yellow-billed Stork

@@ -193,8 +193,8 @@
     Still abundant, though modern farming has reduced its food and nest sites in the north.
   fieldNotes: >-
     Steel blue above and whitish below, with a rusty throat and dark breast band that Wire-tailed
-    Swallow lacks. Many look faded and short-tailed on arrival. The commonest swallow everywhere
-    from October to April.
+    Swallow lacks. Many look faded and short-tailed on arrival. Present from September to May, and
+    the commonest swallow everywhere in summer.
 
 - id: wire-tailed-swallow
   commonName: Wire-tailed Swallow

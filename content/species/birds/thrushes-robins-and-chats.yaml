@@ -194,8 +194,8 @@
     Its South African range is small and follows the remaining lowland thickets.
   fieldNotes: >-
     The face is sharply striped in black and white, above a plain apricot breast. It lacks the
-    streaks and double wing bars of White-browed Scrub Robin. A local resident at Punda Maria,
-    Pafuri and along the Sabie near Skukuza.
+    streaks and double wing bars of White-browed Scrub Robin. A local resident; try Punda Maria,
+    Pafuri, Skukuza, Lower Sabie and Berg-en-Dal.
 
 - id: arnots-chat
   commonName: Arnot's Chat
@@ -253,8 +253,8 @@
     Lives comfortably around farmyards, nesting in walls and outbuildings.
   fieldNotes: >-
     Plain grey-brown until it flies and reveals an orange rump and outer tail with a dark centre,
-    which flycatchers lack. A local resident in Kruger, found mainly among the south-western koppies
-    and along the Lebombo ridges.
+    which flycatchers lack. Uncommon but found through much of the park; look on koppies and around
+    buildings.
 
 - id: mocking-cliff-chat
   commonName: Mocking Cliff Chat

@@ -52,7 +52,7 @@
   fieldNotes: >-
     Larger and creamier than the White-backed Vultures around it, with honey-coloured eyes, bluish
     neck skin and a row of dark spots along the wing. Small numbers visit from the escarpment to the
-    west; check carcasses in the central region.
+    west; check any gathering of vultures, in any month.
 
 - id: hooded-vulture
   commonName: Hooded Vulture
@@ -79,8 +79,8 @@
     Poisoning and the trade in body parts have caused a collapse across much of Africa.
   fieldNotes: >-
     A small brown vulture with a downy pale hood and a bare pink face that flushes when it is
-    excited. Lappet-faced is far larger, with a massive bill. Look near resting predators and along
-    the big rivers in any season.
+    excited. Lappet-faced is far larger, with a massive bill. Scarce; look near resting predators
+    and along the big rivers in any season.
 
 - id: lappet-faced-vulture
   commonName: Lappet-faced Vulture
@@ -107,8 +107,8 @@
     Naturally sparse and slow to breed, it cannot replace the adults lost to poison.
   fieldNotes: >-
     Enormous and blackish, with a bare, wrinkled red head, a deep bill and white leggings. The
-    pink-faced Hooded Vulture looks puny beside it. Present all year, and most often found at
-    carcasses on the central and northern plains.
+    pink-faced Hooded Vulture looks puny beside it. Widespread all year, with the best chances at
+    carcasses on the central plains.
 
 - id: white-headed-vulture
   commonName: White-headed Vulture

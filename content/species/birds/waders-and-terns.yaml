@@ -75,7 +75,7 @@
     Numerous worldwide, but few travel as far south as South Africa.
   fieldNotes: >-
     Dark olive and only finely dotted above, with a white eye ring and a brilliant white rump.
-    Blackish underwings separate it from Wood Sandpiper. Rare between November and March; check
+    Blackish underwings separate it from Wood Sandpiper. A rare visitor in spring and summer; check
     quiet stream crossings, to which individuals may return in successive years.
 
 - id: marsh-sandpiper
@@ -104,7 +104,7 @@
   fieldNotes: >-
     A delicate, pale grey and white wader with very long legs and a straight, needle-thin bill.
     Common Greenshank is heavier, with a slightly upturned bill. Present in small numbers from
-    September to April, mostly at dams in the centre and north.
+    September to April, mostly in the shallows of dams and pans.
 
 - id: common-greenshank
   commonName: Common Greenshank
@@ -304,7 +304,7 @@
   fieldNotes: >-
     A dumpy wader with a drooping bill, white spectacles and a white harness over the shoulders that
     no sandpiper shows so boldly. Females have chestnut necks; males are spotted with gold.
-    Uncommon; scan weedy pools beside causeways, especially in the north.
+    Uncommon; scan weedy pools beside causeways anywhere in the park.
 
 - id: whiskered-tern
   commonName: Whiskered Tern
@@ -419,5 +419,5 @@
     have returned.
   fieldNotes: >-
     Black above and white below, with very long wings and an outsized orange-red bill, shorter above
-    than below, unlike any tern's. Rare; scan sandbanks on the Olifants, Letaba and Sabie when the
-    water is low.
+    than below, unlike any tern's. Rare, with most reports from June to September; scan Sunset Dam
+    and the sandbanks of the big rivers.

@@ -74,8 +74,8 @@
     Breeds only around the eastern Mediterranean, in old olive groves and open oak woods.
   fieldNotes: >-
     A large grey warbler with a long, dagger-like bill, a whitish wing panel and thick grey legs. It
-    lacks the yellow tones of Icterine Warbler. Scarce and overlooked; try thickets on the central
-    plains from December to March.
+    lacks the yellow tones of Icterine Warbler. A scarce and overlooked summer visitor; try thorn
+    trees near Crocodile Bridge and at Pafuri.
 
 - id: long-billed-crombec
   commonName: Long-billed Crombec

@@ -129,8 +129,8 @@
     Secure in the wetter east of the country, where it supports the Dusky Indigobird.
   fieldNotes: >-
     Deep red below, with a grey crown, an olive-brown back and a blue-black bill. Jameson's is paler
-    and pinker above. Easily overlooked, and most likely in the wetter south-west near Pretoriuskop
-    and Berg-en-Dal.
+    and pinker above. Much scarcer than Red-billed Firefinch and easily overlooked; try thick cover
+    in the south, as at Lower Sabie.
 
 - id: green-winged-pytilia
   commonName: Green-winged Pytilia
@@ -184,8 +184,8 @@
     Has long been exported in large numbers as a cage bird, mostly from West Africa.
   fieldNotes: >-
     Fawn and scaly all over, with a thick, pale bill. The male has a crimson slash across the
-    throat; the barred head separates females from queleas. Uncommon; watch waterholes and camp
-    birdbaths in the centre and north during the dry months.
+    throat; the barred head separates females from queleas. Uncommon but widespread in the park;
+    watch waterholes and camp birdbaths during the dry months.
 
 - id: bronze-mannikin
   commonName: Bronze Mannikin
@@ -240,8 +240,8 @@
     Common, and established in places such as California after escaping from aviaries.
   fieldNotes: >-
     Breeding males are black and white, with a red bill and four long, narrow tail feathers. The
-    paradise whydah has a black bill and a buff belly. Females have boldly striped heads.
-    Widespread, and conspicuous from November to April.
+    paradise whydah has a black bill and a buff belly. Females have boldly striped heads. A common
+    and widespread resident, most conspicuous from October to March.
 
 - id: long-tailed-paradise-whydah
   commonName: Long-tailed Paradise Whydah

@@ -160,8 +160,8 @@
     Thinly distributed, but faithful to nest sites where it is left undisturbed.
   fieldNotes: >-
     The breeding male has a scarlet head and breast and a white belly. Females and winter males are
-    yellow-headed; the slender orange-red bill separates all from other weavers. Nests in several
-    camps, particularly in the north, from spring.
+    yellow-headed; the slender orange-red bill separates all from other weavers. Nests from spring
+    in several camps; try Pretoriuskop and Letaba.
 
 - id: thick-billed-weaver
   commonName: Thick-billed Weaver
