@@ -7,7 +7,7 @@
   iucn: LC
   sizeClass: s
   colours: [red, black, yellow, brown]
-  habitats: [woodland, riverine, camp]
+  habitats: [woodland, riverine, camp, thicket]
   activity: day
   similarSpecies: [crested-barbet, acacia-pied-barbet, red-headed-weaver]
   feeding: >-
@@ -35,7 +35,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [yellow, black, red, white, orange]
-  habitats: [woodland, camp, riverine, mopane]
+  habitats: [woodland, camp, riverine, mopane, thicket, rocky, grassland]
   activity: day
   similarSpecies: [black-collared-barbet]
   feeding: >-
@@ -64,7 +64,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [black, white, red, yellow]
-  habitats: [woodland, mopane, thicket]
+  habitats: [woodland, thicket]
   activity: day
   similarSpecies: [yellow-fronted-tinkerbird, black-collared-barbet]
   feeding: >-
@@ -92,7 +92,7 @@
   iucn: LC
   sizeClass: xs
   colours: [yellow, black, white]
-  habitats: [woodland, riverine, camp]
+  habitats: [woodland, camp, rocky]
   activity: day
   similarSpecies: [acacia-pied-barbet]
   feeding: >-
@@ -118,7 +118,7 @@
   iucn: LC
   sizeClass: s
   colours: [brown, grey, white, black, yellow]
-  habitats: [woodland, riverine, mopane]
+  habitats: [woodland, riverine]
   activity: day
   similarSpecies: [lesser-honeyguide]
   feeding: >-
@@ -143,8 +143,7 @@
   family: Indicatoridae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
-  colours: [grey, green, brown, white]
+  colours: [grey, green, brown]
   habitats: [woodland, riverine, camp]
   activity: day
   similarSpecies: [greater-honeyguide, southern-grey-headed-sparrow]
@@ -199,7 +198,6 @@
   family: Picidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [green, brown, red, yellow, white]
   habitats: [riverine, woodland, thicket, camp, mopane]
   activity: day
@@ -226,7 +224,6 @@
   family: Picidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [green, yellow, brown, red]
   habitats: [woodland, mopane, camp]
   activity: day
@@ -255,7 +252,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: m
-  colours: [brown, grey, black, white, red, green]
+  colours: [brown, grey, black, white, red]
   habitats: [woodland, mopane, riverine, camp]
   activity: day
   similarSpecies: [golden-tailed-woodpecker, cardinal-woodpecker]

@@ -9,7 +9,7 @@
   iucn: LC
   sizeClass: s
   colours: [brown, black, yellow, white, grey]
-  habitats: [camp, riverine, woodland, thicket, mopane]
+  habitats: [camp, riverine, woodland, thicket, mopane, rocky]
   activity: day
   similarSpecies: [terrestrial-brownbul]
   feeding: >-
@@ -34,7 +34,7 @@
   family: Pycnonotidae
   iucn: LC
   sizeClass: s
-  colours: [green, grey, brown]
+  colours: [green, grey, brown, yellow]
   habitats: [thicket, riverine, camp]
   activity: day
   similarSpecies: [yellow-bellied-greenbul, terrestrial-brownbul]
@@ -118,9 +118,8 @@
   family: Nicatoridae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
-  colours: [green, yellow, grey, brown]
-  habitats: [thicket, riverine, camp]
+  colours: [green, yellow, grey]
+  habitats: [thicket, riverine]
   activity: day
   similarSpecies: [sombre-greenbul, grey-headed-bushshrike]
   feeding: >-
@@ -149,7 +148,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [brown, grey, white]
-  habitats: [woodland, thicket, riverine, camp, mopane]
+  habitats: [woodland, thicket, riverine, camp, mopane, grassland]
   activity: day
   similarSpecies: [terrestrial-brownbul]
   feeding: >-

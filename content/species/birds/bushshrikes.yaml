@@ -120,7 +120,6 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [black, white, tan, orange]
   habitats: [thicket, riverine, camp]
   activity: day
@@ -148,7 +147,6 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [black, white]
   habitats: [thicket, riverine, camp]
   activity: day
@@ -177,9 +175,8 @@
   iucn: LC
   gbifTaxonKey: 2484863
   sizeClass: s
-  otherSizeClass: m
   colours: [red, black, white]
-  habitats: [thicket, woodland]
+  habitats: [thicket]
   activity: day
   similarSpecies: [southern-boubou]
   feeding: >-
@@ -206,7 +203,6 @@
   iucn: LC
   gbifTaxonKey: 2484835
   sizeClass: xs
-  otherSizeClass: s
   colours: [black, white, brown, orange]
   habitats: [woodland, mopane]
   activity: day
@@ -235,7 +231,6 @@
   family: Malaconotidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [brown, tan, black, grey, orange]
   habitats: [woodland, thicket, mopane, grassland]
   activity: day
@@ -264,7 +259,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: xs
-  colours: [brown, tan, orange, black]
+  colours: [brown, tan, orange, grey]
   habitats: [thicket, woodland, mopane]
   activity: day
   similarSpecies: [black-crowned-tchagra]

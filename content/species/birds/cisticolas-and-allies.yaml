@@ -6,7 +6,7 @@
   family: Cisticolidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, tan, grey]
+  colours: [brown, tan, grey, white]
   habitats: [woodland, grassland, mopane, thicket]
   activity: day
   similarSpecies: [croaking-cisticola, neddicky, tawny-flanked-prinia]
@@ -32,7 +32,7 @@
   family: Cisticolidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, tan, orange, grey]
+  colours: [brown, tan, orange]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [rattling-cisticola, tawny-flanked-prinia]
@@ -86,7 +86,6 @@
   family: Cisticolidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
   colours: [brown, tan]
   habitats: [grassland, water]
   activity: day
@@ -194,7 +193,7 @@
   iucn: LC
   gbifTaxonKey: 2492723
   sizeClass: xs
-  colours: [grey, white, black, green, yellow]
+  colours: [grey, white, black, green]
   habitats: [thicket, rocky, riverine]
   activity: day
   similarSpecies: [yellow-breasted-apalis, chinspot-batis]

@@ -8,7 +8,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [black, white]
-  habitats: [camp, grassland, woodland]
+  habitats: [camp, grassland]
   activity: day
   similarSpecies: [white-necked-raven]
   feeding: >-
@@ -91,8 +91,8 @@
   family: Campephagidae
   iucn: LC
   sizeClass: s
-  colours: [black, yellow, green, white, brown]
-  habitats: [woodland, riverine, mopane]
+  colours: [black, yellow, green]
+  habitats: [woodland, riverine]
   activity: day
   similarSpecies: [fork-tailed-drongo, southern-black-flycatcher]
   feeding: >-
@@ -120,8 +120,8 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: s
-  colours: [yellow, black, green, red]
-  habitats: [woodland, riverine, camp, mopane]
+  colours: [yellow, black, red]
+  habitats: [woodland, riverine, camp, mopane, thicket]
   activity: day
   similarSpecies: [eurasian-golden-oriole, village-weaver]
   feeding: >-
@@ -147,7 +147,6 @@
   family: Oriolidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [yellow, black, green]
   habitats: [woodland, riverine]
   activity: day

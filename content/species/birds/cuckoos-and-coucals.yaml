@@ -9,7 +9,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [brown, white, black, orange, red]
+  colours: [brown, white, black, orange]
   habitats: [riverine, thicket, grassland, water, woodland, camp]
   activity: day
   similarSpecies: [senegal-coucal, black-coucal]
@@ -94,7 +94,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [green, white, brown]
-  habitats: [woodland, riverine, camp, grassland, water]
+  habitats: [woodland, riverine, camp, water]
   activity: day
   similarSpecies: [klaass-cuckoo]
   feeding: >-
@@ -122,7 +122,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [green, white, brown]
-  habitats: [riverine, woodland, camp, thicket]
+  habitats: [riverine, woodland, camp]
   activity: day
   similarSpecies: [diederik-cuckoo]
   feeding: >-
@@ -148,8 +148,8 @@
   family: Cuculidae
   iucn: LC
   sizeClass: m
-  colours: [grey, brown, white, tan, black]
-  habitats: [woodland, grassland, mopane]
+  colours: [grey, brown, white, tan]
+  habitats: [woodland, grassland]
   activity: day
   similarSpecies: [levaillants-cuckoo, jacobin-cuckoo]
   feeding: >-
@@ -206,7 +206,7 @@
   iucn: LC
   sizeClass: m
   colours: [black, white]
-  habitats: [woodland, riverine, thicket, mopane]
+  habitats: [woodland, riverine, thicket]
   activity: day
   similarSpecies: [jacobin-cuckoo]
   feeding: >-
@@ -287,7 +287,7 @@
   family: Cuculidae
   iucn: LC
   sizeClass: m
-  colours: [grey, white, yellow]
+  colours: [grey, white]
   habitats: [woodland, mopane]
   activity: day
   similarSpecies: [common-cuckoo, red-chested-cuckoo, shikra]
@@ -315,7 +315,7 @@
   iucn: LC
   gbifTaxonKey: 5231918
   sizeClass: m
-  colours: [grey, white, brown]
+  colours: [grey, white]
   habitats: [woodland, mopane]
   activity: day
   similarSpecies: [african-cuckoo, red-chested-cuckoo]

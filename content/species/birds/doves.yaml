@@ -9,8 +9,8 @@
   iucn: LC
   gbifTaxonKey: 6101223
   sizeClass: m
-  colours: [pink, brown, grey, blue, orange]
-  habitats: [woodland, camp, grassland, mopane, water, riverine]
+  colours: [pink, brown, grey, blue, tan]
+  habitats: [woodland, camp, grassland, mopane, water, riverine, thicket, rocky]
   activity: day
   similarSpecies: [ring-necked-dove, emerald-spotted-wood-dove]
   feeding: >-
@@ -37,7 +37,7 @@
   iucn: LC
   sizeClass: m
   colours: [grey, brown, black]
-  habitats: [woodland, mopane, grassland, camp, water, riverine]
+  habitats: [woodland, mopane, grassland, camp, water, riverine, thicket, rocky]
   activity: day
   similarSpecies: [african-mourning-dove, red-eyed-dove, laughing-dove]
   feeding: >-
@@ -92,7 +92,7 @@
   iucn: LC
   sizeClass: m
   colours: [grey, pink, brown]
-  habitats: [riverine, camp, woodland]
+  habitats: [riverine, camp, woodland, water]
   activity: day
   similarSpecies: [african-mourning-dove, ring-necked-dove]
   feeding: >-
@@ -120,7 +120,7 @@
   gbifTaxonKey: 2495342
   sizeClass: s
   otherSizeClass: m
-  colours: [grey, brown, black, white]
+  colours: [grey, brown, black]
   habitats: [grassland, mopane, woodland, water]
   activity: day
   similarSpecies: [emerald-spotted-wood-dove, laughing-dove]
@@ -149,7 +149,7 @@
   gbifTaxonKey: 5231793
   sizeClass: s
   otherSizeClass: m
-  colours: [brown, grey, green, pink]
+  colours: [brown, grey, green]
   habitats: [woodland, thicket, riverine, mopane, camp, water]
   activity: day
   similarSpecies: [tambourine-dove, laughing-dove, namaqua-dove]
@@ -206,8 +206,8 @@
   iucn: LC
   gbifTaxonKey: 2495783
   sizeClass: m
-  colours: [green, yellow, grey, red]
-  habitats: [riverine, camp, woodland]
+  colours: [green, yellow, grey]
+  habitats: [riverine, camp, woodland, thicket]
   activity: day
   similarSpecies: [brown-headed-parrot]
   feeding: >-

@@ -123,7 +123,7 @@
   iucn: LC
   sizeClass: l
   colours: [brown, white, tan]
-  habitats: [woodland, grassland, mopane, rocky]
+  habitats: [woodland, grassland, rocky]
   activity: day
   similarSpecies: [wahlbergs-eagle, common-buzzard, black-kite]
   feeding: >-
@@ -262,7 +262,6 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
-  otherSizeClass: xl
   colours: [black, brown, white]
   habitats: [riverine, woodland, grassland]
   activity: day
@@ -293,7 +292,7 @@
   sizeClass: xl
   otherSizeClass: l
   colours: [brown, grey]
-  habitats: [woodland, mopane, grassland]
+  habitats: [woodland, mopane, grassland, riverine]
   activity: day
   similarSpecies: [black-chested-snake-eagle, tawny-eagle, bateleur]
   feeding: >-
@@ -381,7 +380,7 @@
   sizeClass: xl
   otherSizeClass: l
   colours: [white, brown, black]
-  habitats: [water, riverine]
+  habitats: [water, riverine, woodland]
   activity: day
   similarSpecies: [osprey]
   feeding: >-

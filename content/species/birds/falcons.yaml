@@ -8,7 +8,7 @@
   iucn: LC
   sizeClass: m
   colours: [grey, white, orange, red]
-  habitats: [grassland, woodland, mopane]
+  habitats: [grassland, woodland]
   activity: day
   similarSpecies: [red-footed-falcon, eurasian-hobby, lesser-kestrel]
   feeding: >-
@@ -37,7 +37,7 @@
   iucn: VU
   sizeClass: m
   colours: [grey, orange, red]
-  habitats: [grassland, woodland]
+  habitats: [grassland]
   activity: day
   similarSpecies: [amur-falcon, lesser-kestrel]
   feeding: >-
@@ -64,7 +64,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [grey, brown, tan, white]
-  habitats: [grassland, rocky, woodland, mopane]
+  habitats: [grassland, rocky]
   activity: day
   similarSpecies: [peregrine-falcon, eurasian-hobby]
   feeding: >-
@@ -92,7 +92,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [grey, black, white]
-  habitats: [rocky, riverine, grassland, water]
+  habitats: [rocky, riverine, water]
   activity: day
   similarSpecies: [lanner-falcon, eurasian-hobby]
   feeding: >-
@@ -121,7 +121,7 @@
   iucn: LC
   sizeClass: m
   colours: [grey, black, white, orange]
-  habitats: [woodland, riverine, grassland, mopane]
+  habitats: [woodland, riverine]
   activity: day
   similarSpecies: [amur-falcon, peregrine-falcon, sooty-falcon]
   feeding: >-
@@ -174,7 +174,7 @@
   iucn: LC
   sizeClass: m
   colours: [grey, black, white]
-  habitats: [mopane, woodland, grassland]
+  habitats: [mopane, woodland]
   activity: day
   similarSpecies: [sooty-falcon, amur-falcon]
   feeding: >-

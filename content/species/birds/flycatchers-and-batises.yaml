@@ -8,7 +8,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: xs
-  colours: [orange, brown, blue, grey, black, red]
+  colours: [orange, brown, blue, grey, black]
   habitats: [riverine, camp, woodland, thicket]
   activity: day
   feeding: >-
@@ -88,7 +88,6 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
   colours: [grey, brown, white]
   habitats: [woodland, mopane, riverine, camp]
   activity: day
@@ -144,7 +143,6 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
   colours: [grey, blue, white]
   habitats: [riverine, woodland, camp, thicket]
   activity: day

@@ -67,7 +67,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [brown, tan, white]
-  habitats: [woodland, thicket, riverine, mopane, camp, grassland]
+  habitats: [woodland, thicket, riverine, mopane, camp, grassland, rocky]
   activity: day
   similarSpecies: [coqui-francolin, natal-spurfowl, shelleys-francolin]
   feeding: >-
@@ -93,8 +93,7 @@
   family: Phasianidae
   iucn: LC
   sizeClass: m
-  otherSizeClass: s
-  colours: [tan, brown, orange, black, white, yellow]
+  colours: [tan, brown, orange, black, white]
   habitats: [woodland, grassland]
   activity: day
   similarSpecies: [shelleys-francolin, crested-francolin]
@@ -121,8 +120,7 @@
   family: Phasianidae
   iucn: LC
   sizeClass: m
-  otherSizeClass: l
-  colours: [brown, tan, white, black]
+  colours: [brown, tan, white]
   habitats: [grassland, woodland, rocky]
   activity: day
   similarSpecies: [coqui-francolin, crested-francolin]
@@ -153,7 +151,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [brown, orange, white, red, grey]
-  habitats: [riverine, thicket, woodland, rocky, camp, mopane]
+  habitats: [riverine, thicket, woodland, rocky, camp, mopane, grassland]
   activity: day
   similarSpecies: [swainsons-spurfowl, crested-francolin]
   feeding: >-
@@ -183,8 +181,8 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [brown, red, black, grey]
-  habitats: [grassland, woodland, mopane]
+  colours: [brown, red, black]
+  habitats: [grassland, woodland, mopane, thicket, riverine, water]
   activity: day
   similarSpecies: [natal-spurfowl]
   feeding: >-
@@ -240,7 +238,7 @@
   gbifTaxonKey: 2475001
   sizeClass: xs
   otherSizeClass: s
-  colours: [brown, tan, orange, white]
+  colours: [brown, tan, orange]
   habitats: [grassland, woodland]
   activity: day
   similarSpecies: [harlequin-quail]

@@ -8,8 +8,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: m
-  otherSizeClass: s
-  colours: [grey, white, brown, orange]
+  colours: [grey, white, brown]
   habitats: [woodland, mopane, riverine, camp]
   activity: day
   similarSpecies: [little-sparrowhawk, gabar-goshawk, african-goshawk, lizard-buzzard]
@@ -39,7 +38,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [grey, white, brown, orange]
-  habitats: [riverine, thicket, woodland, camp]
+  habitats: [riverine, thicket, camp]
   activity: day
   similarSpecies: [shikra, gabar-goshawk, african-goshawk]
   feeding: >-
@@ -93,7 +92,7 @@
   iucn: LC
   sizeClass: m
   colours: [grey, white, black, red, brown]
-  habitats: [woodland, mopane, thicket, riverine]
+  habitats: [woodland, thicket, riverine]
   activity: day
   similarSpecies: [shikra, lizard-buzzard, dark-chanting-goshawk, little-sparrowhawk]
   feeding: >-
@@ -145,8 +144,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: m
-  otherSizeClass: l
-  colours: [grey, white, black, red, orange]
+  colours: [grey, white, black]
   habitats: [woodland, riverine]
   activity: day
   similarSpecies: [gabar-goshawk, shikra]
@@ -173,7 +171,6 @@
   family: Accipitridae
   iucn: LC
   sizeClass: m
-  otherSizeClass: l
   colours: [grey, white, brown, orange]
   habitats: [riverine, woodland]
   activity: day
@@ -204,7 +201,7 @@
   sizeClass: l
   otherSizeClass: xl
   colours: [grey, black, yellow, white, brown]
-  habitats: [riverine, woodland, rocky, mopane, camp]
+  habitats: [riverine, woodland, rocky, mopane]
   activity: day
   similarSpecies: [dark-chanting-goshawk]
   feeding: >-
@@ -259,7 +256,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
-  colours: [black, brown, orange, white, red]
+  colours: [black, brown, orange, white]
   habitats: [rocky, grassland]
   activity: day
   similarSpecies: [common-buzzard, bateleur]
@@ -286,7 +283,6 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
-  otherSizeClass: xl
   colours: [brown, white, grey]
   habitats: [woodland, riverine]
   activity: day

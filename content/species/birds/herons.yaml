@@ -152,7 +152,7 @@
   iucn: LC
   gbifTaxonKey: 2480927
   sizeClass: xl
-  colours: [grey, brown, orange, red]
+  colours: [grey, brown, orange]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [purple-heron, grey-heron]
@@ -265,8 +265,7 @@
   iucn: LC
   gbifTaxonKey: 2480878
   sizeClass: l
-  otherSizeClass: xl
-  colours: [black, grey, yellow]
+  colours: [black, grey]
   habitats: [water]
   activity: day
   similarSpecies: [little-egret, glossy-ibis]
@@ -294,7 +293,6 @@
   family: Ardeidae
   iucn: LC
   sizeClass: m
-  otherSizeClass: s
   colours: [brown, tan, black]
   habitats: [water, riverine]
   activity: day
@@ -322,8 +320,7 @@
   family: Ardeidae
   iucn: LC
   sizeClass: m
-  otherSizeClass: s
-  colours: [grey, tan, black, orange, blue]
+  colours: [grey, tan, black, blue]
   habitats: [water, thicket]
   activity: both
   similarSpecies: [striated-heron, little-bittern]
@@ -352,7 +349,6 @@
   iucn: LC
   gbifTaxonKey: 2480863
   sizeClass: l
-  otherSizeClass: xl
   colours: [grey, black, white, brown]
   habitats: [water, riverine]
   activity: both

@@ -9,7 +9,7 @@
   iucn: VU
   sizeClass: xl
   colours: [black, red]
-  habitats: [woodland, grassland, mopane, riverine]
+  habitats: [woodland, grassland, mopane, riverine, thicket]
   activity: day
   feeding: >-
     Hunts on foot for insects, snakes, frogs, tortoises and mammals up to the size of a hare.
@@ -37,7 +37,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [black, white, yellow, grey]
-  habitats: [woodland, mopane, camp, grassland, thicket]
+  habitats: [woodland, mopane, camp, grassland, thicket, riverine, rocky]
   activity: day
   similarSpecies: [southern-red-billed-hornbill, african-grey-hornbill]
   feeding: >-
@@ -67,7 +67,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [black, white, red, grey, orange]
-  habitats: [mopane, woodland, camp, grassland]
+  habitats: [mopane, woodland, camp, grassland, thicket, riverine]
   activity: day
   similarSpecies: [southern-yellow-billed-hornbill, crowned-hornbill]
   feeding: >-
@@ -97,7 +97,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [grey, brown, white, black]
-  habitats: [woodland, mopane, riverine, camp]
+  habitats: [woodland, mopane, riverine, camp, grassland, thicket]
   activity: day
   similarSpecies: [southern-yellow-billed-hornbill, crowned-hornbill]
   feeding: >-
@@ -183,8 +183,8 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: s
-  colours: [orange, brown, black, white]
-  habitats: [woodland, camp, mopane, grassland]
+  colours: [orange, brown, black, white, tan]
+  habitats: [woodland, camp, mopane, grassland, riverine]
   activity: day
   feeding: >-
     Probes the ground for beetle grubs and other larvae, beating them before it swallows.
@@ -210,7 +210,7 @@
   iucn: LC
   sizeClass: m
   colours: [black, green, red, blue, purple]
-  habitats: [woodland, riverine, mopane, camp]
+  habitats: [woodland, riverine, mopane, camp, thicket]
   activity: day
   similarSpecies: [common-scimitarbill]
   feeding: >-

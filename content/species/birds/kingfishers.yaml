@@ -65,7 +65,6 @@
   iucn: LC
   gbifTaxonKey: 6095338
   sizeClass: xs
-  otherSizeClass: s
   colours: [blue, orange, red, white]
   habitats: [water, riverine]
   activity: day
@@ -122,7 +121,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [blue, white, black, red, grey]
-  habitats: [woodland, riverine, camp, mopane]
+  habitats: [woodland, riverine, camp, mopane, thicket]
   activity: day
   similarSpecies: [brown-hooded-kingfisher, grey-headed-kingfisher, striped-kingfisher]
   feeding: >-
@@ -176,7 +175,7 @@
   family: Alcedinidae
   iucn: LC
   sizeClass: s
-  colours: [grey, blue, brown, red, black, orange]
+  colours: [grey, blue, brown, red, orange]
   habitats: [woodland, riverine, mopane]
   activity: day
   similarSpecies: [brown-hooded-kingfisher, woodland-kingfisher]

@@ -35,9 +35,8 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
-  otherSizeClass: xl
   colours: [brown, grey]
-  habitats: [grassland, woodland, mopane]
+  habitats: [grassland, woodland]
   activity: day
   similarSpecies: [yellow-billed-kite, booted-eagle]
   feeding: >-
@@ -91,7 +90,6 @@
   family: Accipitridae
   iucn: NT
   sizeClass: l
-  otherSizeClass: m
   colours: [grey, white, brown]
   habitats: [grassland]
   activity: day
@@ -118,8 +116,7 @@
   family: Accipitridae
   iucn: LC
   sizeClass: l
-  otherSizeClass: m
-  colours: [grey, brown, white, black]
+  colours: [grey, brown, white]
   habitats: [grassland]
   activity: day
   similarSpecies: [pallid-harrier]

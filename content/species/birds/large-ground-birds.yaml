@@ -92,7 +92,7 @@
   family: Otididae
   iucn: LC
   sizeClass: l
-  colours: [brown, tan, black, grey]
+  colours: [brown, tan, black, grey, white]
   habitats: [woodland, mopane, grassland, thicket]
   activity: day
   similarSpecies: [black-bellied-bustard]

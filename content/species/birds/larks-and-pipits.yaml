@@ -7,7 +7,6 @@
   family: Alaudidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
   colours: [brown, tan, white]
   habitats: [woodland, mopane, grassland, rocky]
   activity: day
@@ -116,7 +115,7 @@
   iucn: LC
   sizeClass: s
   colours: [brown, black, white]
-  habitats: [woodland, grassland, mopane]
+  habitats: [woodland, grassland]
   activity: day
   similarSpecies: [groundscraper-thrush]
   feeding: >-
@@ -256,7 +255,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [black, white]
-  habitats: [water, riverine, camp]
+  habitats: [water, riverine, camp, rocky]
   activity: day
   feeding: >-
     Trots along the water's edge snapping up flies, and leaps into the air after mayflies and

@@ -93,7 +93,6 @@
   iucn: LC
   gbifTaxonKey: 5232102
   sizeClass: s
-  otherSizeClass: m
   colours: [brown, white]
   habitats: [riverine, woodland, thicket, camp]
   activity: both
@@ -151,7 +150,6 @@
   family: Strigidae
   iucn: LC
   sizeClass: m
-  otherSizeClass: s
   colours: [grey, white, black, orange]
   habitats: [woodland, mopane, grassland]
   activity: night
@@ -295,7 +293,6 @@
   iucn: LC
   gbifTaxonKey: 8109681
   sizeClass: m
-  otherSizeClass: s
   colours: [grey, brown]
   habitats: [woodland, mopane, riverine, camp]
   activity: both

@@ -63,7 +63,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: m
-  colours: [grey, brown, white, black]
+  colours: [grey, brown, white]
   habitats: [grassland, woodland]
   activity: day
   similarSpecies: [crowned-lapwing]
@@ -179,7 +179,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: xs
-  colours: [brown, white, black, orange]
+  colours: [brown, white, black]
   habitats: [water]
   activity: day
   similarSpecies: [three-banded-plover, kittlitzs-plover]
@@ -210,7 +210,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [brown, tan, white, black]
-  habitats: [water, grassland, riverine]
+  habitats: [water, riverine]
   activity: day
   similarSpecies: [white-fronted-plover, three-banded-plover]
   feeding: >-
@@ -320,7 +320,6 @@
   family: Glareolidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [tan, brown, orange, white]
   habitats: [grassland, woodland]
   activity: day
@@ -349,7 +348,6 @@
   iucn: LC
   gbifTaxonKey: 2480735
   sizeClass: m
-  otherSizeClass: s
   colours: [brown, white, tan, black]
   habitats: [mopane, woodland]
   activity: night

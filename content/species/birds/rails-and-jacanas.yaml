@@ -8,7 +8,7 @@
   iucn: LC
   gbifTaxonKey: 2481853
   sizeClass: m
-  colours: [brown, white, blue, orange, black, red]
+  colours: [brown, white, blue, orange, black]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [black-crake, greater-painted-snipe]
@@ -122,7 +122,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: m
-  colours: [black, grey, yellow, red]
+  colours: [black, grey, yellow]
   habitats: [water]
   activity: day
   similarSpecies: [common-moorhen, black-crake]

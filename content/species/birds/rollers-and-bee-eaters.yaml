@@ -9,7 +9,7 @@
   gbifTaxonKey: 2475360
   sizeClass: m
   colours: [blue, purple, pink, green, brown]
-  habitats: [woodland, grassland, mopane]
+  habitats: [woodland, grassland, mopane, thicket, riverine, camp]
   activity: day
   similarSpecies: [european-roller, racket-tailed-roller, purple-roller]
   feeding: >-
@@ -36,7 +36,7 @@
   family: Coraciidae
   iucn: LC
   sizeClass: m
-  colours: [blue, brown, green]
+  colours: [blue, brown, green, tan]
   habitats: [grassland, woodland, mopane]
   activity: day
   similarSpecies: [lilac-breasted-roller, racket-tailed-roller]
@@ -122,7 +122,7 @@
   family: Coraciidae
   iucn: LC
   sizeClass: m
-  colours: [brown, purple, yellow, blue, orange]
+  colours: [brown, purple, yellow, blue]
   habitats: [riverine, woodland]
   activity: day
   similarSpecies: [purple-roller]

@@ -10,7 +10,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [black, white]
-  habitats: [grassland, woodland, mopane]
+  habitats: [grassland, woodland, mopane, thicket]
   activity: day
   similarSpecies: [long-tailed-paradise-whydah, pin-tailed-whydah, fork-tailed-drongo]
   feeding: >-
@@ -64,7 +64,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: xs
-  colours: [brown, grey, white, black, orange]
+  colours: [brown, grey, white, black]
   habitats: [woodland, grassland, thicket, mopane]
   activity: day
   similarSpecies: [lesser-grey-shrike, southern-fiscal]
@@ -119,7 +119,7 @@
   iucn: LC
   sizeClass: s
   colours: [black, white]
-  habitats: [grassland, woodland]
+  habitats: [grassland]
   activity: day
   similarSpecies: [southern-boubou, lesser-grey-shrike]
   feeding: >-
@@ -172,8 +172,7 @@
   family: Vangidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
-  colours: [black, brown, red, white]
+  colours: [black, brown, red]
   habitats: [riverine, woodland, mopane]
   activity: day
   similarSpecies: [white-crested-helmetshrike]

@@ -37,7 +37,7 @@
   iucn: LC
   sizeClass: xs
   colours: [grey, brown]
-  habitats: [woodland, camp, mopane, grassland]
+  habitats: [woodland, camp, mopane, grassland, thicket]
   activity: day
   similarSpecies: [house-sparrow, yellow-throated-petronia]
   feeding: >-

@@ -9,7 +9,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [blue, green, black, purple]
-  habitats: [woodland, camp, mopane, grassland, riverine]
+  habitats: [woodland, camp, mopane, grassland, riverine, thicket, rocky]
   activity: day
   similarSpecies: [greater-blue-eared-starling, burchells-starling]
   feeding: >-
@@ -37,7 +37,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [blue, green, purple, black]
-  habitats: [camp, woodland, mopane, riverine]
+  habitats: [camp, woodland, mopane, riverine, grassland, thicket]
   activity: day
   similarSpecies: [cape-starling, burchells-starling]
   feeding: >-
@@ -65,7 +65,7 @@
   iucn: LC
   sizeClass: m
   colours: [blue, purple, green, black]
-  habitats: [woodland, grassland, camp, riverine]
+  habitats: [woodland, grassland, camp, riverine, thicket]
   activity: day
   similarSpecies: [mevess-starling, cape-starling]
   feeding: >-
@@ -121,7 +121,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: xs
-  colours: [purple, white, brown, black]
+  colours: [purple, white, brown]
   habitats: [woodland, riverine, camp]
   activity: day
   feeding: >-
@@ -146,7 +146,6 @@
   family: Sturnidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [grey, white, black, yellow, tan]
   habitats: [grassland, woodland, mopane]
   activity: day
@@ -202,7 +201,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [brown, black, yellow, white]
-  habitats: [camp, grassland]
+  habitats: [camp]
   activity: day
   similarSpecies: [red-winged-starling]
   feeding: >-
@@ -230,8 +229,8 @@
   family: Buphagidae
   iucn: LC
   sizeClass: s
-  colours: [brown, red, yellow, tan, grey]
-  habitats: [woodland, grassland, mopane, riverine]
+  colours: [brown, red, yellow, tan]
+  habitats: [woodland, grassland, mopane, riverine, thicket, water]
   activity: day
   similarSpecies: [yellow-billed-oxpecker]
   feeding: >-

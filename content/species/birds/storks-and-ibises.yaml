@@ -324,7 +324,7 @@
   family: Threskiornithidae
   iucn: LC
   sizeClass: xl
-  colours: [white, red, pink, grey]
+  colours: [white, red, pink]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [yellow-billed-stork, great-egret]

@@ -9,7 +9,7 @@
   sizeClass: xs
   otherSizeClass: s
   colours: [black, red, green, brown]
-  habitats: [camp, woodland, riverine]
+  habitats: [camp, woodland, riverine, thicket]
   activity: day
   similarSpecies: [amethyst-sunbird, marico-sunbird]
   feeding: >-
@@ -36,7 +36,6 @@
   family: Nectariniidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
   colours: [black, purple, green, brown]
   habitats: [woodland, camp, riverine]
   activity: day
@@ -123,7 +122,7 @@
   family: Nectariniidae
   iucn: LC
   sizeClass: xs
-  colours: [green, yellow]
+  colours: [green, yellow, blue]
   habitats: [riverine, thicket, camp]
   activity: day
   similarSpecies: [white-bellied-sunbird, cape-white-eye]
@@ -150,7 +149,7 @@
   family: Nectariniidae
   iucn: LC
   sizeClass: xs
-  colours: [green, red, grey, brown]
+  colours: [green, red, grey, brown, blue]
   habitats: [rocky, camp, riverine]
   activity: day
   similarSpecies: [marico-sunbird, scarlet-chested-sunbird]

@@ -6,7 +6,6 @@
   family: Apodidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
   colours: [black, white]
   habitats: [riverine, camp, rocky, water, grassland, woodland]
   activity: day
@@ -120,9 +119,8 @@
   family: Apodidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: xs
   colours: [black, brown]
-  habitats: [rocky, grassland, woodland]
+  habitats: [rocky, grassland]
   activity: day
   similarSpecies: [common-swift, alpine-swift]
   feeding: >-
@@ -148,9 +146,8 @@
   family: Apodidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [brown, white]
-  habitats: [rocky, grassland, woodland]
+  habitats: [rocky, grassland]
   activity: day
   similarSpecies: [african-black-swift, common-swift]
   feeding: >-
@@ -204,8 +201,7 @@
   family: Hirundinidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
-  colours: [blue, white, orange, brown, black]
+  colours: [blue, white, orange, brown]
   habitats: [water, riverine, camp]
   activity: day
   similarSpecies: [barn-swallow, lesser-striped-swallow]
@@ -233,8 +229,8 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: xs
-  colours: [blue, orange, white, black, brown]
-  habitats: [camp, riverine, woodland, water, rocky]
+  colours: [blue, orange, white, black]
+  habitats: [camp, riverine, woodland, water, rocky, grassland]
   activity: day
   similarSpecies: [wire-tailed-swallow, red-breasted-swallow]
   feeding: >-
@@ -262,8 +258,8 @@
   family: Hirundinidae
   iucn: LC
   sizeClass: s
-  colours: [blue, orange, red, black, brown]
-  habitats: [grassland, woodland, mopane]
+  colours: [blue, orange, red, black]
+  habitats: [grassland, woodland]
   activity: day
   similarSpecies: [mosque-swallow, lesser-striped-swallow]
   feeding: >-
@@ -289,8 +285,7 @@
   family: Hirundinidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
-  colours: [blue, orange, white, black, red]
+  colours: [blue, orange, white]
   habitats: [mopane, woodland, riverine]
   activity: day
   similarSpecies: [red-breasted-swallow]

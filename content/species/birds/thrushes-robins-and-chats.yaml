@@ -7,7 +7,6 @@
   family: Turdidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [grey, orange, brown, white]
   habitats: [woodland, camp, riverine]
   activity: day
@@ -36,7 +35,6 @@
   family: Turdidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [grey, white, black, brown]
   habitats: [woodland, camp, grassland, mopane]
   activity: day
@@ -65,7 +63,7 @@
   iucn: LC
   sizeClass: s
   colours: [orange, grey, black, white, brown]
-  habitats: [riverine, thicket, camp]
+  habitats: [riverine, thicket, camp, woodland]
   activity: day
   similarSpecies: [red-capped-robin-chat, white-throated-robin-chat]
   feeding: >-
@@ -179,7 +177,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: xs
-  colours: [brown, orange, white, black]
+  colours: [brown, orange, white]
   habitats: [thicket, riverine, camp]
   activity: day
   similarSpecies: [white-browed-scrub-robin]
@@ -236,7 +234,6 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
   colours: [brown, grey, orange]
   habitats: [rocky, woodland, camp]
   activity: day
@@ -266,7 +263,7 @@
   family: Muscicapidae
   iucn: LC
   sizeClass: s
-  colours: [black, orange, brown, white, grey, red]
+  colours: [black, orange, brown, white, grey]
   habitats: [rocky, camp]
   activity: day
   similarSpecies: [familiar-chat, white-throated-robin-chat]

@@ -11,7 +11,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [grey]
-  habitats: [woodland, camp, riverine, mopane, thicket, water]
+  habitats: [woodland, camp, riverine, mopane, thicket, water, grassland]
   activity: day
   similarSpecies: [speckled-mousebird]
   feeding: >-
@@ -68,7 +68,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [green, brown, yellow, grey]
-  habitats: [woodland, riverine, camp, mopane]
+  habitats: [woodland, riverine, camp, mopane, thicket]
   activity: day
   similarSpecies: [african-green-pigeon]
   feeding: >-

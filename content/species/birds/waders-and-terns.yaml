@@ -59,7 +59,6 @@
   family: Scolopacidae
   iucn: LC
   sizeClass: s
-  otherSizeClass: m
   colours: [brown, white, black, grey]
   habitats: [water, riverine]
   activity: day

@@ -6,7 +6,7 @@
   family: Phylloscopidae
   iucn: LC
   sizeClass: xs
-  colours: [green, yellow, brown, white, grey]
+  colours: [green, yellow, brown]
   habitats: [woodland, riverine, thicket, camp, mopane]
   activity: day
   similarSpecies: [icterine-warbler]
@@ -170,7 +170,7 @@
   family: Zosteropidae
   iucn: LC
   sizeClass: xs
-  colours: [green, yellow, white, grey]
+  colours: [green, yellow, white]
   habitats: [riverine, camp, thicket]
   activity: day
   similarSpecies: [yellow-breasted-apalis, willow-warbler]

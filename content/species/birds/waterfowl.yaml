@@ -120,8 +120,7 @@
   family: Anatidae
   iucn: LC
   sizeClass: l
-  otherSizeClass: m
-  colours: [brown, tan, red, white, pink]
+  colours: [brown, tan, red, white]
   habitats: [water]
   activity: day
   similarSpecies: [white-faced-whistling-duck, southern-pochard]

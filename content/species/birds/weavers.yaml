@@ -9,7 +9,7 @@
   sizeClass: xs
   otherSizeClass: s
   colours: [yellow, black, green, brown]
-  habitats: [woodland, camp, riverine, grassland, mopane, water]
+  habitats: [woodland, camp, riverine, grassland, mopane, water, thicket]
   activity: day
   similarSpecies: [lesser-masked-weaver, village-weaver]
   feeding: >-
@@ -144,7 +144,6 @@
   family: Ploceidae
   iucn: LC
   sizeClass: xs
-  otherSizeClass: s
   colours: [red, white, yellow, grey, brown, orange]
   habitats: [woodland, mopane, camp, riverine]
   activity: day
@@ -256,7 +255,7 @@
   iucn: LC
   sizeClass: xs
   colours: [brown, tan, red, black, pink, yellow]
-  habitats: [grassland, woodland, mopane, water]
+  habitats: [grassland, woodland, mopane, water, thicket, riverine]
   activity: day
   similarSpecies: [southern-red-bishop, pin-tailed-whydah]
   feeding: >-

@@ -9,7 +9,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [grey, white, tan, brown]
-  habitats: [water, woodland, camp, mopane, riverine]
+  habitats: [water, woodland, camp, mopane, riverine, thicket]
   activity: both
   similarSpecies: [brown-backed-tree-frog]
   feeding: >-

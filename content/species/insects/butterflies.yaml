@@ -9,7 +9,7 @@
   iucn: LC
   sizeClass: l
   colours: [orange, black, white, brown]
-  habitats: [grassland, woodland, camp, mopane, riverine]
+  habitats: [grassland, woodland, camp, mopane, riverine, thicket]
   activity: day
   similarSpecies: [common-diadem, dancing-acraea]
   feeding: >-
@@ -66,7 +66,7 @@
   sizeClass: xl
   otherSizeClass: l
   colours: [black, yellow, white]
-  habitats: [riverine, camp, woodland, water]
+  habitats: [riverine, camp, woodland, water, grassland, thicket]
   activity: day
   feeding: >-
     Caterpillars eat knobwood and other aromatic plants of the citrus family. Adults keep their
@@ -93,7 +93,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [white, yellow, green]
-  habitats: [woodland, grassland, mopane, camp, riverine, water]
+  habitats: [woodland, grassland, mopane, camp, riverine, water, thicket]
   activity: day
   similarSpecies: [brown-veined-white, broad-bordered-grass-yellow]
   feeding: >-
@@ -122,7 +122,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [white, brown, black, yellow]
-  habitats: [grassland, woodland, mopane, camp, water]
+  habitats: [grassland, woodland, mopane, camp, water, thicket, riverine]
   activity: day
   similarSpecies: [african-migrant, scarlet-tip]
   feeding: >-

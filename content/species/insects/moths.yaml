@@ -8,7 +8,7 @@
   family: Saturniidae
   sizeClass: xl
   otherSizeClass: l
-  colours: [brown, tan, orange, red, black, yellow]
+  colours: [brown, tan, orange, red, black, yellow, white]
   habitats: [mopane, woodland, camp]
   activity: both
   similarSpecies: [african-moon-moth]

@@ -10,7 +10,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [tan, brown, yellow, black]
-  habitats: [grassland, woodland, thicket, mopane, riverine, water]
+  habitats: [grassland, woodland, thicket, mopane, riverine, water, rocky]
   activity: both
   similarSpecies: [leopard]
   feeding: >-
@@ -40,7 +40,7 @@
   iucn: VU
   sizeClass: m
   colours: [yellow, tan, black, brown, orange]
-  habitats: [riverine, woodland, thicket, rocky, mopane, grassland]
+  habitats: [riverine, woodland, thicket, rocky, mopane, grassland, water]
   activity: both
   similarSpecies: [cheetah, serval]
   feeding: >-
@@ -70,7 +70,7 @@
   iucn: VU
   sizeClass: m
   colours: [tan, yellow, black, brown, orange]
-  habitats: [grassland, woodland, mopane]
+  habitats: [grassland, woodland, mopane, thicket]
   activity: day
   similarSpecies: [leopard, serval]
   feeding: >-
@@ -100,7 +100,7 @@
   iucn: LC
   sizeClass: s
   colours: [tan, red, brown, orange]
-  habitats: [woodland, grassland, thicket, rocky, mopane]
+  habitats: [woodland, grassland, thicket, rocky]
   activity: both
   similarSpecies: [serval, african-wildcat]
   feeding: >-

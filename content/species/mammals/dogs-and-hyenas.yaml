@@ -10,7 +10,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [black, tan, white, brown, yellow]
-  habitats: [woodland, grassland, thicket, mopane, riverine]
+  habitats: [woodland, grassland, thicket, mopane, riverine, water]
   activity: day
   similarSpecies: [spotted-hyena, black-backed-jackal]
   feeding: >-
@@ -40,8 +40,8 @@
   family: Canidae
   iucn: LC
   sizeClass: s
-  colours: [tan, red, black, brown, grey, orange]
-  habitats: [grassland, woodland, mopane, water]
+  colours: [tan, red, black, brown, grey, orange, white]
+  habitats: [grassland, woodland, mopane, water, thicket]
   activity: both
   similarSpecies: [side-striped-jackal, bat-eared-fox]
   feeding: >-

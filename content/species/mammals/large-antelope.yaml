@@ -10,7 +10,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [grey, brown, tan, white]
-  habitats: [woodland, thicket, mopane, riverine, rocky, water]
+  habitats: [woodland, thicket, mopane, riverine, rocky, water, grassland]
   activity: both
   similarSpecies: [nyala, common-eland]
   feeding: >-
@@ -160,7 +160,7 @@
   iucn: LC
   sizeClass: l
   colours: [grey, brown, white]
-  habitats: [water, riverine, grassland, woodland, mopane]
+  habitats: [water, riverine, grassland, woodland, mopane, thicket]
   activity: both
   similarSpecies: [southern-reedbuck, greater-kudu]
   feeding: >-
@@ -190,7 +190,7 @@
   sizeClass: l
   otherSizeClass: xl
   colours: [grey, black, brown, blue]
-  habitats: [grassland, woodland, mopane, water]
+  habitats: [grassland, woodland, mopane, water, thicket]
   activity: both
   similarSpecies: [african-buffalo, tsessebe]
   feeding: >-

@@ -98,7 +98,7 @@
   iucn: VU
   sizeClass: xl
   colours: [grey, brown, pink, purple]
-  habitats: [water, riverine]
+  habitats: [water, riverine, grassland]
   activity: both
   feeding: >-
     Leaves the water at dusk to crop short grass with its wide lips, walking several kilometres
@@ -193,7 +193,7 @@
   iucn: NT
   sizeClass: l
   colours: [black, white]
-  habitats: [grassland, woodland, mopane, water]
+  habitats: [grassland, woodland, mopane, water, thicket, riverine]
   activity: both
   feeding: >-
     Grazes long, stemmy grass that many antelope cannot digest quickly enough, and moves to fresh
@@ -223,7 +223,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [grey, brown, black, tan]
-  habitats: [grassland, woodland, mopane, water, camp, riverine]
+  habitats: [grassland, woodland, mopane, water, camp, riverine, thicket]
   activity: day
   similarSpecies: [bushpig]
   feeding: >-

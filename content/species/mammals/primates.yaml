@@ -45,7 +45,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [grey, black, white, tan]
-  habitats: [riverine, camp, woodland, thicket, mopane]
+  habitats: [riverine, camp, woodland, thicket, mopane, grassland, rocky]
   activity: day
   similarSpecies: [chacma-baboon, brown-greater-galago]
   feeding: >-

@@ -95,7 +95,7 @@
   iucn: LC
   sizeClass: xs
   colours: [tan, grey, brown, yellow]
-  habitats: [woodland, mopane, camp, riverine, thicket]
+  habitats: [woodland, mopane, camp, riverine, thicket, grassland, rocky]
   activity: day
   similarSpecies: [slender-mongoose, common-dwarf-mongoose]
   feeding: >-

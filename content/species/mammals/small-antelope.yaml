@@ -42,7 +42,7 @@
   iucn: LC
   sizeClass: m
   colours: [brown, red, tan, white, orange]
-  habitats: [riverine, thicket, camp, woodland]
+  habitats: [riverine, thicket, camp, woodland, water]
   activity: both
   similarSpecies: [nyala, common-duiker]
   feeding: >-
@@ -157,7 +157,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [tan, orange, red, brown, white]
-  habitats: [grassland, woodland, mopane]
+  habitats: [grassland, woodland, mopane, thicket]
   activity: both
   similarSpecies: [sharpes-grysbok, common-duiker]
   feeding: >-
@@ -219,7 +219,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [grey, brown, tan]
-  habitats: [thicket, woodland, mopane, riverine, camp]
+  habitats: [thicket, woodland, mopane, riverine, camp, grassland]
   activity: both
   similarSpecies: [steenbok, sharpes-grysbok]
   feeding: >-
@@ -250,7 +250,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [grey, brown, tan, yellow]
-  habitats: [rocky]
+  habitats: [rocky, thicket, woodland]
   activity: day
   similarSpecies: [steenbok, common-duiker]
   feeding: >-

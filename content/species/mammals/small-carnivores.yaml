@@ -191,7 +191,7 @@
   family: Herpestidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, black, red]
+  colours: [brown, black, red, grey]
   habitats: [woodland, mopane, thicket, rocky, camp, grassland]
   activity: day
   similarSpecies: [slender-mongoose, banded-mongoose]

@@ -7,7 +7,7 @@
   iucn: LC
   sizeClass: xl
   otherSizeClass: l
-  colours: [grey, green, white]
+  colours: [grey, green, white, yellow, brown]
   habitats: [woodland, grassland, riverine, mopane, camp]
   similarSpecies: [apple-leaf, knob-thorn, russet-bushwillow]
   feeding: >-
@@ -35,7 +35,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [green, brown, red, yellow, grey]
-  habitats: [woodland, rocky, mopane, thicket]
+  habitats: [woodland, rocky, mopane, thicket, grassland]
   similarSpecies: [russet-bushwillow, variable-bushwillow, large-fruited-bushwillow]
   feeding: >-
     Kudu, giraffe, eland and elephant browse it, and brown-headed parrots cut the seeds from the
@@ -62,8 +62,8 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [green, brown, red, orange]
-  habitats: [woodland, thicket, riverine, mopane]
+  colours: [green, brown, red, orange, white]
+  habitats: [woodland, thicket, riverine, mopane, grassland]
   similarSpecies: [red-bushwillow, leadwood]
   feeding: >-
     Its foliage feeds kudu, giraffe, impala and steenbok, which also pick up the fallen leaves in
@@ -116,8 +116,7 @@
   family: Combretaceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: m
-  colours: [green, grey, brown, red]
+  colours: [green, grey, brown, white]
   habitats: [woodland, rocky]
   similarSpecies: [red-bushwillow, large-fruited-bushwillow, velvet-bushwillow]
   feeding: >-
@@ -143,8 +142,8 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [green, yellow, brown, red, grey]
-  habitats: [rocky, woodland]
+  colours: [green, yellow, brown, grey]
+  habitats: [rocky]
   similarSpecies: [red-bushwillow, variable-bushwillow]
   feeding: >-
     Antelope browse the foliage, which is also food for caterpillars of the guineafowl butterfly.
@@ -169,7 +168,6 @@
   family: Combretaceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: xl
   colours: [green, yellow, red, tan, grey]
   habitats: [riverine, water]
   similarSpecies: [matumi, water-elder]
@@ -198,7 +196,7 @@
   family: Combretaceae
   sizeClass: l
   otherSizeClass: m
-  colours: [red, green, pink]
+  colours: [red, green]
   habitats: [riverine, thicket, camp]
   similarSpecies: [knobbly-creeper, pride-of-de-kaap, weeping-boer-bean]
   feeding: >-
@@ -251,8 +249,8 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [grey, green, white, pink]
-  habitats: [woodland, grassland]
+  colours: [grey, green, white, pink, red, brown]
+  habitats: [woodland, grassland, thicket]
   similarSpecies: [lebombo-cluster-leaf, purple-pod-cluster-leaf]
   feeding: >-
     Poor browse, though elephant and giraffe turn to it in the dry months.
@@ -278,7 +276,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [green, purple, red, white, grey]
+  colours: [green, purple, red, grey, pink]
   habitats: [woodland, mopane, rocky, thicket]
   similarSpecies: [silver-cluster-leaf, russet-bushwillow]
   feeding: >-
@@ -303,9 +301,8 @@
   category: plant
   family: Combretaceae
   sizeClass: m
-  otherSizeClass: l
   colours: [green, yellow, pink, white]
-  habitats: [rocky, woodland, riverine]
+  habitats: [rocky, riverine]
   similarSpecies: [silver-cluster-leaf, purple-pod-cluster-leaf]
   feeding: >-
     Flies and other insects visit the pungent flowers; its use by browsing mammals is poorly

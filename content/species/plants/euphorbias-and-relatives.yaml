@@ -70,8 +70,8 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: l
-  colours: [green, yellow, grey, red]
-  habitats: [rocky, woodland]
+  colours: [green, yellow, grey]
+  habitats: [rocky]
   similarSpecies: [common-tree-euphorbia, lebombo-euphorbia]
   warning: >-
     Its caustic latex burns skin and can blind. Even fumes from a damaged stem sting the eyes and
@@ -100,7 +100,6 @@
   category: plant
   family: Euphorbiaceae
   sizeClass: l
-  otherSizeClass: m
   colours: [green, grey]
   habitats: [rocky]
   similarSpecies: [lesser-candelabra-tree, common-tree-euphorbia]
@@ -132,9 +131,8 @@
   family: Euphorbiaceae
   iucn: LC
   sizeClass: m
-  otherSizeClass: l
   colours: [green, brown]
-  habitats: [rocky, thicket, woodland, camp]
+  habitats: [rocky, thicket, camp]
   similarSpecies: [common-tree-euphorbia, cactus-vine]
   warning: >-
     The copious latex is poisonous, burns skin and can blind. Twigs snap easily, so do not touch
@@ -163,7 +161,6 @@
   family: Euphorbiaceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: m
   colours: [green, grey]
   habitats: [riverine, thicket]
   similarSpecies: [lavender-fever-berry, sycamore-fig]
@@ -191,9 +188,8 @@
   category: plant
   family: Euphorbiaceae
   sizeClass: m
-  otherSizeClass: l
   colours: [green, grey, white, orange]
-  habitats: [rocky, woodland]
+  habitats: [rocky]
   similarSpecies: [large-fever-berry, silver-raisin, lebombo-ironwood]
   warning: >-
     The bark contains a poison. Do not let children chew any part of the tree.
@@ -219,7 +215,6 @@
   category: plant
   family: Picrodendraceae
   sizeClass: l
-  otherSizeClass: xl
   colours: [green, grey, white]
   habitats: [rocky, thicket]
   similarSpecies: [lavender-fever-berry, tamboti]
@@ -299,7 +294,6 @@
   category: plant
   family: Phyllanthaceae
   sizeClass: m
-  otherSizeClass: l
   colours: [green, red, black, purple]
   habitats: [woodland, riverine, thicket]
   similarSpecies: [wild-medlar, white-berry-bush]

@@ -9,7 +9,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [green, white, grey]
-  habitats: [woodland, mopane, rocky]
+  habitats: [woodland, mopane, rocky, grassland]
   similarSpecies: [bead-bean, jacket-plum, bushveld-gardenia]
   feeding: >-
     Its protein-rich leaves sustain giraffe and antelope in drought, and feed caterpillars of the
@@ -34,9 +34,8 @@
   category: plant
   family: Capparaceae
   sizeClass: m
-  otherSizeClass: l
-  colours: [green, white, yellow, grey]
-  habitats: [woodland, thicket, rocky, mopane]
+  colours: [green, white]
+  habitats: [woodland, thicket, mopane]
   similarSpecies: [shepherds-tree, woolly-caper-bush]
   feeding: >-
     Giraffe and kudu browse it, and caterpillars of white butterflies sometimes strip it completely.
@@ -63,7 +62,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [green, grey]
-  habitats: [thicket, woodland, riverine, mopane]
+  habitats: [thicket, woodland, riverine, mopane, grassland]
   similarSpecies: [hairy-guarri, narrow-leaved-mustard-tree]
   feeding: >-
     Birds eat the small berries, but the tannin-laden leaves are a last resort for browsers.
@@ -87,9 +86,8 @@
   category: plant
   family: Ebenaceae
   sizeClass: m
-  otherSizeClass: l
-  colours: [green, black, red, grey]
-  habitats: [riverine, thicket, rocky, woodland]
+  colours: [green, black, red]
+  habitats: [riverine, thicket, rocky]
   similarSpecies: [magic-guarri, jackalberry]
   feeding: >-
     Monkeys, hornbills and bulbuls eat the berries; the hard foliage is only lightly browsed.
@@ -115,7 +113,7 @@
   family: Celastraceae
   sizeClass: l
   otherSizeClass: m
-  colours: [green, grey, yellow]
+  colours: [green, grey]
   habitats: [woodland, thicket, riverine]
   similarSpecies: [shepherds-tree, jacket-plum]
   feeding: >-
@@ -141,7 +139,6 @@
   category: plant
   family: Salvadoraceae
   sizeClass: m
-  otherSizeClass: l
   colours: [grey, green]
   habitats: [thicket, mopane, riverine]
   similarSpecies: [magic-guarri, shepherds-tree]
@@ -168,7 +165,6 @@
   category: plant
   family: Canellaceae
   sizeClass: l
-  otherSizeClass: m
   colours: [green, brown]
   habitats: [woodland, thicket, rocky, riverine]
   similarSpecies: [jackalberry]

@@ -6,9 +6,8 @@
   category: plant
   family: Fabaceae
   sizeClass: l
-  otherSizeClass: xl
-  colours: [green, white, grey, brown]
-  habitats: [riverine, woodland, camp]
+  colours: [green, white, grey]
+  habitats: [riverine, woodland]
   similarSpecies: [bushveld-false-thorn, many-stemmed-albizia]
   feeding: >-
     Elephants and other browsers take the leaves, and ants visit a nectar gland on each leaf stalk.
@@ -33,7 +32,6 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: m
   colours: [green, grey, white, brown]
   habitats: [woodland, grassland, mopane, riverine]
   similarSpecies: [broad-pod-albizia, weeping-wattle]
@@ -64,7 +62,7 @@
   sizeClass: l
   otherSizeClass: xl
   colours: [green, white, red, brown]
-  habitats: [woodland, riverine]
+  habitats: [woodland]
   similarSpecies: [kiaat, broad-pod-albizia]
   warning: >-
     The pods and seeds, especially when young, contain a nerve poison that causes fatal convulsions
@@ -94,7 +92,7 @@
   family: Fabaceae
   sizeClass: l
   otherSizeClass: m
-  colours: [green, grey, white]
+  colours: [green, grey]
   habitats: [thicket, woodland]
   similarSpecies: [bushveld-false-thorn, delagoa-thorn]
   feeding: >-

@@ -7,7 +7,7 @@
   family: Moraceae
   iucn: LC
   sizeClass: xl
-  colours: [green, yellow, orange, tan]
+  colours: [green, yellow, orange, tan, brown]
   habitats: [riverine, water, camp]
   similarSpecies: [broom-cluster-fig, common-wild-fig, fever-tree]
   feeding: >-
@@ -35,9 +35,8 @@
   family: Moraceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: xl
   colours: [green, grey, red, orange]
-  habitats: [riverine, water, woodland]
+  habitats: [riverine, water]
   similarSpecies: [sycamore-fig, common-wild-fig]
   feeding: >-
     Fruit bats, monkeys, barbets and turacos eat the ripe figs and scatter the seeds.
@@ -120,7 +119,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [green, red, grey]
-  habitats: [rocky, riverine, woodland]
+  habitats: [rocky, riverine]
   similarSpecies: [large-leaved-rock-fig, common-wild-fig]
   warning: >-
     The leaves are poisonous to livestock, and the milky sap can irritate skin and eyes.

@@ -8,8 +8,8 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [green, brown, red, grey]
-  habitats: [woodland, riverine, thicket, grassland, camp]
+  colours: [green, brown, red, grey, yellow]
+  habitats: [woodland, riverine, thicket, grassland, camp, mopane]
   similarSpecies: [bird-plum, white-stinkwood]
   feeding: >-
     Giraffe, kudu and impala browse it eagerly, and the berries feed birds, warthogs and monkeys
@@ -37,7 +37,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: xl
-  colours: [green, yellow, grey, brown]
+  colours: [green, brown]
   habitats: [riverine, woodland, mopane]
   similarSpecies: [red-ivory, jackalberry]
   feeding: >-
@@ -65,8 +65,7 @@
   family: Rhamnaceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: m
-  colours: [green, grey, red, yellow]
+  colours: [green, grey, red, brown]
   habitats: [woodland, rocky, riverine]
   similarSpecies: [bird-plum, buffalo-thorn]
   feeding: >-
@@ -94,7 +93,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [green, grey, orange, yellow, blue]
+  colours: [green, grey, orange, yellow]
   habitats: [woodland, rocky, thicket]
   similarSpecies: [green-monkey-orange]
   warning: >-
@@ -122,9 +121,8 @@
   category: plant
   family: Loganiaceae
   sizeClass: m
-  otherSizeClass: l
   colours: [green, yellow, grey]
-  habitats: [woodland, riverine, rocky]
+  habitats: [woodland, riverine]
   similarSpecies: [black-monkey-orange]
   warning: >-
     The seeds and unripe fruit are poisonous. Keep the fruit away from children.
@@ -153,8 +151,7 @@
   family: Olacaceae
   iucn: LC
   sizeClass: m
-  otherSizeClass: s
-  colours: [green, red, orange, grey]
+  colours: [green, red, orange]
   habitats: [woodland, rocky, grassland]
   similarSpecies: [blue-sourplum]
   feeding: >-
@@ -238,7 +235,6 @@
   family: Chrysobalanaceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: xl
   colours: [green, grey, yellow, brown]
   habitats: [woodland, grassland]
   similarSpecies: [live-long, jackalberry]
@@ -264,8 +260,7 @@
   category: plant
   family: Sapotaceae
   sizeClass: l
-  otherSizeClass: m
-  colours: [green, grey, yellow, black]
+  colours: [green, grey]
   habitats: [woodland, thicket, riverine, mopane]
   similarSpecies: [red-milkwood, jacket-plum]
   feeding: >-
@@ -291,8 +286,7 @@
   family: Rubiaceae
   iucn: LC
   sizeClass: m
-  otherSizeClass: s
-  colours: [green, brown, tan, grey]
+  colours: [green, brown, tan]
   habitats: [rocky, woodland]
   similarSpecies: [tassel-berry, velvet-bushwillow]
   feeding: >-
@@ -319,7 +313,6 @@
   family: Rubiaceae
   iucn: LC
   sizeClass: m
-  otherSizeClass: l
   colours: [green, white, yellow, grey]
   habitats: [woodland, thicket, mopane, camp]
   similarSpecies: [african-mangosteen, shepherds-tree]

@@ -7,7 +7,7 @@
   family: Poaceae
   sizeClass: s
   otherSizeClass: xs
-  colours: [red, brown, green, tan]
+  colours: [red, brown, green, tan, yellow]
   habitats: [grassland, woodland, mopane]
   similarSpecies: [spear-grass, yellow-thatching-grass]
   feeding: >-
@@ -60,7 +60,6 @@
   category: plant
   family: Poaceae
   sizeClass: s
-  otherSizeClass: xs
   colours: [green, tan, brown, grey]
   habitats: [grassland, woodland, mopane, rocky]
   similarSpecies: [couch-grass, feathered-chloris]
@@ -88,7 +87,6 @@
   family: Poaceae
   iucn: LC
   sizeClass: s
-  otherSizeClass: xs
   colours: [green, purple, tan, blue]
   habitats: [grassland, woodland, mopane]
   similarSpecies: [golden-bristle-grass, nine-awned-grass, cats-tail]

@@ -9,7 +9,7 @@
   sizeClass: l
   otherSizeClass: xl
   colours: [green, white, yellow, brown, grey]
-  habitats: [woodland, grassland, riverine, mopane, camp]
+  habitats: [woodland, grassland, riverine, mopane, camp, thicket]
   similarSpecies: [black-monkey-thorn, delagoa-thorn, monkey-thorn]
   feeding: >-
     Giraffe feed heavily on the leaves and, in spring, the flowers. Elephants strip the bark, and
@@ -67,9 +67,8 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
-  otherSizeClass: l
-  colours: [green, yellow, white, brown, red]
-  habitats: [riverine, woodland, camp]
+  colours: [green, yellow, brown]
+  habitats: [riverine, camp]
   similarSpecies: [black-monkey-thorn, knob-thorn, ana-tree]
   feeding: >-
     Monkeys shelter in the crown and eat the pods and seeds. The honey-scented blossom draws bees
@@ -96,8 +95,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: m
-  otherSizeClass: l
-  colours: [green, grey, white, yellow, pink]
+  colours: [green, grey, white, yellow]
   habitats: [woodland, thicket, mopane, rocky]
   similarSpecies: [three-hook-thorn, flaky-thorn]
   feeding: >-
@@ -123,8 +121,7 @@
   category: plant
   family: Fabaceae
   sizeClass: l
-  otherSizeClass: xl
-  colours: [green, white, grey, brown]
+  colours: [green, white, grey]
   habitats: [thicket, woodland]
   similarSpecies: [knob-thorn, black-monkey-thorn]
   feeding: >-
@@ -151,7 +148,6 @@
   category: plant
   family: Fabaceae
   sizeClass: m
-  otherSizeClass: l
   colours: [green, red, white, yellow]
   habitats: [thicket, riverine, rocky]
   similarSpecies: [river-climbing-thorn]
@@ -206,7 +202,6 @@
   category: plant
   family: Fabaceae
   sizeClass: m
-  otherSizeClass: l
   colours: [green, grey, white, yellow]
   habitats: [woodland, thicket, mopane, rocky]
   similarSpecies: [blue-thorn, flaky-thorn]

@@ -8,8 +8,8 @@
   iucn: LC
   sizeClass: xl
   otherSizeClass: l
-  colours: [green, red, grey, black]
-  habitats: [riverine, camp]
+  colours: [green, red, grey, brown]
+  habitats: [riverine, camp, woodland]
   similarSpecies: [cape-ash, sausage-tree, pod-mahogany]
   warning: >-
     The black coat of the brightly coloured seeds is poisonous. Keep fallen seeds away from
@@ -37,9 +37,8 @@
   family: Meliaceae
   iucn: LC
   sizeClass: xl
-  otherSizeClass: l
   colours: [green, grey, red]
-  habitats: [riverine, camp]
+  habitats: [riverine]
   similarSpecies: [natal-mahogany, marula]
   feeding: >-
     Turacos, hornbills and bulbuls eat the berries, and bushbuck and nyala pick up the windfalls.
@@ -63,7 +62,6 @@
   category: plant
   family: Meliaceae
   sizeClass: xl
-  otherSizeClass: l
   colours: [green, grey, brown, tan]
   habitats: [rocky, woodland]
   similarSpecies: [pod-mahogany, white-seringa]
@@ -90,7 +88,7 @@
   family: Kirkiaceae
   sizeClass: l
   otherSizeClass: xl
-  colours: [green, grey, yellow, red, orange]
+  colours: [green, grey, yellow, orange]
   habitats: [rocky, woodland, mopane]
   similarSpecies: [mountain-seringa, marula, wild-seringa]
   feeding: >-
@@ -115,9 +113,8 @@
   category: plant
   family: Kirkiaceae
   sizeClass: l
-  otherSizeClass: m
   colours: [green, grey, red, yellow, orange]
-  habitats: [rocky, woodland]
+  habitats: [rocky]
   similarSpecies: [white-seringa, weeping-wattle]
   feeding: >-
     Kudu and other hillside browsers take some foliage, and small insects pollinate the flowers.

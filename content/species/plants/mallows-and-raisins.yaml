@@ -6,8 +6,8 @@
   category: plant
   family: Malvaceae
   sizeClass: xl
-  colours: [grey, green, brown, white]
-  habitats: [mopane, woodland, rocky, camp]
+  colours: [grey, green, brown, white, tan]
+  habitats: [mopane, woodland, rocky, camp, grassland]
   similarSpecies: [common-star-chestnut]
   feeding: >-
     Elephants gouge out the moist wood, baboons crack the fruit, and bats and hawkmoths visit the
@@ -60,8 +60,7 @@
   category: plant
   family: Malvaceae
   sizeClass: l
-  otherSizeClass: m
-  colours: [green, yellow, brown, grey]
+  colours: [green, yellow, brown]
   habitats: [rocky, woodland]
   similarSpecies: [common-star-chestnut]
   feeding: >-
@@ -166,7 +165,7 @@
   family: Malvaceae
   sizeClass: m
   otherSizeClass: s
-  colours: [green, yellow, white, brown]
+  colours: [green, yellow, white]
   habitats: [woodland, thicket, riverine, rocky]
   similarSpecies: [silver-raisin, white-raisin]
   feeding: >-

@@ -10,7 +10,7 @@
   sizeClass: l
   otherSizeClass: xl
   colours: [green, grey, yellow, tan, brown]
-  habitats: [woodland, grassland, mopane, rocky, camp]
+  habitats: [woodland, grassland, mopane, rocky, camp, thicket, riverine]
   similarSpecies: [false-marula, live-long, white-seringa]
   feeding: >-
     Elephants travel far for the fruit and also eat the bark. Baboons, warthogs and antelope share
@@ -37,7 +37,7 @@
   family: Anacardiaceae
   sizeClass: l
   otherSizeClass: xl
-  colours: [green, grey, red, brown]
+  colours: [green, grey]
   habitats: [woodland, riverine, mopane, camp]
   similarSpecies: [marula, live-long]
   feeding: >-
@@ -62,8 +62,7 @@
   category: plant
   family: Anacardiaceae
   sizeClass: l
-  otherSizeClass: m
-  colours: [green, grey, white, purple]
+  colours: [green, grey, white]
   habitats: [rocky, woodland]
   similarSpecies: [false-marula, marula]
   feeding: >-
@@ -91,7 +90,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: s
-  colours: [green, grey, yellow, red]
+  colours: [green, grey, yellow, tan]
   habitats: [woodland, mopane, rocky, thicket]
   similarSpecies: [poison-grub-corkwood, velvet-corkwood]
   feeding: >-
@@ -117,7 +116,7 @@
   family: Burseraceae
   sizeClass: m
   otherSizeClass: s
-  colours: [green, grey, red, yellow]
+  colours: [green, grey, yellow]
   habitats: [woodland, mopane, thicket, rocky]
   similarSpecies: [common-corkwood, velvet-corkwood]
   feeding: >-
@@ -145,7 +144,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [green, grey, red]
+  colours: [green, grey]
   habitats: [rocky, woodland, mopane]
   similarSpecies: [common-corkwood, paperbark-corkwood, live-long]
   feeding: >-
@@ -170,7 +169,6 @@
   category: plant
   family: Burseraceae
   sizeClass: m
-  otherSizeClass: l
   colours: [green, yellow, tan]
   habitats: [rocky]
   similarSpecies: [velvet-corkwood, common-star-chestnut, large-leaved-rock-fig]

@@ -10,7 +10,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [green, grey, brown]
-  habitats: [grassland, riverine, mopane, water, camp]
+  habitats: [grassland, riverine, mopane, water, camp, woodland]
   similarSpecies: [wild-date-palm]
   feeding: >-
     Elephants and baboons eat the fruit and spread the seeds; palm swifts glue their nests to the

@@ -9,7 +9,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: xl
-  colours: [green, grey, purple, tan]
+  colours: [green, grey, purple, tan, pink, brown]
   habitats: [woodland, riverine, mopane, grassland, camp]
   similarSpecies: [tree-wisteria, leadwood]
   feeding: >-
@@ -117,7 +117,6 @@
   family: Fabaceae
   iucn: NT
   sizeClass: m
-  otherSizeClass: s
   colours: [green, grey, white]
   habitats: [woodland, thicket, mopane, rocky, grassland]
   similarSpecies: [sickle-bush, hairy-caterpillar-pod]
@@ -145,7 +144,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: xl
-  colours: [green, grey, brown, white]
+  colours: [green, grey, brown, white, yellow]
   habitats: [riverine, camp]
   similarSpecies: [jackalberry, natal-mahogany]
   feeding: >-
@@ -233,7 +232,7 @@
   family: Fabaceae
   sizeClass: m
   otherSizeClass: s
-  colours: [green, grey, purple, blue, brown]
+  colours: [green, purple, blue, brown]
   habitats: [woodland, thicket, rocky]
   similarSpecies: [zebrawood, sickle-bush]
   feeding: >-
@@ -260,7 +259,7 @@
   family: Fabaceae
   sizeClass: m
   otherSizeClass: s
-  colours: [green, white, yellow, brown]
+  colours: [green, white, yellow]
   habitats: [thicket, woodland]
   similarSpecies: [white-berry-bush, small-copalwood]
   feeding: >-
@@ -286,7 +285,7 @@
   family: Fabaceae
   sizeClass: l
   otherSizeClass: xl
-  colours: [green, grey, white, tan]
+  colours: [green, grey, tan]
   habitats: [woodland, rocky]
   similarSpecies: [marula, apple-leaf, kiaat]
   warning: >-

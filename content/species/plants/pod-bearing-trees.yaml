@@ -10,7 +10,7 @@
   sizeClass: m
   otherSizeClass: l
   colours: [green, orange, yellow, brown, grey]
-  habitats: [mopane, woodland, thicket, riverine, camp]
+  habitats: [mopane, woodland, thicket, riverine, camp, grassland]
   similarSpecies: [small-copalwood, camels-foot]
   feeding: >-
     A staple for elephants. Mopane worms, the caterpillars of an emperor moth, strip whole stands in
@@ -36,8 +36,8 @@
   family: Fabaceae
   sizeClass: l
   otherSizeClass: m
-  colours: [green, grey, brown]
-  habitats: [woodland, thicket, rocky]
+  colours: [green, grey]
+  habitats: [woodland, thicket]
   similarSpecies: [mopane]
   feeding: >-
     This guide has no reliable record of which animals browse it or visit its flowers.
@@ -118,7 +118,7 @@
   iucn: LC
   sizeClass: xl
   otherSizeClass: l
-  colours: [green, grey, brown, red, black]
+  colours: [green, grey, brown, red]
   habitats: [woodland, rocky, camp]
   similarSpecies: [natal-mahogany, weeping-boer-bean, mountain-mahogany]
   warning: >-
@@ -149,7 +149,7 @@
   iucn: LC
   sizeClass: xl
   otherSizeClass: l
-  colours: [green, red, brown]
+  colours: [green, red, brown, grey]
   habitats: [riverine, woodland, camp]
   similarSpecies: [pod-mahogany, common-coral-tree]
   feeding: >-
@@ -178,7 +178,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [green, yellow, brown, grey]
-  habitats: [woodland, grassland, camp]
+  habitats: [woodland, grassland, camp, thicket]
   similarSpecies: [bushveld-false-thorn, sjambok-pod, wild-seringa]
   feeding: >-
     Elephant, giraffe and kudu browse it lightly. Sap-sucking spittlebugs drip fluid from the
@@ -259,8 +259,7 @@
   family: Fabaceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: m
-  colours: [green, grey, red, white, orange, yellow]
+  colours: [green, grey, red, orange, yellow]
   habitats: [woodland, rocky]
   similarSpecies: [weeping-wattle, white-seringa, large-leaved-false-thorn]
   warning: >-

@@ -8,7 +8,7 @@
   iucn: LC
   sizeClass: xl
   colours: [green, black, grey, yellow, brown]
-  habitats: [riverine, woodland, camp]
+  habitats: [riverine, woodland, camp, water]
   similarSpecies: [nyala-tree, natal-mahogany, african-mangosteen]
   feeding: >-
     Parrots, green pigeons, baboons and nyala eat the fruit, and its seeds turn up in jackal
@@ -36,7 +36,7 @@
   sizeClass: xl
   otherSizeClass: l
   colours: [green, red, grey, brown, purple]
-  habitats: [riverine, woodland, camp]
+  habitats: [riverine, woodland, camp, water]
   similarSpecies: [natal-mahogany, sjambok-pod]
   warning: >-
     The fruit is poisonous, especially when green, and a falling one can cause serious injury.
@@ -65,7 +65,6 @@
   family: Rubiaceae
   iucn: LC
   sizeClass: xl
-  otherSizeClass: l
   colours: [green, grey, brown]
   habitats: [riverine, water]
   similarSpecies: [quinine-tree, water-elder, water-berry]
@@ -93,8 +92,8 @@
   family: Clusiaceae
   sizeClass: l
   otherSizeClass: m
-  colours: [green, orange, grey, yellow]
-  habitats: [riverine, thicket, woodland, camp]
+  colours: [green, orange, grey]
+  habitats: [riverine, thicket, camp]
   similarSpecies: [jackalberry, red-milkwood, bushveld-gardenia]
   feeding: >-
     Monkeys, baboons and birds strip the fruit, and elephants browse the tough foliage.
@@ -150,7 +149,6 @@
   family: Apocynaceae
   iucn: LC
   sizeClass: m
-  otherSizeClass: l
   colours: [green, white, orange, tan]
   habitats: [riverine, thicket, rocky, camp]
   similarSpecies: [quinine-tree]
@@ -177,7 +175,6 @@
   family: Myrtaceae
   iucn: LC
   sizeClass: l
-  otherSizeClass: xl
   colours: [green, white, purple, pink]
   habitats: [riverine, water]
   similarSpecies: [matumi, water-elder]
@@ -204,7 +201,6 @@
   category: plant
   family: Stilbaceae
   sizeClass: m
-  otherSizeClass: l
   colours: [green, white, grey]
   habitats: [riverine, water]
   similarSpecies: [matumi, river-bushwillow, potato-bush]
@@ -261,7 +257,7 @@
   family: Sapotaceae
   sizeClass: l
   otherSizeClass: xl
-  colours: [green, orange, yellow, grey]
+  colours: [green, orange, grey]
   habitats: [riverine, rocky]
   similarSpecies: [lowveld-milkberry, african-mangosteen, jackalberry]
   feeding: >-

@@ -62,9 +62,8 @@
   category: plant
   family: Capparaceae
   sizeClass: m
-  otherSizeClass: l
-  colours: [green, white, pink, orange, grey]
-  habitats: [riverine, thicket, woodland]
+  colours: [green, white, pink, orange]
+  habitats: [riverine, thicket]
   similarSpecies: [bead-bean, river-climbing-thorn, knobbly-creeper]
   warning: >-
     The leaves can kill livestock, and every part should be treated as poisonous to people.
@@ -91,7 +90,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [pink, yellow, orange, green, red]
-  habitats: [riverine, thicket, woodland]
+  habitats: [riverine, thicket]
   warning: >-
     All parts should be treated as poisonous. The berries can cause vomiting whether green or ripe,
     and a child's death has been reported. Get medical advice if any are swallowed.
@@ -146,7 +145,6 @@
   family: Polygalaceae
   iucn: LC
   sizeClass: m
-  otherSizeClass: l
   colours: [purple, pink, green, grey]
   habitats: [woodland, rocky]
   similarSpecies: [tree-wisteria, cork-bush]

@@ -100,7 +100,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [green, grey, orange, yellow, red, brown]
-  habitats: [rocky, woodland, camp]
+  habitats: [rocky, woodland, camp, grassland]
   similarSpecies: [chabauds-aloe]
   feeding: >-
     Sunbirds, orioles, weavers and baboons take the winter nectar, and kudu and elephant eat the

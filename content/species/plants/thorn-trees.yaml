@@ -10,7 +10,7 @@
   sizeClass: l
   otherSizeClass: m
   colours: [green, grey, white, brown]
-  habitats: [grassland, woodland, riverine, camp]
+  habitats: [grassland, woodland, riverine, camp, thicket]
   similarSpecies: [paperbark-thorn, scented-pod-thorn, horned-thorn]
   feeding: >-
     Impala, kudu and baboons seek out the protein-rich fallen pods, while giraffe clip the top of
@@ -38,8 +38,8 @@
   iucn: LC
   sizeClass: xl
   otherSizeClass: l
-  colours: [yellow, green]
-  habitats: [riverine, water, camp]
+  colours: [yellow, green, white]
+  habitats: [riverine, water, camp, woodland]
   similarSpecies: [ana-tree, sycamore-fig]
   feeding: >-
     Vervet monkeys and baboons eat the flowers, young pods and gum. Elephants take branches and
@@ -183,7 +183,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [green, yellow, brown, orange, white]
-  habitats: [woodland, thicket, mopane]
+  habitats: [woodland, thicket, mopane, grassland]
   similarSpecies: [sweet-thorn, blue-thorn, horned-thorn]
   feeding: >-
     Impala, steenbok and duiker can reach most of its leaves and pods, feeding carefully between the
@@ -296,7 +296,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [green, pink, yellow, purple, brown]
-  habitats: [thicket, woodland, grassland, mopane]
+  habitats: [thicket, woodland, grassland, mopane, riverine]
   similarSpecies: [flaky-thorn, scented-pod-thorn]
   feeding: >-
     The nutritious pods are a winter favourite of kudu, impala, giraffe and even buffalo.

@@ -7,7 +7,7 @@
   family: Crocodylidae
   iucn: LC
   sizeClass: xl
-  colours: [grey, green, brown, tan, black]
+  colours: [grey, green, brown, tan, black, yellow]
   habitats: [water, riverine]
   activity: both
   similarSpecies: [water-monitor]
@@ -39,7 +39,7 @@
   sizeClass: s
   otherSizeClass: m
   colours: [yellow, brown, black, tan, grey]
-  habitats: [grassland, woodland, mopane, thicket, camp]
+  habitats: [grassland, woodland, mopane, thicket, camp, riverine, rocky]
   activity: day
   similarSpecies: [spekes-hinged-tortoise]
   feeding: >-
@@ -92,7 +92,7 @@
   category: reptile
   family: Pelomedusidae
   sizeClass: s
-  colours: [black, grey, brown]
+  colours: [black, grey, brown, green]
   habitats: [water, riverine]
   activity: day
   similarSpecies: [marsh-terrapin]

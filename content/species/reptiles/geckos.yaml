@@ -114,7 +114,7 @@
   family: Gekkonidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, grey, tan, purple, pink]
+  colours: [brown, grey, tan, pink]
   habitats: [mopane, woodland, grassland, rocky, camp]
   activity: night
   similarSpecies: [cape-dwarf-gecko, lowveld-flat-gecko]

@@ -39,7 +39,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: s
-  colours: [brown, green, pink, yellow, black]
+  colours: [brown, green, pink, yellow, black, grey]
   habitats: [water, riverine]
   activity: both
   similarSpecies: [brown-house-snake, red-lipped-snake]
@@ -213,7 +213,7 @@
   iucn: LC
   sizeClass: s
   otherSizeClass: m
-  colours: [black, brown, purple, pink]
+  colours: [black, brown, purple]
   habitats: [woodland, thicket, mopane, riverine]
   activity: night
   similarSpecies: [cape-file-snake, bibrons-stiletto-snake]
@@ -240,7 +240,7 @@
   family: Lamprophiidae
   iucn: LC
   sizeClass: s
-  colours: [black, brown, grey, white, purple]
+  colours: [black, brown, grey, white]
   habitats: [woodland, grassland, mopane, camp, rocky]
   activity: night
   similarSpecies: [variegated-wolf-snake, bibrons-stiletto-snake]
@@ -293,7 +293,7 @@
   iucn: LC
   sizeClass: m
   otherSizeClass: s
-  colours: [black, purple, brown]
+  colours: [black, purple, brown, grey]
   habitats: [woodland, thicket, grassland, riverine, camp]
   activity: night
   similarSpecies: [bibrons-stiletto-snake, giant-legless-skink]

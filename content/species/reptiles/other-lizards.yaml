@@ -8,7 +8,7 @@
   iucn: LC
   sizeClass: l
   colours: [green, black, yellow, grey, brown]
-  habitats: [water, riverine, camp, rocky]
+  habitats: [water, riverine, camp, rocky, thicket]
   activity: day
   similarSpecies: [rock-monitor, nile-crocodile]
   feeding: >-
@@ -96,7 +96,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [blue, grey, brown, green, yellow, orange]
-  habitats: [woodland, camp, riverine, thicket]
+  habitats: [woodland, camp, riverine, thicket, mopane, rocky]
   activity: day
   similarSpecies: [ground-agama]
   feeding: >-
@@ -153,7 +153,7 @@
   sizeClass: m
   otherSizeClass: s
   colours: [black, brown, yellow, grey]
-  habitats: [rocky, camp]
+  habitats: [rocky, camp, woodland]
   activity: day
   similarSpecies: [rough-scaled-plated-lizard, rock-monitor]
   feeding: >-
@@ -264,7 +264,7 @@
   family: Cordylidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, tan, grey, red, black]
+  colours: [brown, tan, grey, black]
   habitats: [mopane, woodland, camp]
   activity: day
   similarSpecies: [southern-tree-agama, turners-thick-toed-gecko]

@@ -179,7 +179,7 @@
   iucn: LC
   sizeClass: l
   otherSizeClass: m
-  colours: [brown, tan, red, yellow, white]
+  colours: [brown, tan, red, yellow]
   habitats: [woodland, mopane, grassland, thicket]
   activity: day
   similarSpecies: [olive-grass-snake]
@@ -206,7 +206,7 @@
   family: Psammophiidae
   iucn: LC
   sizeClass: s
-  colours: [grey, brown, black, tan, orange]
+  colours: [grey, brown, black, tan]
   habitats: [mopane, woodland, camp]
   activity: day
   similarSpecies: [southern-twig-snake]

@@ -12,7 +12,7 @@
   sizeClass: s
   otherSizeClass: xs
   colours: [blue, black, orange, brown, green, yellow]
-  habitats: [rocky, camp, riverine]
+  habitats: [rocky, camp, riverine, woodland]
   activity: day
   similarSpecies: [common-flat-lizard, striped-skink]
   feeding: >-
@@ -41,7 +41,7 @@
   sizeClass: xs
   otherSizeClass: s
   colours: [brown, black, tan, yellow, white]
-  habitats: [camp, woodland, riverine, mopane, rocky]
+  habitats: [camp, woodland, riverine, mopane, rocky, thicket]
   activity: day
   similarSpecies: [variable-skink, rainbow-skink]
   feeding: >-
@@ -68,7 +68,7 @@
   family: Scincidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, tan, white, black, red]
+  colours: [brown, tan, white, black]
   habitats: [grassland, woodland, rocky, mopane, camp]
   activity: day
   similarSpecies: [striped-skink, wahlbergs-snake-eyed-skink]
@@ -94,7 +94,7 @@
   family: Scincidae
   iucn: LC
   sizeClass: xs
-  colours: [brown, grey, tan, black, orange, pink]
+  colours: [brown, grey, tan, black, orange]
   habitats: [woodland, grassland, thicket, mopane, camp]
   activity: day
   similarSpecies: [variable-skink, sundevalls-writhing-skink]
