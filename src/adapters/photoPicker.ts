@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { type Asset, launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import {
   PHOTO_MAX_SIZE,
@@ -14,9 +15,20 @@ const PICKER_OPTIONS = {
   quality: PHOTO_QUALITY,
 } as const;
 
-/** The library returns the original bytes for a GIF on iOS and after any exception on Android. */
-function isReencoded({ uri, originalPath, type, width = 0, height = 0 }: Asset): boolean {
+/**
+ * The library returns the original bytes for a GIF on iOS and after any exception on Android.
+ * `timestamp` is the EXIF date of the returned file, so a re-encoded one has none.
+ */
+function isReencoded({
+  uri,
+  originalPath,
+  type,
+  timestamp,
+  width = 0,
+  height = 0,
+}: Asset): boolean {
   return (
+    !timestamp &&
     type !== 'image/gif' &&
     uri !== originalPath &&
     Math.min(width, height) > 0 &&
@@ -37,9 +49,11 @@ function toPickedPhoto(asset: Asset): PickedPhoto {
 
 export const photoPicker: PhotoPicker = {
   async pickPhotos(source, maxCount) {
+    // `includeExtra` adds `timestamp`. On iOS it would also request access to the photo library.
+    const options = { ...PICKER_OPTIONS, includeExtra: Platform.OS === 'android' };
     const response = await (source === 'camera'
-      ? launchCamera({ ...PICKER_OPTIONS, presentationStyle: 'fullScreen' })
-      : launchImageLibrary({ ...PICKER_OPTIONS, selectionLimit: maxCount }));
+      ? launchCamera({ ...options, presentationStyle: 'fullScreen' })
+      : launchImageLibrary({ ...options, selectionLimit: maxCount }));
     const { assets = [], errorCode, errorMessage = 'no message' } = response;
     if (errorCode) {
       throw new Error(`Photo source ${source} failed with ${errorCode}: ${errorMessage}`);

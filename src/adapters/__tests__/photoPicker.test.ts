@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   type ImagePickerResponse,
   launchCamera,
@@ -43,11 +44,23 @@ it.each([
   ['a GIF', { type: 'image/gif', width: 200, height: 200 }],
   ['an image that was not resized', { width: 4000, height: 3000 }],
   ['an image that was not decoded', { width: -1, height: -1 }],
+  ['a small image that kept its EXIF data', { timestamp: '2027-01-08T06:05:00.000+0000' }],
   ["the camera's own file", { originalPath: ASSET.uri }],
 ])('rejects the original bytes of %s', async (_, overrides) => {
   await expect(pickPhotos({ assets: [{ ...ASSET, ...overrides }] })).rejects.toThrow(
     'not re-encoded',
   );
+});
+
+it.each([
+  ['android', true],
+  ['ios', false],
+] as const)('on %s, sets includeExtra to %s', async (platform, includeExtra) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await pickPhotos({ assets: [ASSET] });
+
+  expect(launchImageLibrary).toHaveBeenLastCalledWith(expect.objectContaining({ includeExtra }));
 });
 
 it('enforces maxCount when the system picker does not', async () => {
