@@ -345,7 +345,6 @@
   commonName: Guineafowl Butterfly
   scientificName: Hamanumida daedalus
   afrikaansName: Tarentaaltjie
-  otherNames: [Guineafowl, Guinea-fowl butterfly]
   category: insect
   family: Nymphalidae
   iucn: LC
