@@ -75,6 +75,8 @@ test('credits', async ({ app }) => {
   const searchField = app.getByRole('searchbox', { name: 'Species name' });
   await searchField.fill('bee-eater');
   await captureState(app, 'about-credits-results');
+  await searchField.fill('lepard');
+  await captureState(app, 'about-credits-corrected');
   await searchField.fill('zzz');
   await captureState(app, 'about-credits-none');
 });

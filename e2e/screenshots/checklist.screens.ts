@@ -71,6 +71,8 @@ test('checklist entries', async ({ app }) => {
   await captureState(app, 'checklist-form-removed-species');
   await getButton(app, /^Species: /).click();
   await captureState(app, 'checklist-species-picker');
+  await app.getByRole('searchbox').fill('hornbil grownd');
+  await captureState(app, 'checklist-species-picker-corrected');
   await app.getByRole('searchbox').fill('zzz');
   await captureState(app, 'checklist-species-picker-none');
   await seedChecklist(app, buildDrafts(1200, { count: 999 }));

@@ -20,6 +20,8 @@ test('guide', async ({ app }) => {
   await captureState(app, 'guide-other-categories');
   await getButton(app, /other matches$/).click();
   await captureState(app, 'guide-results');
+  await app.getByRole('searchbox').fill('lepard');
+  await captureState(app, 'guide-corrected');
   await app.getByRole('searchbox').fill('penguin');
   await captureState(app, 'guide-no-results');
 });

@@ -38,6 +38,8 @@ test('map search', async ({ app }) => {
   await captureState(app, 'map-search-results');
   await app.getByRole('searchbox').fill('petrol');
   await captureState(app, 'map-search-facility');
+  await app.getByRole('searchbox').fill('Skukusa');
+  await captureState(app, 'map-search-corrected');
   await app.getByRole('searchbox').fill('zzz');
   await captureState(app, 'map-search-none');
 });

@@ -14,6 +14,7 @@ import { useSpeciesSearch } from './useSpeciesSearch';
 
 export interface GuideResults {
   isSearching: boolean;
+  correctedQuery: string | null;
   rows: SpeciesListRow[];
   /** The matches of the query in every category, whichever is selected. */
   counts: CategoryCounts;
@@ -21,7 +22,7 @@ export interface GuideResults {
 }
 
 export function useGuideResults(query: string, category: Category | null): GuideResults {
-  const matches = useSpeciesSearch(query);
+  const { results: matches, correctedQuery } = useSpeciesSearch(query);
   const synonymsBySpeciesId = useContentQuery(['synonyms'], getSynonymsBySpeciesId);
   const isSearching = query.trim() !== '';
   const counts = useMemo(() => countByCategory(matches), [matches]);
@@ -34,8 +35,10 @@ export function useGuideResults(query: string, category: Category | null): Guide
 
   function getMatchedOtherName(species: Species): string | undefined {
     const synonyms = synonymsBySpeciesId?.get(species.id) ?? [];
-    return isSearching ? findMatchedOtherName(species, synonyms, query) : undefined;
+    return isSearching
+      ? findMatchedOtherName(species, synonyms, correctedQuery ?? query)
+      : undefined;
   }
 
-  return { isSearching, rows, counts, getMatchedOtherName };
+  return { isSearching, correctedQuery, rows, counts, getMatchedOtherName };
 }

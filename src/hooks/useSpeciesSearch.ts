@@ -1,14 +1,11 @@
 import { useMemo } from 'react';
 import { useContent } from '../context/ContentContext';
-import { buildSearchIndex, searchItems } from '../services/content/search';
+import type { CorrectedSearch } from '../services/content/spelling';
+import { createSpeciesSearch } from '../services/guide/speciesSearch';
 import type { Species } from '../types/species';
 
-/** Returns the best matches first, or all species alphabetically while `query` is blank. */
-export function useSpeciesSearch(query: string): Species[] {
+export function useSpeciesSearch(query: string): CorrectedSearch<Species> {
   const { species } = useContent();
-  const index = useMemo(() => buildSearchIndex(species), [species]);
-  return useMemo(
-    () => (query.trim() === '' ? species : searchItems(index, query)),
-    [species, index, query],
-  );
+  const searchSpecies = useMemo(() => createSpeciesSearch(species), [species]);
+  return useMemo(() => searchSpecies(query), [searchSpecies, query]);
 }

@@ -3,13 +3,16 @@ import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { MediaCreditList } from '../components/about/MediaCreditList';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
+import { SpellingNotice } from '../components/common/SpellingNotice';
 import { useMediaCredits } from '../hooks/useMediaCredits';
+import { useSpeciesSearch } from '../hooks/useSpeciesSearch';
 import type { RootScreenProps } from '../navigation/routes';
 import { spacing } from '../theme';
 
 export function CreditsScreen({ navigation }: RootScreenProps<'Credits'>): ReactElement {
   const [query, setQuery] = useState('');
-  const rows = useMediaCredits(query);
+  const { results, correctedQuery } = useSpeciesSearch(query);
+  const rows = useMediaCredits(results);
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Screen title="Photo and call credits" onBack={navigation.goBack}>
@@ -19,6 +22,7 @@ export function CreditsScreen({ navigation }: RootScreenProps<'Credits'>): React
           placeholder="Species name"
           style={styles.search}
         />
+        <SpellingNotice correctedQuery={correctedQuery} />
         {rows && <MediaCreditList rows={rows} onClearSearch={() => setQuery('')} />}
       </Screen>
     </KeyboardAvoidingView>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchField } from '../components/common/SearchField';
+import { SpellingNotice } from '../components/common/SpellingNotice';
 import { CategoryChips } from '../components/guide/CategoryChips';
 import { GuideHeader } from '../components/guide/GuideHeader';
 import { GuideList } from '../components/guide/GuideList';
@@ -54,6 +55,7 @@ export function GuideScreen({ navigation }: TabScreenProps<'Guide'>): ReactEleme
         placeholder="Common or scientific name"
         style={styles.search}
       />
+      <SpellingNotice correctedQuery={results.correctedQuery} />
       {(areChipsFixed || rows.length === 0) && chips}
       {rows.length === 0 ? (
         <NoSpeciesFound

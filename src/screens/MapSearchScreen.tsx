@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../components/common/EmptyState';
 import { IconButton } from '../components/common/IconButton';
 import { SearchField } from '../components/common/SearchField';
+import { SpellingNotice } from '../components/common/SpellingNotice';
 import { MapSearchResult } from '../components/map/MapSearchResult';
 import { useContent } from '../context/ContentContext';
 import { useResultListProps } from '../hooks/useResultListProps';
@@ -19,7 +20,7 @@ export function MapSearchScreen({ navigation }: RootScreenProps<'MapSearch'>): R
   const showOnMap = useShowOnMap();
   const [query, setQuery] = useState('');
   const searchMap = useMemo(() => createMapSearch(places, roads), [places, roads]);
-  const rows = useMemo(() => searchMap(query), [searchMap, query]);
+  const { results: rows, correctedQuery } = useMemo(() => searchMap(query), [searchMap, query]);
   const listProps = useResultListProps(rows);
 
   return (
@@ -34,6 +35,7 @@ export function MapSearchScreen({ navigation }: RootScreenProps<'MapSearch'>): R
           style={styles.field}
         />
       </View>
+      <SpellingNotice correctedQuery={correctedQuery} />
       {rows.length === 0 ? (
         <EmptyState
           icon="map-search-outline"

@@ -8,6 +8,7 @@ import { ListRow } from '../components/common/ListRow';
 import { Screen } from '../components/common/Screen';
 import { SearchField } from '../components/common/SearchField';
 import { SpeciesThumbnail } from '../components/common/SpeciesThumbnail';
+import { SpellingNotice } from '../components/common/SpellingNotice';
 import { useSpeciesTotals } from '../context/ChecklistContext';
 import { useContent } from '../context/ContentContext';
 import { useResultListProps } from '../hooks/useResultListProps';
@@ -24,7 +25,7 @@ export function SpeciesPickerScreen({
   const insets = useSafeAreaInsets();
   const speciesTotals = useSpeciesTotals().data;
   const [query, setQuery] = useState('');
-  const matches = useSpeciesSearch(query);
+  const { results: matches, correctedQuery } = useSpeciesSearch(query);
   const rows = useMemo(
     () => buildPickerRows(matches, listRecentSpecies(speciesTotals ?? [], speciesById)),
     [matches, speciesTotals, speciesById],
@@ -59,6 +60,7 @@ export function SpeciesPickerScreen({
         autoFocus
         style={styles.searchField}
       />
+      <SpellingNotice correctedQuery={correctedQuery} />
       <KeyboardAvoidingView behavior="padding" style={styles.results}>
         {rows.length === 0 ? (
           <EmptyState

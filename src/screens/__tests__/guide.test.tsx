@@ -78,6 +78,15 @@ it('shows the older name that matched', async () => {
   expect(screen.getByText('Also called Grey Lourie')).toBeOnTheScreen();
 });
 
+it('shows the results of a corrected spelling, and says so', async () => {
+  await renderGuide();
+
+  await searchGuide('loerie');
+
+  expect(screen.getByText('Showing results for “lourie”')).toBeOnTheScreen();
+  expect(screen.getByText('Also called Grey Lourie')).toBeOnTheScreen();
+});
+
 it('offers the matches of other categories', async () => {
   await renderGuide();
   await pressButton('Birds 1');

@@ -8,7 +8,7 @@ export function toSearchKey(text: string): string {
     .trim();
 }
 
-interface Searchable {
+export interface Searchable {
   /** The key of the displayed name, then the keys of other names. */
   searchKeys: string[];
 }

@@ -12,21 +12,21 @@ export const FACILITY_LABELS: Record<Facility, string> = {
   doctor: 'Doctor',
 };
 
-const SEARCH_KEYS: [Facility, string[]][] = [
-  ['fuel', ['fuel', 'petrol', 'diesel']],
-  ['shop', ['shops']],
-  ['food', ['food', 'restaurants']],
-  ['toilets', ['toilets', 'restrooms']],
-  ['braai', ['braai', 'barbecue']],
-  ['pool', ['pools', 'swimming pools']],
-  ['camping', ['camping', 'campsites']],
-  ['atm', ['atm', 'cash']],
-  ['doctor', ['doctor']],
+export const FACILITY_NAMES: { facility: Facility; searchKeys: string[] }[] = [
+  { facility: 'fuel', searchKeys: ['fuel', 'petrol', 'diesel'] },
+  { facility: 'shop', searchKeys: ['shops'] },
+  { facility: 'food', searchKeys: ['food', 'restaurants'] },
+  { facility: 'toilets', searchKeys: ['toilets', 'restrooms'] },
+  { facility: 'braai', searchKeys: ['braai', 'barbecue'] },
+  { facility: 'pool', searchKeys: ['pools', 'swimming pools'] },
+  { facility: 'camping', searchKeys: ['camping', 'campsites'] },
+  { facility: 'atm', searchKeys: ['atm', 'cash'] },
+  { facility: 'doctor', searchKeys: ['doctor'] },
 ];
 
 /** Returns the facilities of which `queryKey` starts a name or a synonym. */
 export function findFacilities(queryKey: string): Facility[] {
-  return SEARCH_KEYS.filter(([, keys]) => keys.some(key => key.startsWith(queryKey))).map(
-    ([facility]) => facility,
-  );
+  return FACILITY_NAMES.filter(({ searchKeys }) =>
+    searchKeys.some(key => key.startsWith(queryKey)),
+  ).map(({ facility }) => facility);
 }

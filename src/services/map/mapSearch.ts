@@ -1,7 +1,8 @@
 import type { Place, Road } from '../../types/park';
 import { buildAlphabeticalRows, type HeaderRow } from '../content/alphabeticalRows';
 import { buildSearchIndex, searchItems, toSearchKey } from '../content/search';
-import { FACILITY_LABELS, findFacilities } from './facilities';
+import { addSpellingCorrection, type CorrectedSearch } from '../content/spelling';
+import { FACILITY_LABELS, FACILITY_NAMES, findFacilities } from './facilities';
 import { getPlaceLabel } from './placeLabels';
 
 /** A shorter query would match nearly every meaning. */
@@ -29,19 +30,18 @@ function buildSection(title: string, rows: MapSearchRow[]): MapSearchRow[] {
 export function createMapSearch(
   places: readonly Place[],
   roads: readonly Road[],
-): (query: string) => MapSearchRow[] {
-  const placeIndex = buildSearchIndex(
-    places.map(place => ({
-      place,
-      searchKeys: [...place.searchKeys, toSearchKey(`${place.name} ${getPlaceLabel(place)}`)],
-    })),
-  );
+): (query: string) => CorrectedSearch<MapSearchRow> {
+  const placeItems = places.map(place => ({
+    place,
+    searchKeys: [...place.searchKeys, toSearchKey(`${place.name} ${getPlaceLabel(place)}`)],
+  }));
+  const placeIndex = buildSearchIndex(placeItems);
   const roadIndex = buildSearchIndex(roads);
   const meanings = places
     .filter(place => place.meaningKey !== '')
     .map(place => ({ place, text: ` ${place.meaningKey}` }));
 
-  return query => {
+  function searchMap(query: string): MapSearchRow[] {
     if (query.trim() === '') {
       return [
         ...buildAlphabeticalRows(places, toPlaceRow),
@@ -69,5 +69,7 @@ export function createMapSearch(
       .filter(({ place, text }) => text.includes(wordPrefix) && !nameMatches.has(place))
       .map(({ place }) => toPlaceRow(place));
     return nameRows.concat(facilityRows, buildSection('Name meanings', meaningRows));
-  };
+  }
+
+  return addSpellingCorrection(searchMap, [...placeItems, ...roads, ...FACILITY_NAMES]);
 }

@@ -17,7 +17,7 @@ const searchMap = createMapSearch(
 );
 
 function listTitles(query: string) {
-  return searchMap(query).map(row => row.title ?? row.place?.name ?? row.road.ref);
+  return searchMap(query).results.map(row => row.title ?? row.place?.name ?? row.road.ref);
 }
 
 it('lists everything from A to Z without a query', () => {
@@ -37,6 +37,8 @@ it('lists everything from A to Z without a query', () => {
 it.each([
   ['a name typed with a curly apostrophe', 'N’wanetsi ', ['Places', "N'wanetsi"]],
   ['a facility by a synonym', 'Petrol', ['Fuel', 'Letaba']],
+  ['a misspelled name', 'Lethaba', ['Places', 'Letaba']],
+  ['a misspelled facility', 'deisel', ['Fuel', 'Letaba']],
   ['a kind of place', 'hide', ['Places', 'Lake Panic']],
   [
     'names before meanings, each place once',
