@@ -36,6 +36,7 @@ export function buildPlaceFeature(place: Place): Feature {
     name: place.name,
     icon: `place-${place.type}`,
     tier,
+    lat: place.lat,
   });
 }
 
@@ -65,6 +66,9 @@ export const MARKER_LAYOUT: SymbolLayerSpecification['layout'] = {
 const REST_CAMP_LAYOUT: SymbolLayerSpecification['layout'] = {
   ...MARKER_LAYOUT,
   'icon-allow-overlap': true,
+  // A label avoids only the icons placed before it, and its first choice is south of its own.
+  'symbol-sort-key': ['get', 'lat'],
+  'text-variable-anchor': ['top', 'left', 'right', 'bottom'],
   'text-size': interpolateByZoom([6, 11], [9, 13], [12, 14]),
   'text-max-width': 6,
   'text-radial-offset': 1.2,
