@@ -75,7 +75,7 @@ test('checklist entries', async ({ app }) => {
   await captureState(app, 'checklist-species-picker-corrected');
   await app.getByRole('searchbox').fill('zzz');
   await captureState(app, 'checklist-species-picker-none');
-  await seedChecklist(app, buildDrafts(1200, { count: 999 }));
+  await seedChecklist(app, buildDrafts(1200, { count: 999, seenAt: getTimestamp(0, '07:12') }));
   await openTab(app, 'Checklist');
   await captureState(app, 'checklist-large-totals');
 });
