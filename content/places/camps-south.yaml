@@ -37,8 +37,8 @@
   otherNames: [Krokodilbrug, Croc Bridge]
   facilities: [fuel, shop, food, toilets, braai, camping]
   accessNote: >-
-    Food is takeaway only. The filling station has been reported closed for maintenance, so ask
-    before you rely on it. Komatipoort and Lower Sabie also sell fuel.
+    Fuel may be unavailable: the filling station has been reported closed, so ask first. Komatipoort
+    and Lower Sabie also sell it. Food is takeaway only.
   nameMeaning:
     text: After the bridge that carried the Selati railway over the Crocodile River.
     language: English

@@ -2,7 +2,7 @@ import { SATARA, SKUKUZA } from '../../test/factories';
 import { getButton, restartAppAt } from '../support/app';
 import { captureState } from '../support/capture';
 import { test } from '../support/fixtures';
-import { moveCamera, toggleLayer } from '../support/map';
+import { locateAt, moveCamera, NEAR_LOWER_SABIE, toggleLayer } from '../support/map';
 
 test('map styles', async ({ app }) => {
   await captureState(app, 'map-whole-park');
@@ -49,4 +49,11 @@ test('gate countdown', async ({ app }) => {
   await captureState(app, 'map-gate-countdown');
   await getButton(app, /^Gates close/).click();
   await captureState(app, 'sheet-gate-times');
+});
+
+test('map search with a position', async ({ app }) => {
+  await locateAt(app, NEAR_LOWER_SABIE);
+  await getButton(app, 'Search places and roads').click();
+  await app.getByRole('searchbox').fill('petrol');
+  await captureState(app, 'map-search-facility-nearest');
 });

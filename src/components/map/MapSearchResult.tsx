@@ -5,6 +5,7 @@ import type { MapSelection } from '../../types/map';
 import { IconBadge } from '../common/IconBadge';
 import { ListHeading } from '../common/ListHeading';
 import { ListRow } from '../common/ListRow';
+import { FacilityResults } from './FacilityResults';
 import { MARKER_BADGES } from './markerBadges';
 
 interface MapSearchResultProps {
@@ -16,6 +17,8 @@ export function MapSearchResult({ row, onSelect }: MapSearchResultProps): ReactE
   switch (row.kind) {
     case 'header':
       return <ListHeading title={row.title} />;
+    case 'facility':
+      return <FacilityResults places={row.places} onSelect={onSelect} />;
     case 'road':
       return (
         <ListRow

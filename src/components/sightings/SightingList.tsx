@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useShowOnMap } from '../../hooks/useShowOnMap';
 import type { RecentSighting } from '../../types/sighting';
+import { LocationPrompt } from '../position/LocationPrompt';
+import { StalePositionNote } from '../position/StalePositionNote';
 import { FeedRefreshControl } from './FeedRefreshControl';
-import { LocationPrompt } from './LocationPrompt';
 import { SightingRow } from './SightingRow';
-import { StalePositionNote } from './StalePositionNote';
 
 interface SightingListProps {
   sightings: readonly RecentSighting[];

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePosition } from '../../hooks/usePosition';
 import { HIGHLIGHT_HOURS, isReportedWithin } from '../../services/sightings/recentSightings';
 import { colors } from '../../theme';
-import type { Coordinate } from '../../types/geo';
 import type { RecentSighting } from '../../types/sighting';
-import { formatDistance } from '../../utils/format';
-import { getDistanceM } from '../../utils/geo';
 import { formatAge } from '../../utils/parkTime';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { SpeciesThumbnail } from '../common/SpeciesThumbnail';
+import { DistanceText } from '../position/DistanceText';
 
 /** Leaves room for the species' name at large text sizes. */
 const MAX_TRAILING_FONT_SCALE = 1.3;
@@ -19,20 +16,6 @@ interface SightingRowProps {
   sighting: RecentSighting;
   now: number;
   onPress(): void;
-}
-
-/** Subscribes to the position itself, so that a fix re-renders this text and not the row. */
-function DistanceText({ destination }: { destination: Coordinate }): ReactElement | null {
-  const distance = usePosition(({ fix }) => fix && formatDistance(getDistanceM(fix, destination)));
-  return distance === null ? null : (
-    <AppText
-      variant="caption"
-      color={colors.textHint}
-      maxFontSizeMultiplier={MAX_TRAILING_FONT_SCALE}
-    >
-      {distance}
-    </AppText>
-  );
 }
 
 export function SightingRow({ sighting, now, onPress }: SightingRowProps): ReactElement {
@@ -52,7 +35,12 @@ export function SightingRow({ sighting, now, onPress }: SightingRowProps): React
           >
             {formatAge(reportedAt, now)}
           </AppText>
-          <DistanceText destination={sighting} />
+          <DistanceText
+            destination={sighting}
+            variant="caption"
+            color={colors.textHint}
+            maxFontSizeMultiplier={MAX_TRAILING_FONT_SCALE}
+          />
         </View>
       }
       onPress={onPress}

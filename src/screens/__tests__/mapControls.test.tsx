@@ -5,8 +5,9 @@ import {
   buildRoadSegment,
   JOHANNESBURG,
   SATARA,
+  SKUKUZA,
 } from '../../../test/factories';
-import { locateAt, toggleLayer } from '../../../test/mapActions';
+import { emitFix, locateAt, toggleLayer } from '../../../test/mapActions';
 import { actAndSettle, pressButton, renderApp, restartApp } from '../../../test/renderApp';
 
 async function searchMap(query: string) {
@@ -56,6 +57,23 @@ describe('search', () => {
     expect(device.map.cameraCommands).toMatchObject([
       { center: { lon: expect.closeTo(SATARA.lon) }, zoom: 11 },
     ]);
+  });
+
+  it('lists the places with a facility nearest first, as the visitor drives', async () => {
+    const listResults = () => screen.getAllByRole('button', { name: /Rest camp/ });
+    const device = await renderApp({
+      places: [
+        buildPlace({ name: 'Satara', ...SATARA, facilities: ['fuel'] }),
+        buildPlace({ name: 'Skukuza', ...SKUKUZA, facilities: ['fuel'] }),
+      ],
+    });
+    await locateAt(device, SATARA);
+    await searchMap('petrol');
+
+    await emitFix(device, SKUKUZA);
+
+    expect(listResults()[0]).toHaveTextContent(/Skukuza.*0\.0 km/);
+    expect(listResults()[1]).toHaveTextContent(/Satara.*69\.8 km/);
   });
 
   it('sums the statistics of a whole road', async () => {

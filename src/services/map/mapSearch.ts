@@ -1,4 +1,4 @@
-import type { Place, Road } from '../../types/park';
+import type { Facility, Place, Road } from '../../types/park';
 import { buildAlphabeticalRows, type HeaderRow } from '../content/alphabeticalRows';
 import { buildSearchIndex, searchItems, toSearchKey } from '../content/search';
 import { addSpellingCorrection, type CorrectedSearch } from '../content/spelling';
@@ -9,7 +9,10 @@ import { getPlaceLabel } from './placeLabels';
 const MIN_TEXT_QUERY_LENGTH = 3;
 
 export type MapSearchRow =
-  HeaderRow | { kind: 'place'; place: Place } | { kind: 'road'; road: Road };
+  | HeaderRow
+  | { kind: 'place'; place: Place }
+  | { kind: 'road'; road: Road }
+  | { kind: 'facility'; places: Place[] };
 
 function toPlaceRow(place: Place): MapSearchRow {
   return { kind: 'place', place };
@@ -21,6 +24,15 @@ function toRoadRow(road: Road): MapSearchRow {
 
 function buildSection(title: string, rows: MapSearchRow[]): MapSearchRow[] {
   return rows.length > 0 ? [{ kind: 'header', title }, ...rows] : [];
+}
+
+/** One row holds all the places, because their order follows the position. */
+function buildFacilitySection(facility: Facility, allPlaces: readonly Place[]): MapSearchRow[] {
+  const places = allPlaces.filter(place => place.facilities.includes(facility));
+  return buildSection(
+    FACILITY_LABELS[facility],
+    places.length > 0 ? [{ kind: 'facility', places }] : [],
+  );
 }
 
 /**
@@ -59,10 +71,7 @@ export function createMapSearch(
     }
 
     const facilityRows = findFacilities(queryKey).flatMap(facility =>
-      buildSection(
-        FACILITY_LABELS[facility],
-        places.filter(place => place.facilities.includes(facility)).map(toPlaceRow),
-      ),
+      buildFacilitySection(facility, places),
     );
     const wordPrefix = ` ${queryKey}`;
     const meaningRows = meanings

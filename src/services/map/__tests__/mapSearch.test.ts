@@ -17,7 +17,9 @@ const searchMap = createMapSearch(
 );
 
 function listTitles(query: string) {
-  return searchMap(query).results.map(row => row.title ?? row.place?.name ?? row.road.ref);
+  return searchMap(query).results.flatMap(
+    row => row.title ?? row.place?.name ?? row.road?.ref ?? row.places.map(place => place.name),
+  );
 }
 
 it('lists everything from A to Z without a query', () => {
