@@ -9,6 +9,7 @@ import { FEED_URL, restartAfterThrottle } from './support/sightings';
 
 function buildCsvRow(placeName: string, ageHours: number) {
   return {
+    id: `giraffe-${ageHours}`,
     species: 'Giraffe',
     lat: -23.52,
     lon: 31.4,
