@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import type { WizardProps } from './WizardProps';
 
-/** Offers to remove the size filter, which is the most common cause of a missing species. */
+/** Offers to remove the size filter, because a misjudged size excludes the species. */
 export function SizeSuggestion({ wizard }: WizardProps): ReactElement | null {
   const { sizeClass } = wizard.answers;
   if (sizeClass === null) {

@@ -25,6 +25,7 @@ it.each([
   ['a phonetic spelling, before a closer word', 'elefant', 'elephant', 'Elephant'],
   ['two swapped letters', 'loin', 'lion', 'Lion'],
   ['two errors in a long word', 'wildabeast', 'wildebeest', 'Blue Wildebeest'],
+  ['a wrong letter in a long, unfinished word', 'wildabe', 'wildebeest', 'Blue Wildebeest'],
   ['an unfinished word, to a displayed name', 'hipo', 'hippopotamus', 'Hippopotamus'],
   [
     'only the misspelled words',
